@@ -1,0 +1,31 @@
+import { defineConfig } from 'vitest/config';
+
+const setupFiles = ['packages/core/test/support/seedPropertyTests.ts'];
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: [
+            'packages/core/test/**/*.test.ts',
+            '{servers/api,apps/shared,apps/web,dev,bench}/test/unit/**/*.test.ts',
+          ],
+          setupFiles,
+          testTimeout: 60_000,
+        },
+      },
+      {
+        test: {
+          name: 'integration',
+          include: ['{servers/api,dev}/test/integration/**/*.test.ts'],
+          setupFiles,
+          globalSetup: 'servers/api/test/support/globalSetup.ts',
+          testTimeout: 120_000,
+          hookTimeout: 180_000,
+        },
+      },
+    ],
+  },
+});
