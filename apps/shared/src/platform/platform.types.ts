@@ -1,0 +1,72 @@
+import type { Position, TravelMode } from '@nightpin/core';
+import type { ComponentType } from 'react';
+import type { UploadFile } from '../services/api.types';
+import type { MapViewProps } from './map.types';
+
+export type LocationResult =
+  | { status: 'granted'; position: Position }
+  | { status: 'denied' }
+  /** Permission is granted, but location services are off or no fix arrived in time. */
+  | { status: 'unavailable' };
+
+export interface LocationProvider {
+  /** Asks for permission if needed. Never rejects, and settles within a timeout. */
+  requestPosition: () => Promise<LocationResult>;
+  /** Never prompts. */
+  hasPermission: () => Promise<boolean>;
+}
+
+export type PhotoSource = 'library' | 'camera';
+
+export interface PickedPhoto {
+  uri: string;
+  /** As the picker reports it, with `image/jpg` corrected to `image/jpeg`. */
+  mimeType: string | null;
+  byteSize: number | null;
+}
+
+export type PickPhotoResult =
+  | { status: 'picked'; photo: PickedPhoto }
+  | { status: 'cancelled' }
+  | { status: 'denied' }
+  | { status: 'unavailable' };
+
+export interface PhotoPicker {
+  /** Never rejects. */
+  pickPhoto: (source: PhotoSource) => Promise<PickPhotoResult>;
+  /** Wraps a local JPEG in the form that this platform's FormData accepts. */
+  createUploadFile: (jpegUri: string) => Promise<UploadFile>;
+}
+
+export interface ShareContent {
+  title: string;
+  message: string;
+  url: string;
+}
+
+export type ShareOutcome = 'shared' | 'copied' | 'cancelled';
+
+export interface TokenStorage {
+  readToken: () => Promise<string | null>;
+  writeToken: (token: string) => Promise<void>;
+  deleteToken: () => Promise<void>;
+}
+
+export interface CrashReporter {
+  setUserId: (userId: string | null) => void;
+  reportError: (error: unknown) => void;
+}
+
+/** Everything that differs between the phone and the browser. Each entry point hands in its own. */
+export interface Platform {
+  MapView: ComponentType<MapViewProps>;
+  location: LocationProvider;
+  photoPicker: PhotoPicker;
+  tokenStorage: TokenStorage;
+  crashReporter: CrashReporter;
+  shareContent: (content: ShareContent) => Promise<ShareOutcome>;
+  triggerHapticTap: () => void;
+  openSystemMaps: (destination: Position, mode: TravelMode) => Promise<void>;
+  /** Null where an app cannot open the settings, as in a browser. */
+  openSystemSettings: (() => Promise<void>) | null;
+}

@@ -1,0 +1,12 @@
+// Schemas are exported as types only, so that importing a rule does not load TypeBox.
+export type * from './schemas';
+export * from './constants';
+export * from './errors';
+export * from './rules/clusters';
+export * from './rules/deals';
+export * from './rules/filter';
+export * from './rules/geometry';
+export * from './rules/money';
+export * from './rules/ordering';
+export * from './rules/ratings';
+export * from './rules/text';
