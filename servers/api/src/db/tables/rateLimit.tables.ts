@@ -1,0 +1,1 @@
+export type RateLimitTables = Record<never, never>;

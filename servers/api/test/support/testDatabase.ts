@@ -1,0 +1,16 @@
+import { randomBytes } from 'node:crypto';
+import { dropDatabase, ensureDatabase } from '@nightpin/dev/postgres';
+import { inject } from 'vitest';
+import { connectDatabase } from '../../src/db/database';
+
+/** Creates a migrated, empty database. `close` drops it. */
+export async function createTestDatabase() {
+  const name = `nightpin_test_${randomBytes(6).toString('hex')}`;
+  const url = await ensureDatabase(name, inject('templateDatabaseName'));
+  const { db, pool } = await connectDatabase(url);
+  async function close() {
+    await db.destroy();
+    await dropDatabase(name);
+  }
+  return { name, url, db, pool, close };
+}

@@ -1,0 +1,88 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { ApiError } from '@nightpin/core';
+import { pino } from 'pino';
+import { createDiskPhotoStore } from '../../src/adapters/photoStore/diskPhotoStore';
+import { buildApp } from '../../src/app';
+import { loadSettings } from '../../src/config/settings';
+import { updateSearchIndex } from '../../src/services/search/searchIndexing.service';
+import { createTestDatabase } from './testDatabase';
+
+/** Follows the system time until `setNow` fixes it. */
+function createTestClock() {
+  let fixedTime = null;
+  return {
+    getNow: () => fixedTime ?? new Date(),
+    setNow(time) {
+      fixedTime = time;
+    },
+  };
+}
+
+/**
+ * Builds the app on its own database and data directory.
+ * `variables` overrides settings, and the other options override dependencies.
+ */
+export async function createTestServer({ variables = {}, ...overrides } = {}) {
+  const database = await createTestDatabase();
+  const { db, pool } = database;
+  const dataDirectory = await mkdtemp(join(tmpdir(), 'nightpin-test-'));
+  const sentMessages = [];
+  const recordMessage = async message => void sentMessages.push(message);
+  const dependencies = {
+    db,
+    pool,
+    settings: loadSettings({
+      DATABASE_URL: database.url,
+      PUBLIC_URL: 'http://nightpin.test',
+      DATA_DIR: dataDirectory,
+      SMTP_URL: 'smtp://localhost',
+      MAIL_FROM: 'hello@nightpin.test',
+      SMS_COUNTRIES: 'GB,US',
+      RATE_LIMIT_PER_MINUTE: '1000000',
+      ...variables,
+    }),
+    logger: pino({ level: process.env.TEST_LOG_LEVEL ?? 'silent' }),
+    clock: createTestClock(),
+    mailSender: { sendMail: recordMessage },
+    smsSender: { sendSms: recordMessage },
+    photoStore: createDiskPhotoStore(join(dataDirectory, 'photos')),
+    cataloguePhotoFetcher: {
+      isAllowed: url => new URL(url).hostname === 'photos.nightpin.test',
+      fetchPhoto: url => Promise.reject(new Error(`No test photo at ${url}`)),
+    },
+    router: { findRoute: () => Promise.reject(new ApiError('route_no_coverage', 'No roads.')) },
+    basemap: null,
+    webAppDirectory: null,
+    ...overrides,
+  };
+  const { app, services } = await buildApp(dependencies);
+
+  /** Makes directly inserted catalogue rows searchable, as an import does. */
+  async function publishCatalogue() {
+    for (const table of ['cities', 'hotels', 'places']) await updateSearchIndex(db, table);
+    await db
+      .updateTable('catalogueVersion')
+      .set(eb => ({ version: eb('version', '+', 1) }))
+      .execute();
+    await services.hotelIndex.refresh();
+  }
+
+  async function close() {
+    await app.close();
+    await database.close();
+    await rm(dataDirectory, { recursive: true, force: true });
+  }
+
+  return {
+    ...dependencies,
+    app,
+    services,
+    databaseUrl: database.url,
+    dataDirectory,
+    sentMessages,
+    publishCatalogue,
+    close,
+  };
+}
