@@ -1,0 +1,35 @@
+import { createTransport } from 'nodemailer';
+import type { MailSender } from './messaging.types';
+
+interface SmtpOptions {
+  url: string;
+  from: string;
+}
+
+interface SmtpError {
+  code?: string;
+  command?: string;
+  responseCode?: number;
+}
+
+const TIMEOUT_MS = 10_000;
+
+export function createSmtpMailSender({ url, from }: SmtpOptions): MailSender {
+  const transport = createTransport({
+    url,
+    dnsTimeout: TIMEOUT_MS,
+    connectionTimeout: TIMEOUT_MS,
+    greetingTimeout: TIMEOUT_MS,
+    socketTimeout: TIMEOUT_MS,
+  });
+
+  return {
+    async sendMail(message) {
+      await transport.sendMail({ from, ...message }).catch((error: SmtpError) => {
+        // The original message can quote the recipient, who must stay out of the log.
+        const details = [error.code, error.command, error.responseCode].filter(Boolean);
+        throw new Error(`SMTP delivery failed (${details.join(', ')})`);
+      });
+    },
+  };
+}
