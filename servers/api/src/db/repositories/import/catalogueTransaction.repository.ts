@@ -1,0 +1,59 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, sql } from 'kysely';
+import type pg from 'pg';
+import type { Database } from '../../database';
+import type { Tables } from '../../tables';
+
+export interface CatalogueTransaction {
+  db: Database;
+  /** The connection under `db`, for COPY. */
+  client: pg.ClientBase;
+}
+
+function bindDatabase(client: pg.PoolClient): Database {
+  const connection = { query: client.query.bind(client), release(): void {} };
+  const pool = { connect: () => Promise.resolve(connection), async end(): Promise<void> {} };
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin()],
+  });
+}
+
+/** Runs `change` in one transaction. Such transactions wait for each other and block nothing else. */
+export async function runCatalogueTransaction<Result>(
+  pool: pg.Pool,
+  change: (transaction: CatalogueTransaction) => Promise<Result>,
+  { dryRun = false } = {},
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query('begin');
+    await client.query("select pg_advisory_xact_lock(hashtext('catalogue import'))");
+    const result = await change({ db: bindDatabase(client), client });
+    await client.query(dryRun ? 'rollback' : 'commit');
+    return result;
+  } finally {
+    // Closing the connection rolls back a failed transaction, even in the middle of a COPY.
+    client.release(true);
+  }
+}
+
+/** Tells every API process to reload once the transaction commits. */
+export async function incrementCatalogueVersion(db: Database): Promise<void> {
+  await db
+    .updateTable('catalogueVersion')
+    .set({ version: sql`version + 1` })
+    .execute();
+}
+
+/** A null `credit` keeps the stored one. */
+export async function saveSource(db: Database, name: string, credit: string | null): Promise<void> {
+  await db
+    .insertInto('sources')
+    .values({ name, credit })
+    .onConflict(conflict =>
+      conflict
+        .column('name')
+        .doUpdateSet({ credit: sql`coalesce(excluded.credit, sources.credit)` }),
+    )
+    .execute();
+}
