@@ -2,6 +2,7 @@
 export type * from './schemas';
 export * from './constants';
 export * from './errors';
+export * from './pages';
 export * from './rules/clusters';
 export * from './rules/deals';
 export * from './rules/filter';

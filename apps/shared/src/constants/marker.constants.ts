@@ -1,0 +1,65 @@
+import type { MapMarker } from '../platform/map.types';
+import type { ThemeColors } from './theme.constants';
+
+export const MARKER_LABEL_FONT_SIZE = 13;
+export const MARKER_CAPTION_FONT_SIZE = 10;
+export const ROUTE_LINE_WIDTH = 6;
+
+// Upper estimates for Inter, so that the layout needs no text measurement.
+const LABEL_CHARACTER_WIDTH = 8.6;
+const CAPTION_CHARACTER_WIDTH = 5.8;
+const TEXT_PADDING = 16;
+
+export interface MarkerSize {
+  width: number;
+  height: number;
+}
+
+export interface MarkerColors {
+  fill: string;
+  border: string;
+  text: string;
+}
+
+/**
+ * Every marker is a fully rounded box centred on its position, except `destination`:
+ * a teardrop under its label, whose tip is at the position.
+ */
+export function getMarkerSize({
+  kind,
+  label,
+  caption,
+}: Pick<MapMarker, 'kind' | 'label' | 'caption'>): MarkerSize {
+  const textWidth = Math.max(
+    label.length * LABEL_CHARACTER_WIDTH,
+    caption.length * CAPTION_CHARACTER_WIDTH,
+  );
+  const width = Math.ceil(textWidth + TEXT_PADDING);
+  switch (kind) {
+    case 'price':
+      return { width, height: 28 };
+    case 'cluster':
+      return { width: Math.max(width, 40), height: 40 };
+    case 'dot':
+      return { width: 10, height: 10 };
+    case 'origin':
+    case 'user':
+      return { width: 20, height: 20 };
+    case 'destination':
+      return { width: 30, height: 30 };
+  }
+}
+
+export function getMarkerColors(
+  { kind, tone }: Pick<MapMarker, 'kind' | 'tone'>,
+  colors: ThemeColors,
+): MarkerColors {
+  const solid = { border: colors.onFill, text: colors.onFill };
+  if (tone === 'selected')
+    return { fill: colors.inverse, border: colors.onInverse, text: colors.onInverse };
+  if (tone === 'favourite') return { ...solid, fill: colors.errorFill };
+  if (tone === 'deal' || kind === 'origin') return { ...solid, fill: colors.successFill };
+  if (kind === 'price') return { fill: colors.card, border: colors.border, text: colors.text };
+  if (kind === 'dot') return { fill: colors.card, border: colors.muted, text: colors.text };
+  return { ...solid, fill: colors.accentFill };
+}

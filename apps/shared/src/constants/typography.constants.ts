@@ -1,0 +1,48 @@
+import { Platform, type TextStyle } from 'react-native';
+
+const isWeb = Platform.OS === 'web';
+
+// Phones fall back to a system font for missing glyphs; browsers need the fallback named.
+const FALLBACK_FONTS = isWeb ? ', system-ui, sans-serif' : '';
+
+/** One family for each weight, because Android does not match `fontWeight` to asset fonts. */
+export const FONT_FAMILIES = {
+  regular: `Inter-Regular${FALLBACK_FONTS}`,
+  semiBold: `Inter-SemiBold${FALLBACK_FONTS}`,
+  bold: `Inter-Bold${FALLBACK_FONTS}`,
+};
+
+// Phones apply the user's text size to points; browsers apply it only to rem.
+function toScalableSize(points: number): number {
+  return isWeb ? (`${points / 16}rem` as unknown as number) : points;
+}
+
+function createTextStyle(
+  weight: keyof typeof FONT_FAMILIES,
+  size: number,
+  lineHeight: number,
+): TextStyle {
+  return {
+    fontFamily: FONT_FAMILIES[weight],
+    fontSize: toScalableSize(size),
+    lineHeight: toScalableSize(lineHeight),
+  };
+}
+
+export const TEXT_STYLES = {
+  brand: createTextStyle('bold', 32, 38),
+  pageTitle: createTextStyle('bold', 28, 34),
+  title: createTextStyle('bold', 20, 26),
+  section: createTextStyle('semiBold', 18, 24),
+  figure: createTextStyle('bold', 17, 22),
+  rowTitle: createTextStyle('semiBold', 16, 21),
+  input: createTextStyle('regular', 16, 22),
+  label: createTextStyle('semiBold', 15, 20),
+  body: createTextStyle('regular', 15, 22),
+  chip: createTextStyle('semiBold', 13, 18),
+  meta: createTextStyle('regular', 13, 18),
+  tag: createTextStyle('semiBold', 12, 16),
+  caption: createTextStyle('regular', 12, 16),
+};
+
+export type TextVariant = keyof typeof TEXT_STYLES;

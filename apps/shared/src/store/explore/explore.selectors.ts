@@ -1,0 +1,19 @@
+import { countResultMatches, matchesFilter, sortHotels } from '@nightpin/core';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectHotelFilter, selectSortOrder } from './filter.slice';
+import { selectResult } from './results.slice';
+
+/** Hotels in the searched area that match the filter, including those inside clusters. */
+export const selectMatchCount = createSelector(
+  [selectResult, selectHotelFilter],
+  (result, filter) => (result ? countResultMatches(result, filter) : 0),
+);
+
+const selectSortedHotels = createSelector([selectResult, selectSortOrder], (result, order) =>
+  result ? sortHotels(result.hotels, order, result.distanceOrigin) : [],
+);
+
+export const selectListedHotels = createSelector(
+  [selectSortedHotels, selectHotelFilter],
+  (hotels, filter) => hotels.filter(hotel => matchesFilter(hotel, filter)),
+);

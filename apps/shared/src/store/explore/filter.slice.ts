@@ -1,0 +1,32 @@
+import { DEFAULT_FILTER, type HotelFilter } from '@nightpin/core';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { StoredState } from '../../storage/storedState.schemas';
+
+export type FilterState = StoredState['filter'];
+
+const initialState: FilterState = { ...DEFAULT_FILTER, bbox: null, sort: 'rating' };
+
+export const filterSlice = createSlice({
+  name: 'filter',
+  initialState,
+  reducers: {
+    filterChanged(state, action: PayloadAction<Partial<FilterState>>) {
+      Object.assign(state, action.payload);
+    },
+  },
+  selectors: {
+    selectSortOrder: state => state.sort,
+    /** Keeps its identity while only the area or the order changes. */
+    selectHotelFilter: createSelector(
+      [
+        (state: FilterState) => state.priceMin,
+        (state: FilterState) => state.priceMax,
+        (state: FilterState) => state.stars,
+      ],
+      (priceMin, priceMax, stars): HotelFilter => ({ priceMin, priceMax, stars }),
+    ),
+  },
+});
+
+export const { filterChanged } = filterSlice.actions;
+export const { selectSortOrder, selectHotelFilter } = filterSlice.selectors;

@@ -1,0 +1,66 @@
+import type { BBox, Suggestion } from '@nightpin/core';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { SearchArea } from '../../services/api.types';
+import type { ApiFailure } from '../callApi';
+import { searchSucceeded } from './results.slice';
+
+export interface MapSearch {
+  area: SearchArea;
+  destination: Suggestion | null;
+  /** False when the map already shows the area. */
+  movesCamera: boolean;
+}
+
+interface MapState {
+  /** A new object moves the map. */
+  cameraTarget: { bbox: BBox } | null;
+  /** Compared by identity to drop the reply to an earlier search. */
+  latestSearch: MapSearch | null;
+  isSearching: boolean;
+  searchError: ApiFailure | null;
+  /** The user has panned or zoomed since the latest search started. */
+  hasUserMoved: boolean;
+  selectedHotelId: string | null;
+}
+
+const initialState: MapState = {
+  cameraTarget: null,
+  latestSearch: null,
+  isSearching: false,
+  searchError: null,
+  hasUserMoved: false,
+  selectedHotelId: null,
+};
+
+export const mapSlice = createSlice({
+  name: 'map',
+  initialState,
+  reducers: {
+    cameraMoved(state, action: PayloadAction<BBox>) {
+      state.cameraTarget = { bbox: action.payload };
+    },
+    userMovedMap(state) {
+      state.hasUserMoved = true;
+    },
+    hotelSelected(state, action: PayloadAction<string | null>) {
+      state.selectedHotelId = action.payload;
+    },
+    searchStarted(state, action: PayloadAction<MapSearch>) {
+      state.latestSearch = action.payload;
+      state.isSearching = true;
+      state.searchError = null;
+      state.hasUserMoved = false;
+    },
+    searchFailed(state, action: PayloadAction<ApiFailure>) {
+      state.isSearching = false;
+      state.searchError = action.payload;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(searchSucceeded, state => {
+      state.isSearching = false;
+    }),
+});
+
+export const { cameraMoved, userMovedMap, hotelSelected, searchStarted, searchFailed } =
+  mapSlice.actions;

@@ -1,0 +1,32 @@
+import type { DisplayCurrency, HotelDetail, HotelSummary } from '@nightpin/core';
+import { type ApiResult, callApi } from './callApi';
+import { hotelRatingLoaded } from './explore/results.slice';
+import { favouriteHotelsLoaded } from './favourites/favouriteHotels.slice';
+import { selectFavouriteIds } from './favourites/favourites.slice';
+import type { AppThunk } from './store.types';
+
+export function storeFavouriteHotels(hotels: HotelSummary[]): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(favouriteHotelsLoaded({ hotels, favouriteIds: [...selectFavouriteIds(getState())] }));
+  };
+}
+
+/** Fetches a hotel, updates the rows that show it, and saves it for offline use. */
+export function loadHotel(
+  id: string,
+  currency: DisplayCurrency,
+): AppThunk<Promise<ApiResult<HotelDetail>>> {
+  return async (dispatch, getState, { hotelCache, platform }) => {
+    const result = await dispatch(callApi(api => api.getHotel(id, currency)));
+    if (result.data) {
+      const { avgRating, ratingCount } = result.data;
+      dispatch(hotelRatingLoaded({ id, avgRating, ratingCount }));
+      const favouriteIds = selectFavouriteIds(getState());
+      if (favouriteIds.has(id)) dispatch(storeFavouriteHotels([result.data]));
+      hotelCache
+        .writeHotel(result.data, currency, favouriteIds)
+        .catch(platform.crashReporter.reportError);
+    }
+    return result;
+  };
+}

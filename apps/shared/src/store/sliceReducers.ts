@@ -1,0 +1,27 @@
+import { connectivitySlice } from './connectivity.slice';
+import { favouriteHotelsSlice } from './favourites/favouriteHotels.slice';
+import { favouritesSlice } from './favourites/favourites.slice';
+import { filterSlice } from './explore/filter.slice';
+import { mapSlice } from './explore/map.slice';
+import { recentSearchesSlice } from './explore/recentSearches.slice';
+import { resultsSlice } from './explore/results.slice';
+import { locationSlice } from './location.slice';
+import { reviewDraftsSlice } from './reviews/reviewDrafts.slice';
+import { reviewSubmissionsSlice } from './reviews/reviewSubmissions.slice';
+import { sessionSlice } from './session/session.slice';
+import { settingsSlice } from './settings.slice';
+
+export const sliceReducers = {
+  connectivity: connectivitySlice.reducer,
+  favouriteHotels: favouriteHotelsSlice.reducer,
+  favourites: favouritesSlice.reducer,
+  filter: filterSlice.reducer,
+  location: locationSlice.reducer,
+  map: mapSlice.reducer,
+  recentSearches: recentSearchesSlice.reducer,
+  results: resultsSlice.reducer,
+  reviewDrafts: reviewDraftsSlice.reducer,
+  reviewSubmissions: reviewSubmissionsSlice.reducer,
+  session: sessionSlice.reducer,
+  settings: settingsSlice.reducer,
+};

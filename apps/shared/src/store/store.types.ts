@@ -1,0 +1,25 @@
+import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { Platform } from '../platform/platform.types';
+import type { Api } from '../services/api.types';
+import type { HotelCache } from '../storage/hotelCache';
+import type { SerialQueue } from '../utils/createSerialQueue';
+import type { sliceReducers } from './sliceReducers';
+
+/** What thunks receive as their extra argument. */
+export interface StoreDependencies {
+  api: Api;
+  platform: Pick<Platform, 'location' | 'tokenStorage' | 'crashReporter'>;
+  hotelCache: HotelCache;
+  enqueueFavouriteSync: SerialQueue;
+}
+
+export type AppState = {
+  [Name in keyof typeof sliceReducers]: ReturnType<(typeof sliceReducers)[Name]>;
+};
+export type AppDispatch = ThunkDispatch<AppState, StoreDependencies, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  AppState,
+  StoreDependencies,
+  UnknownAction
+>;
