@@ -1,9 +1,16 @@
-import type { TypeBoxTypeProvider } from '@fastify/type-provider-typebox';
-import Fastify from 'fastify';
 import type { Dependencies } from './dependencies';
+import { createHttpServer } from './httpServer';
+import { registerApiReference } from './plugins/apiReference.plugin';
 import { registerAuthentication } from './plugins/authentication.plugin';
-import { registerErrorHandler } from './plugins/errorHandler.plugin';
+import { registerCompression } from './plugins/compression.plugin';
+import { registerDraining } from './plugins/draining.plugin';
+import { registerErrorHandler } from './plugins/errors/errorHandler.plugin';
+import { registerLoadShedding } from './plugins/loadShedding.plugin';
+import { registerMaintenance } from './plugins/maintenance.plugin';
 import { registerMultipart } from './plugins/multipart.plugin';
+import { registerRateLimit } from './plugins/rateLimit.plugin';
+import { registerSecurityHeaders } from './plugins/securityHeaders.plugin';
+import { registerValidation } from './plugins/validation.plugin';
 import { registerRoutes } from './routes';
 import type { App } from './routes/routes.types';
 import { createServices, type Services } from './services';
@@ -12,13 +19,23 @@ export async function buildApp(
   dependencies: Dependencies,
 ): Promise<{ app: App; services: Services }> {
   const services = await createServices(dependencies);
-  const app: App = Fastify({
-    loggerInstance: dependencies.logger,
-  }).withTypeProvider<TypeBoxTypeProvider>();
+  const app = createHttpServer(dependencies);
+
   app.addHook('onClose', () => services.hotelIndex.close());
+  registerDraining(app);
+  registerMaintenance(app, services);
+
+  // Hooks run in the order of registration, so a rejected request never reaches the database.
   registerErrorHandler(app);
+  await registerSecurityHeaders(app, dependencies.settings);
+  await registerLoadShedding(app, dependencies);
+  await registerRateLimit(app, services.rateLimit, dependencies);
+  registerValidation(app);
   await registerMultipart(app);
   registerAuthentication(app, services.account);
-  registerRoutes(app, services, dependencies);
+  await registerCompression(app);
+  await registerApiReference(app);
+
+  await registerRoutes(app, services, dependencies);
   return { app, services };
 }

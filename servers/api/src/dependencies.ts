@@ -11,17 +11,21 @@ export interface Clock {
   getNow: () => Date;
 }
 
-/** Everything that the app factory receives from its entry point. */
-export interface Dependencies extends DatabaseConnection {
-  settings: Settings;
-  logger: FastifyBaseLogger;
-  clock: Clock;
+/** The server's connections to everything outside it, except the database. */
+export interface Adapters {
   mailSender: MailSender;
   smsSender: SmsSender | null;
   photoStore: PhotoStore;
   cataloguePhotoFetcher: CataloguePhotoFetcher;
   router: Router;
   basemap: Basemap | null;
+}
+
+/** Everything that the app factory receives from its entry point. */
+export interface Dependencies extends DatabaseConnection, Adapters {
+  settings: Settings;
+  logger: FastifyBaseLogger;
+  clock: Clock;
   /** The built web app to serve, if any. */
   webAppDirectory: string | null;
 }

@@ -33,6 +33,12 @@ export const SettingsSchema = Type.Object({
       "your reverse proxies' IP addresses or CIDR ranges, comma-separated, such as 127.0.0.1 or 10.0.0.0/8",
   }),
   RATE_LIMIT_PER_MINUTE: Type.Integer({ minimum: 1, description: 'a positive integer' }),
+  MAX_EVENT_LOOP_DELAY_MS: Type.Integer({
+    minimum: 0,
+    description: 'the event loop delay above which requests are rejected, or 0 for no limit',
+  }),
+  DATABASE_POOL_SIZE: Type.Integer({ minimum: 4, description: 'an integer of at least 4' }),
+  WEB_APP_DIR: Type.Optional(Type.String({ description: 'the directory of the built web app' })),
   LOG_LEVEL: Type.Enum(LOG_LEVELS, { description: `one of ${LOG_LEVELS.join(', ')}` }),
 
   PHOTO_HOSTS: Type.Array(Type.String({ pattern: '^[^\\s/]+$' }), {

@@ -17,6 +17,12 @@ interface ValidationError {
 }
 
 const SETTING_NAMES = Object.keys(SettingsSchema.properties) as SettingName[];
+const S3_SETTING_NAMES: SettingName[] = [
+  'S3_ENDPOINT',
+  'S3_BUCKET',
+  'S3_ACCESS_KEY_ID',
+  'S3_SECRET_ACCESS_KEY',
+];
 
 function readConfigFile(name: string): EnvSchemaData {
   const path = join(CONFIG_DIRECTORY, `${name}.yml`);
@@ -50,10 +56,10 @@ function checkDependentSettings(settings: Settings): void {
     throw createSettingError('TRUST_PROXY', 'is required with an https PUBLIC_URL');
   if (settings.SMS_GATEWAY_URL && settings.SMS_COUNTRIES.length === 0)
     throw createSettingError('SMS_COUNTRIES', 'is required with SMS_GATEWAY_URL');
-  for (const name of ['S3_ENDPOINT', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY'] as const) {
-    if (settings.S3_BUCKET && !settings[name])
-      throw createSettingError(name, 'is required with S3_BUCKET');
-  }
+  const presentS3Name = S3_SETTING_NAMES.find(name => settings[name]);
+  const missingS3Name = S3_SETTING_NAMES.find(name => !settings[name]);
+  if (presentS3Name && missingS3Name)
+    throw createSettingError(missingS3Name, `is required with ${presentS3Name}`);
 }
 
 /** Reads `names` from `config/base.yml`, then `config/<NODE_ENV>.yml`, then `variables`. */

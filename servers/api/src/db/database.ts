@@ -16,10 +16,14 @@ const CONNECTION_TIMEOUT_MS = 5_000;
 
 function ignoreError(): void {}
 
-export async function connectDatabase(url: string): Promise<DatabaseConnection> {
+export async function connectDatabase(
+  url: string,
+  poolConfig: pg.PoolConfig = {},
+): Promise<DatabaseConnection> {
   const pool = new pg.Pool({
     connectionString: url,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    ...poolConfig,
   });
   // A lost connection fails its queries and leaves the pool. Unhandled, the event ends the process.
   pool.on('error', ignoreError);

@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { type Migration, Migrator, sql } from 'kysely';
+import { OperatorError } from '../operatorError';
 import type { Database } from './database';
 
 const MIGRATIONS_DIRECTORY = new URL('migrations/', import.meta.url);
@@ -20,5 +21,8 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 /** Applies pending migrations in one transaction, under a lock that other processes wait for. */
 export async function migrateDatabase(db: Database): Promise<void> {
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-  if (error) throw new Error('Database migration failed', { cause: error });
+  if (error instanceof Error)
+    throw new OperatorError(`Cannot migrate the database at DATABASE_URL: ${error.message}.`, {
+      cause: error,
+    });
 }

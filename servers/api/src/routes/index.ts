@@ -11,7 +11,7 @@ import { registerSearchRoutes } from './search.routes';
 import { registerServiceRoutes } from './service.routes';
 
 export function registerRoutes(app: App, services: Services, dependencies: Dependencies): void {
-  registerServiceRoutes(app, dependencies);
+  registerServiceRoutes(app, services.status);
   registerCatalogueRoutes(app, services.catalogue);
   registerCataloguePhotoRoutes(app, services.cataloguePhotos);
   registerSearchRoutes(app, services.search);

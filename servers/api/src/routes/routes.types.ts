@@ -15,3 +15,12 @@ export type App = FastifyInstance<
   FastifyBaseLogger,
   TypeBoxTypeProvider
 >;
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The route serves images, tiles or static files, which have a separate, higher rate limit. */
+    isAsset?: boolean;
+    /** The route is a health probe, which is exempt from the rate limit. */
+    isProbe?: boolean;
+  }
+}

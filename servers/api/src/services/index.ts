@@ -7,7 +7,9 @@ import {
   createCataloguePhotoService,
 } from './cataloguePhotos/cataloguePhoto.service';
 import { type CommunityServices, createCommunityServices } from './community';
+import { createRateLimitService, type RateLimitService } from './rateLimit.service';
 import { createSearchService, type SearchService } from './search/search.service';
+import { createStatusService, type StatusService } from './status.service';
 
 export interface Services {
   hotelIndex: HotelIndex;
@@ -16,6 +18,8 @@ export interface Services {
   catalogue: CatalogueServices;
   cataloguePhotos: CataloguePhotoService;
   account: AccountServices;
+  rateLimit: RateLimitService;
+  status: StatusService;
 }
 
 export async function createServices(dependencies: Dependencies): Promise<Services> {
@@ -25,5 +29,7 @@ export async function createServices(dependencies: Dependencies): Promise<Servic
   const catalogue = createCatalogueServices({ ...dependencies, hotelIndex, search, community });
   const cataloguePhotos = createCataloguePhotoService(dependencies);
   const account = createAccountServices({ ...dependencies, catalogue });
-  return { hotelIndex, search, community, catalogue, cataloguePhotos, account };
+  const rateLimit = createRateLimitService(dependencies);
+  const status = createStatusService(dependencies);
+  return { hotelIndex, search, community, catalogue, cataloguePhotos, account, rateLimit, status };
 }

@@ -1,1 +1,3 @@
-export type RateLimitTables = Record<never, never>;
+export interface RateLimitTables {
+  rateLimitWindows: { key: string; requestCount: number; expiresAt: Date };
+}

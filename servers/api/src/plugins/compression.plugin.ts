@@ -1,0 +1,14 @@
+import { constants } from 'node:zlib';
+import compress from '@fastify/compress';
+import type { App } from '../routes/routes.types';
+
+export async function registerCompression(app: App): Promise<void> {
+  await app.register(compress, {
+    encodings: ['br', 'gzip'],
+    // A smaller reply, such as a list of suggestions, arrives in one round trip anyway.
+    threshold: 4096,
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    zlibOptions: { level: 4 },
+    globalDecompression: false,
+  });
+}
