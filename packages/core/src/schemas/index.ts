@@ -1,4 +1,5 @@
 export * from './account.schemas';
+export * from './basemap.schemas';
 export * from './common.schemas';
 export * from './community.schemas';
 export * from './deal.schemas';
