@@ -1,0 +1,31 @@
+import type { Plugin } from 'vite';
+import { readPlaceLabels } from './placeLabels';
+
+const MODULE_ID = 'virtual:place-labels-url';
+const RESOLVED_MODULE_ID = `\0${MODULE_ID}`;
+const ASSET_NAME = 'place-labels.json';
+
+/** Generates the map's country and city names as a JSON asset, whose URL `MODULE_ID` exports. */
+export function placeLabelsPlugin(): Plugin {
+  let assetSource: Promise<string> | undefined;
+  const getAssetSource = (): Promise<string> =>
+    (assetSource ??= readPlaceLabels().then(labels => JSON.stringify(labels)));
+
+  return {
+    name: 'nightpin:place-labels',
+    resolveId: id => (id === MODULE_ID ? RESOLVED_MODULE_ID : null),
+    async load(id) {
+      if (id !== RESOLVED_MODULE_ID) return null;
+      if (this.environment.mode === 'dev') return `export default '/${ASSET_NAME}';`;
+      const source = await getAssetSource();
+      const referenceId = this.emitFile({ type: 'asset', name: ASSET_NAME, source });
+      return `export default import.meta.ROLLUP_FILE_URL_${referenceId};`;
+    },
+    configureServer(server) {
+      server.middlewares.use(`/${ASSET_NAME}`, (_request, response, next) => {
+        response.setHeader('Content-Type', 'application/json');
+        getAssetSource().then(source => response.end(source), next);
+      });
+    },
+  };
+}

@@ -1,0 +1,4 @@
+declare module 'virtual:place-labels-url' {
+  const url: string;
+  export default url;
+}

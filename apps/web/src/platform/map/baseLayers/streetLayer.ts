@@ -1,0 +1,26 @@
+import type { TileSet } from '@nightpin/core';
+import { stylefunction } from 'ol-mapbox-style';
+import MVT from 'ol/format/MVT';
+import VectorTileLayer from 'ol/layer/VectorTile';
+import VectorTileSource from 'ol/source/VectorTile';
+import type { ColorScheme } from './palette';
+import { createStreetStyle, STREET_SOURCE_ID } from './streetStyle';
+
+/** Further out, a regional archive would show as a patch on the world outline. */
+const MIN_STREET_ZOOM = 9;
+
+export function createStreetLayer(tileSet: TileSet, colorScheme: ColorScheme): VectorTileLayer {
+  const layer = new VectorTileLayer({
+    minZoom: MIN_STREET_ZOOM,
+    declutter: 'streetLabels',
+    source: new VectorTileSource({
+      format: new MVT({ layerName: 'mvt:layer' }),
+      urls: tileSet.tiles,
+      maxZoom: tileSet.maxzoom,
+      attributions: tileSet.attribution,
+    }),
+  });
+  // Unlike `applyStyle`, `stylefunction` fetches no web fonts from a CDN.
+  stylefunction(layer, createStreetStyle(colorScheme), STREET_SOURCE_ID);
+  return layer;
+}
