@@ -4,21 +4,25 @@ import {
   isFullPriceRange,
   matchesFilter,
   matchesStars,
+  PRICE_LIMIT,
   PRICE_STOPS,
 } from './filter';
 
 const LAST_STOP_INDEX = PRICE_STOPS.length - 1;
 
+// Stops are whole numbers, so the bucket of any price follows from that of a whole price.
+const BUCKETS_BY_WHOLE_PRICE = Array.from({ length: PRICE_LIMIT + 1 }, (_, price) =>
+  PRICE_STOPS.findIndex(stop => stop >= price),
+);
+
 /** The `minHistogram` bucket of a price: the first stop at or above it, else the last stop. */
 export function getMinPriceBucket(price: number): number {
-  const index = PRICE_STOPS.findIndex(stop => stop >= price);
-  return index === -1 ? LAST_STOP_INDEX : index;
+  return BUCKETS_BY_WHOLE_PRICE[Math.min(Math.ceil(price), PRICE_LIMIT)] ?? 0;
 }
 
 /** The `maxHistogram` bucket of a price: the last stop at or below it. */
 export function getMaxPriceBucket(price: number): number {
-  const index = PRICE_STOPS.findIndex(stop => stop > price);
-  return index === -1 ? LAST_STOP_INDEX : index - 1;
+  return price >= PRICE_LIMIT ? LAST_STOP_INDEX : getMinPriceBucket(Math.floor(price) + 1) - 1;
 }
 
 function sumValues(values: number[]): number {

@@ -6,11 +6,17 @@ export const DEAL_RADIUS_METRES = 50_000;
 
 const DEFAULT_DEAL_INTERESTS: Interest[] = ['budget', 'luxury'];
 
+export function isWithinDealPeriod(startsAtMs: number, endsAtMs: number, nowMs: number): boolean {
+  return startsAtMs <= nowMs && nowMs < endsAtMs;
+}
+
 export function isDealCurrent(
   deal: Pick<Deal, 'active' | 'startsAt' | 'endsAt'>,
   nowMs: number,
 ): boolean {
-  return deal.active && Date.parse(deal.startsAt) <= nowMs && nowMs < Date.parse(deal.endsAt);
+  return (
+    deal.active && isWithinDealPeriod(Date.parse(deal.startsAt), Date.parse(deal.endsAt), nowMs)
+  );
 }
 
 /** Guests, and members without interests, get budget and luxury deals. */

@@ -34,10 +34,9 @@ export function getBBoxCentre(bbox: BBox): Position {
   return { lat: (south + north) / 2, lng: wrapLongitude(west + getLongitudeSpan(bbox) / 2) };
 }
 
-export function containsPosition(
-  [west, south, east, north]: BBox,
-  { lat, lng }: Position,
-): boolean {
+export function containsPosition(bbox: BBox, { lat, lng }: Position): boolean {
+  // Map search calls this for every hotel it scans, and array destructuring is slower than this form.
+  const { 0: west, 1: south, 2: east, 3: north } = bbox;
   if (lat < south || lat > north) return false;
   return west <= east ? lng >= west && lng <= east : lng >= west || lng <= east;
 }
@@ -73,6 +72,16 @@ export function createBBoxAround(centre: Position, radiusMetres: number, aspect 
     centre.lng + lngDelta,
     centre.lat + latDelta,
   ]);
+}
+
+/** A box that holds every position within `radiusMetres` of `centre`, near the poles too. */
+export function createBBoxAroundCircle(centre: Position, radiusMetres: number): BBox {
+  // The extra metre keeps a position at exactly the radius inside, despite rounding.
+  const latDelta = (radiusMetres + 1) / METRES_PER_DEGREE;
+  const polewardLat = Math.min(90, Math.abs(centre.lat) + latDelta);
+  const aspect =
+    Math.cos(centre.lat * RADIANS_PER_DEGREE) / Math.cos(polewardLat * RADIANS_PER_DEGREE);
+  return createBBoxAround(centre, radiusMetres + 1, aspect);
 }
 
 /** The box around positions that lie within 180° of longitude of `first`. */

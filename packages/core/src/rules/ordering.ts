@@ -1,7 +1,7 @@
 import type { SortOrder } from '../constants';
-import type { BBox, DistanceOrigin, HotelSummary, Position } from '../schemas';
+import type { BBox, DistanceOrigin, HotelSummary, PlaceSummary, Position } from '../schemas';
 import { clampNumber, containsPosition, getBBoxCentre, getDistanceMetres } from './geometry';
-import { getRatingScore } from './ratings';
+import { getRatingScore, type RatedHotel } from './ratings';
 
 const NEAR_AREA_METRES = 25_000;
 
@@ -21,16 +21,35 @@ export function chooseDistanceOrigin(bbox: BBox, userPosition: Position | null):
     : { kind: 'centre', ...getBBoxCentre(bbox) };
 }
 
-// Ascending; an unknown value is the largest finite number, so that two of them subtract to 0.
+// The largest finite number, so that two unknown values subtract to 0.
+const UNKNOWN_KEY = Number.MAX_VALUE;
+
+function getRatingKey(rated: RatedHotel): number {
+  const score = getRatingScore(rated);
+  return score === null ? UNKNOWN_KEY : -score;
+}
+
 function getSortKey(hotel: HotelSummary, order: SortOrder, origin: Position): number {
   switch (order) {
     case 'price':
-      return hotel.displayPrice?.min ?? Number.MAX_VALUE;
+      return hotel.displayPrice?.min ?? UNKNOWN_KEY;
     case 'rating':
-      return -(getRatingScore(hotel) ?? -Number.MAX_VALUE);
+      return getRatingKey(hotel);
     case 'distance':
       return getDistanceMetres(origin, hotel);
   }
+}
+
+function sortByKey<Item extends { id: string }>(
+  items: Item[],
+  getKey: (item: Item) => number,
+): Item[] {
+  return items
+    .map(item => ({ item, key: getKey(item) }))
+    .sort(
+      (first, second) => first.key - second.key || Number(first.item.id) - Number(second.item.id),
+    )
+    .map(entry => entry.item);
 }
 
 /** Returns a sorted copy. Unknown values come last, and ties go by id. */
@@ -39,10 +58,12 @@ export function sortHotels(
   order: SortOrder,
   origin: Position,
 ): HotelSummary[] {
-  return hotels
-    .map(hotel => ({ hotel, key: getSortKey(hotel, order, origin) }))
-    .sort(
-      (first, second) => first.key - second.key || Number(first.hotel.id) - Number(second.hotel.id),
-    )
-    .map(entry => entry.hotel);
+  return sortByKey(hotels, hotel => getSortKey(hotel, order, origin));
+}
+
+/** Returns a copy with the best rated places first, by the same score as hotels. */
+export function sortPlaces(places: PlaceSummary[]): PlaceSummary[] {
+  return sortByKey(places, ({ avgRating, ratingCount }) =>
+    getRatingKey({ avgRating, ratingCount, externalRating: null }),
+  );
 }
