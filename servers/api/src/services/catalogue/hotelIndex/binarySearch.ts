@@ -1,0 +1,11 @@
+/** The first index below `length` at which `isReached` turns true, or `length` if it never does. */
+export function findFirstIndex(length: number, isReached: (index: number) => boolean): number {
+  let low = 0;
+  let high = length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (isReached(middle)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}

@@ -1,0 +1,75 @@
+import {
+  type BBox,
+  containsPosition,
+  type DisplayCurrency,
+  type HotelFilter,
+  isFullPriceRange,
+  matchesStars,
+  overlapsPriceRange,
+  type Position,
+  type SortOrder,
+} from '@nightpin/core';
+import FlatQueue from 'flatqueue';
+import { intersectsNode } from './boxQuery';
+import { isLeaf, type TreeNode } from './quadtree';
+import { createRanking } from './ranking';
+import type { CatalogueSnapshot } from './snapshot';
+import { TopRows } from './topRows';
+
+export interface TopRowsQuery {
+  bbox: BBox;
+  currency: DisplayCurrency;
+  filter: HotelFilter;
+  origin: Position;
+}
+
+/**
+ * The first `limit` matching rows in `order`, by best-first search: nodes are opened in the order
+ * of their lower bounds, and a node that cannot improve on the rows found so far stays closed.
+ */
+export function listTopRows(
+  snapshot: CatalogueSnapshot,
+  { bbox, currency, filter, origin }: TopRowsQuery,
+  order: SortOrder,
+  limit: number,
+): number[] {
+  const { table, tree } = snapshot;
+  const prices = snapshot.prices[currency];
+  const ranking = createRanking(order, table, prices, origin);
+  const acceptsAnyPrice = isFullPriceRange(filter);
+  const topRows = new TopRows(limit);
+  const queue = new FlatQueue<TreeNode>();
+
+  function enqueueNode(node: TreeNode): void {
+    const mayMatch =
+      intersectsNode(bbox, node) &&
+      (acceptsAnyPrice ||
+        overlapsPriceRange(prices.getLowestPrice(node), prices.getHighestPrice(node), filter));
+    if (!mayMatch) return;
+    const lowerBound = ranking.getLowerBound(node);
+    if (topRows.canAccept(lowerBound, node.positions.lowestId)) queue.push(node, lowerBound);
+  }
+
+  function scanLeaf(node: TreeNode): void {
+    for (let row = node.start; row < node.end; row++) {
+      if (!containsPosition(bbox, table.getPosition(row))) continue;
+      const key = ranking.getKey(row);
+      const id = table.getId(row);
+      const isAccepted =
+        topRows.canAccept(key, id) &&
+        (acceptsAnyPrice ||
+          overlapsPriceRange(prices.getMinPrice(row), prices.getMaxPrice(row), filter));
+      if (isAccepted) topRows.addRow(key, id, row);
+    }
+  }
+
+  tree.roots.filter(root => matchesStars(root.stars, filter)).forEach(enqueueNode);
+  while (queue.length > 0) {
+    const lowerBound = queue.peekValue() ?? Infinity;
+    const node = queue.pop();
+    if (!node || !topRows.canAccept(lowerBound, node.positions.lowestId)) continue;
+    if (isLeaf(node)) scanLeaf(node);
+    else node.children.forEach(enqueueNode);
+  }
+  return topRows.listRows();
+}
