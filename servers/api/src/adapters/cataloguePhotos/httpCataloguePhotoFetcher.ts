@@ -1,0 +1,45 @@
+import { MAX_PHOTO_BYTES } from '@nightpin/core';
+import type { CataloguePhotoFetcher } from './cataloguePhotoFetcher.types';
+import { isAllowedPhotoUrl } from './photoHosts';
+
+const DEFAULT_TIMEOUT_MS = 10_000;
+const MAX_REDIRECTS = 3;
+
+async function readBody(body: AsyncIterable<Uint8Array>): Promise<Buffer> {
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+  for await (const chunk of body) {
+    byteCount += chunk.length;
+    if (byteCount > MAX_PHOTO_BYTES) throw new Error(`Photo exceeds ${MAX_PHOTO_BYTES} bytes`);
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
+}
+
+/** `timeoutMs` covers the whole download, redirects included. */
+export function createHttpCataloguePhotoFetcher(
+  allowedHosts: readonly string[],
+  { timeoutMs = DEFAULT_TIMEOUT_MS } = {},
+): CataloguePhotoFetcher {
+  function isAllowed(url: string): boolean {
+    return isAllowedPhotoUrl(url, allowedHosts);
+  }
+
+  async function fetchPhoto(firstUrl: string): Promise<Buffer> {
+    const signal = AbortSignal.timeout(timeoutMs);
+    let url = firstUrl;
+    for (let redirectCount = 0; redirectCount <= MAX_REDIRECTS; redirectCount++) {
+      if (!isAllowed(url)) throw new Error(`${url} is not on a host in PHOTO_HOSTS`);
+      const response = await fetch(url, { signal, redirect: 'manual' });
+      if (response.ok && response.body) return readBody(response.body);
+
+      await response.body?.cancel();
+      const location = response.headers.get('location');
+      if (!location) throw new Error(`${url} replied with status ${response.status}`);
+      url = new URL(location, url).href;
+    }
+    throw new Error(`${firstUrl} redirects more than ${MAX_REDIRECTS} times`);
+  }
+
+  return { isAllowed, fetchPhoto };
+}
