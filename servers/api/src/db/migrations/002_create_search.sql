@@ -42,11 +42,12 @@ create index places_search_name on places (search_name) where not retired;
 create index places_search_terms on places
   using gin (list_search_terms(search_name, lat, lng)) where not retired;
 
--- The tables below are derived from the catalogue by `updateSearchIndex`.
+-- The tables below are derived from the catalogue by `updateSearchIndex`. Their keys are deferrable
+-- so that one statement can delete a row and insert its replacement.
 
 -- Cities and areas (countries, regions, counties, holiday areas).
 create table search_destinations (
-  id text collate "C" primary key,
+  id text collate "C" primary key deferrable,
   kind text not null,
   name text not null,
   country text not null,
@@ -70,7 +71,7 @@ create table search_names (
   destination_id text collate "C" not null,
   kind text not null,
   is_alternate boolean not null,
-  primary key (name, tier, destination_id)
+  primary key (name, tier, destination_id) deferrable
 );
 -- Returns the most prominent names under a prefix without reading the rest.
 create index search_names_tier_name on search_names (tier, name);
@@ -80,11 +81,11 @@ create table search_words (
   word text collate "C" not null,
   catalogue_table text collate "C" not null,
   frequency integer not null,
-  primary key (word, catalogue_table)
+  primary key (word, catalogue_table) deferrable
 );
 
 create table search_hotel_counts (
-  destination_id text collate "C" primary key,
+  destination_id text collate "C" primary key deferrable,
   hotel_count integer not null,
   -- Cities only: how far the city's hotels reach from its centre.
   radius_metres integer

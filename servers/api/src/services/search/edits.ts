@@ -1,0 +1,18 @@
+const LATIN_ALPHABET = 'abcdefghijklmnopqrstuvwxyz ';
+
+/** Lists every text that one deletion, transposition, substitution or insertion makes of `text`. */
+export function listSingleEdits(text: string): string[] {
+  const alphabet = new Set(LATIN_ALPHABET + text);
+  const edits = new Set<string>();
+  for (let index = 0; index <= text.length; index++) {
+    const [head, tail] = [text.slice(0, index), text.slice(index)];
+    edits.add(head + tail.slice(1));
+    edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    for (const character of alphabet) {
+      edits.add(head + character + tail.slice(1));
+      edits.add(head + character + tail);
+    }
+  }
+  edits.delete(text);
+  return [...edits];
+}

@@ -1,0 +1,59 @@
+import { getDistanceMetres, type Position } from '@nightpin/core';
+import type {
+  Destination,
+  DestinationMatch,
+} from '../../db/repositories/search/destinations.repository';
+import type { Venue } from '../../db/repositories/search/venues.repository';
+
+/** Scores are logarithmic: one point is worth ten times the population. */
+export interface Candidate {
+  target: Destination | Venue;
+  score: number;
+}
+
+export const MAX_SUGGESTIONS = 8;
+
+const INHABITANTS_PER_HOTEL = 1500;
+const COMPLETE_NAME_BONUS = 1.5;
+const COMPLETE_ALTERNATE_NAME_BONUS = 0.8;
+const PARTIAL_ALTERNATE_NAME_PENALTY = 2;
+const PARTIAL_AREA_NAME_PENALTY = 1;
+const VENUE_SCORES = { hotel: 1.5, place: 3.5 };
+const VENUE_CITY_WEIGHT = 0.03;
+const MAX_PROXIMITY_BONUS = 0.4;
+const HALF_PROXIMITY_METRES = 100_000;
+
+export function getPopularity({ prominence, hotelCount }: Destination): number {
+  return Math.log10(10 ** prominence + hotelCount * INHABITANTS_PER_HOTEL);
+}
+
+function scoreName({ kind, isComplete, isAlternate }: DestinationMatch): number {
+  if (isComplete) return isAlternate ? COMPLETE_ALTERNATE_NAME_BONUS : COMPLETE_NAME_BONUS;
+  const areaPenalty = kind === 'city' ? 0 : PARTIAL_AREA_NAME_PENALTY;
+  return -areaPenalty - (isAlternate ? PARTIAL_ALTERNATE_NAME_PENALTY : 0);
+}
+
+export function scoreDestination(match: DestinationMatch): Candidate {
+  return { target: match, score: getPopularity(match) + scoreName(match) };
+}
+
+/** Scores a venue by the share of its name that `typedText` covers. */
+export function scoreVenue(venue: Venue, typedText: string, bonus = 0): Candidate {
+  const coverage = Math.min(1, typedText.length / venue.searchName.length);
+  const score = VENUE_SCORES[venue.kind] + coverage + venue.cityProminence * VENUE_CITY_WEIGHT;
+  return { target: venue, score: score + bonus };
+}
+
+function scoreProximity(position: Position, near?: Position): number {
+  if (!near) return 0;
+  return MAX_PROXIMITY_BONUS / (1 + getDistanceMetres(position, near) / HALF_PROXIMITY_METRES);
+}
+
+/** Returns the best distinct targets, best first. */
+export function rankCandidates(candidates: Candidate[], near?: Position): Candidate['target'][] {
+  const sorted = candidates
+    .map(({ target, score }) => ({ target, score: score + scoreProximity(target, near) }))
+    .sort((a, b) => b.score - a.score || (a.target.id < b.target.id ? -1 : 1));
+  const targets = new Map(sorted.map(({ target }) => [`${target.kind} ${target.id}`, target]));
+  return [...targets.values()].slice(0, MAX_SUGGESTIONS);
+}
