@@ -10,7 +10,13 @@ import {
   PageQuerySchema,
   TimestampSchema,
 } from './common.schemas';
-import { AuthorSchema, ContentItemSchema, UserText } from './community.schemas';
+import {
+  AuthorSchema,
+  ContentItemSchema,
+  getPhotoImageSchema,
+  ImageFileSchema,
+  UserText,
+} from './community.schemas';
 import { HotelSummarySchema } from './hotel.schemas';
 
 const InterestsSchema = Type.Array(StringEnum(INTERESTS), {
@@ -83,8 +89,15 @@ export const deleteMeSchema = {
 
 export const uploadAvatarSchema = {
   ...getMeSchema,
-  summary: 'Set your avatar from the multipart part `file`',
+  summary: 'Set your avatar',
   consumes: ['multipart/form-data'],
+  body: Type.Object({ file: ImageFileSchema }),
+};
+
+export const getAvatarImageSchema = {
+  ...getPhotoImageSchema,
+  tags,
+  summary: "Get a member's avatar as a JPEG",
 };
 
 export const deleteAvatarSchema = { ...getMeSchema, summary: 'Remove your avatar' };

@@ -1,11 +1,12 @@
 import Type, { type Static, type TString } from 'typebox';
-import { TARGET_TYPES } from '../constants';
+import { ITEM_TYPES, TARGET_TYPES } from '../constants';
 import { TEXT_LIMITS, type TextField } from '../rules/text';
 import { Nullable, PageOf, StringEnum } from './builders';
 import {
   CursorSchema,
   IdParamsSchema,
   IdSchema,
+  ImageWidthQuerySchema,
   MediaPathSchema,
   NoContentSchema,
   TimestampSchema,
@@ -74,20 +75,22 @@ const NamedTargetSchema = Type.Object({ ...TargetSchema.properties, name: Type.S
 export type NamedTarget = Static<typeof NamedTargetSchema>;
 
 /** A review, photo or comment shown away from the hotel, city or place that it belongs to. */
-export const ContentItemSchema = Type.Union([
+export type ContentItem = { target: NamedTarget } & (
+  | { itemType: 'review'; review: Review }
+  | { itemType: 'photo'; photo: Photo }
+  | { itemType: 'comment'; comment: Comment }
+);
+
+// One object instead of a union, because the reply serializer would validate each branch in turn.
+export const ContentItemSchema = Type.Unsafe<ContentItem>(
   Type.Object({
-    itemType: Type.Literal('review'),
+    itemType: StringEnum(ITEM_TYPES, { description: 'Names the property that holds the item' }),
     target: NamedTargetSchema,
-    review: ReviewSchema,
+    review: Type.Optional(ReviewSchema),
+    photo: Type.Optional(PhotoSchema),
+    comment: Type.Optional(CommentSchema),
   }),
-  Type.Object({ itemType: Type.Literal('photo'), target: NamedTargetSchema, photo: PhotoSchema }),
-  Type.Object({
-    itemType: Type.Literal('comment'),
-    target: NamedTargetSchema,
-    comment: CommentSchema,
-  }),
-]);
-export type ContentItem = Static<typeof ContentItemSchema>;
+);
 
 export const CommunityRatingSchema = Type.Object({
   avgRating: Nullable(Type.Number({ description: 'Null without published reviews' })),
@@ -142,7 +145,11 @@ export const listPhotosSchema = {
   response: { 200: PageOf(PhotoSchema) },
 };
 
-/** The text parts of the multipart body; the image is the part named `file`. */
+export const ImageFileSchema = Type.Unsafe<Uint8Array>({
+  contentMediaType: 'application/octet-stream',
+  description: 'A JPEG or PNG file',
+});
+
 export const PhotoFieldsSchema = Type.Object({
   ...TargetSchema.properties,
   caption: Type.Optional(UserText('caption')),
@@ -159,7 +166,15 @@ export const uploadPhotoSchema = {
   tags,
   summary: 'Upload a JPEG or PNG photo',
   consumes: ['multipart/form-data'],
+  body: Type.Object({ ...PhotoFieldsSchema.properties, file: ImageFileSchema }),
   response: { 201: PhotoSchema },
+};
+
+export const getPhotoImageSchema = {
+  tags,
+  summary: "Get a traveller's photo as a JPEG; a hidden one only as its author or a moderator",
+  params: Type.Object({ fileId: Type.String() }),
+  querystring: ImageWidthQuerySchema,
 };
 
 export const updatePhotoSchema = {

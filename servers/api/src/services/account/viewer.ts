@@ -1,8 +1,11 @@
-import type { Role } from '@nightpin/core';
+import { ApiError, type Role } from '@nightpin/core';
 
 /** The signed-in member who makes a request. */
 export interface Viewer {
   id: string;
   role: Role;
-  suspended: boolean;
+}
+
+export function createUnauthorizedError(): ApiError {
+  return new ApiError('unauthorized', 'Please sign in to continue.');
 }

@@ -1,6 +1,8 @@
 import pLimit from 'p-limit';
 import sharp, { type ResizeOptions } from 'sharp';
 
+export type ImageSize = Pick<ResizeOptions, 'width' | 'height' | 'fit'>;
+
 export interface EncodedImage {
   data: Buffer;
   width: number;
@@ -19,10 +21,7 @@ sharp.concurrency(1);
 sharp.cache(false);
 
 /** Encodes an upright sRGB JPEG without metadata that fits `size`. It never enlarges. */
-export function resizeImage(
-  input: Buffer,
-  size: Pick<ResizeOptions, 'width' | 'height' | 'fit'>,
-): Promise<EncodedImage> {
+export function resizeImage(input: Uint8Array, size: ImageSize): Promise<EncodedImage> {
   return limitConcurrency(async () => {
     // Cameras write files with harmless warnings; truncated or corrupt data still fails.
     const { data, info } = await sharp(input, {

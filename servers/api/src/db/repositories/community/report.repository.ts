@@ -1,0 +1,60 @@
+import type { Pool } from 'pg';
+import type { Database } from '../../database';
+import type { RowRange } from '../../keyset';
+import { CONTENT_TABLES, NAMED_CONTENT_COLUMNS, type NamedContentRow } from './contentRow';
+
+export type ReportedItemRow = NamedContentRow & {
+  firstReportedAt: Date;
+  authorSuspended: boolean;
+  reasons: string[];
+};
+
+/** Returns false if the reporter has reported the item before. */
+export async function insertReport(
+  db: Database,
+  report: { itemId: string; reporterId: string; reason: string },
+): Promise<boolean> {
+  const inserted = await db
+    .insertInto('reports')
+    .values(report)
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return inserted !== undefined;
+}
+
+/** Leaves out deleted accounts, or one person could hide an item by signing up three times. */
+export async function countOpenReporters(db: Database, itemId: string): Promise<number> {
+  const { reporterCount } = await db
+    .selectFrom('reports')
+    .select(eb => eb.fn.count('reporterId').as('reporterCount'))
+    .where('itemId', '=', itemId)
+    .where('state', '=', 'open')
+    .executeTakeFirstOrThrow();
+  return Number(reporterCount);
+}
+
+export async function resolveReports(db: Database, itemId: string): Promise<void> {
+  await db.updateTable('reports').set({ state: 'resolved' }).where('itemId', '=', itemId).execute();
+}
+
+export async function listReportedItemRows(
+  pool: Pool,
+  { after, limit }: RowRange,
+): Promise<ReportedItemRow[]> {
+  const { rows } = await pool.query<ReportedItemRow>({
+    name: `list_reported_items_${limit}`,
+    text: `select ${NAMED_CONTENT_COLUMNS},
+             item.first_reported_at as "firstReportedAt",
+             author.suspended_at is not null as "authorSuspended",
+             to_json(array(
+               select reason from reports where item_id = item.id and state = 'open' order by id
+             )) as reasons
+           from ${CONTENT_TABLES}
+           where item.first_reported_at is not null and item.status <> 'deleted'
+             and (item.first_reported_at, item.id) > ($1, $2)
+           order by item.first_reported_at, item.id limit ${limit}`,
+    values: [after?.timestamp ?? '-infinity', after?.id ?? 0],
+  });
+  return rows;
+}

@@ -1,0 +1,32 @@
+import {
+  createCommentSchema,
+  deleteCommentSchema,
+  listCommentsSchema,
+  updateCommentSchema,
+} from '@nightpin/core/schemas';
+import { requireViewer } from '../../plugins/authentication.plugin';
+import type { CommunityServices } from '../../services/community';
+import type { App } from '../routes.types';
+
+const config = { access: 'member' } as const;
+
+export function registerCommentRoutes(app: App, { lists, comments }: CommunityServices): void {
+  app.get('/comments', { schema: listCommentsSchema }, ({ viewer, query }) =>
+    lists.listComments(viewer, query.reviewId, query.cursor),
+  );
+
+  app.post('/comments', { schema: createCommentSchema, config }, (request, reply) => {
+    const { reviewId, body } = request.body;
+    reply.status(201);
+    return comments.createComment(requireViewer(request), reviewId, body);
+  });
+
+  app.patch('/comments/:id', { schema: updateCommentSchema, config }, request =>
+    comments.updateComment(requireViewer(request), request.params.id, request.body.body),
+  );
+
+  app.delete('/comments/:id', { schema: deleteCommentSchema, config }, async (request, reply) => {
+    await comments.deleteComment(requireViewer(request), request.params.id);
+    reply.status(204);
+  });
+}

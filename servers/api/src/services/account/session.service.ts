@@ -1,0 +1,81 @@
+import { ApiError, type Session } from '@nightpin/core';
+import {
+  deleteSession,
+  extendSession,
+  findSession,
+  insertSession,
+} from '../../db/repositories/account/session.repository';
+import { claimCodeAttempt, deleteCode } from '../../db/repositories/account/signInCode.repository';
+import { findOrCreateUser } from '../../db/repositories/account/user.repository';
+import type { Dependencies } from '../../dependencies';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '../time';
+import { type AddressFields, parseAddress } from './address';
+import { generateToken, hashCode, hashToken } from './credentials';
+import { mapUser } from './user.mapper';
+import type { Viewer } from './viewer';
+
+export interface SessionService {
+  createSession: (fields: AddressFields & { code: string }) => Promise<Session>;
+  /** Returns null for an unknown or expired token, and extends the session of a valid one. */
+  authenticateToken: (token: string) => Promise<Viewer | null>;
+  endSession: (token: string) => Promise<void>;
+}
+
+const MAX_CODE_ATTEMPTS = 5;
+const IDLE_TIMEOUT_MS = 30 * DAY_MS;
+/** Spares most requests a write. */
+const MIN_EXTENSION_MS = MINUTE_MS;
+
+function createInvalidCodeError(): ApiError {
+  return new ApiError(
+    'invalid_input',
+    'That code is wrong or has expired. Check it or ask for a new one.',
+  );
+}
+
+export function createSessionService({
+  db,
+  pool,
+  clock,
+}: Pick<Dependencies, 'db' | 'pool' | 'clock'>): SessionService {
+  return {
+    async createSession({ code, ...fields }) {
+      const address = parseAddress(fields).value;
+      const now = clock.getNow();
+      const isAllowed = await claimCodeAttempt(db, {
+        address,
+        maxAttempts: MAX_CODE_ATTEMPTS,
+        now,
+      });
+      if (!isAllowed) throw createInvalidCodeError();
+      const codeHash = await hashCode(code.replace(/\s/g, ''), address);
+
+      return db.transaction().execute(async transaction => {
+        if (!(await deleteCode(transaction, address, codeHash))) throw createInvalidCodeError();
+        const user = await findOrCreateUser(transaction, address, now);
+        const token = generateToken();
+        await insertSession(transaction, {
+          tokenHash: hashToken(token),
+          userId: user.id,
+          expiresAt: addMilliseconds(now, IDLE_TIMEOUT_MS),
+        });
+        return { token, user: mapUser(user) };
+      });
+    },
+
+    async authenticateToken(token) {
+      const tokenHash = hashToken(token);
+      const session = await findSession(pool, tokenHash);
+      const now = clock.getNow();
+      if (!session || session.expiresAt <= now) return null;
+
+      const expiresAt = addMilliseconds(now, IDLE_TIMEOUT_MS);
+      if (expiresAt >= addMilliseconds(session.expiresAt, MIN_EXTENSION_MS)) {
+        await extendSession(db, tokenHash, expiresAt);
+      }
+      return { id: session.userId, role: session.role };
+    },
+
+    endSession: token => deleteSession(db, hashToken(token)),
+  };
+}

@@ -1,0 +1,63 @@
+import { ApiError, type ModerationEntry, type Page } from '@nightpin/core';
+import { lockItem, updateItem } from '../../db/repositories/community/contentItem.repository';
+import {
+  listReportedItemRows,
+  type ReportedItemRow,
+  resolveReports,
+} from '../../db/repositories/community/report.repository';
+import type { Dependencies } from '../../dependencies';
+import { runMemberTransaction } from '../account/memberTransaction';
+import type { Viewer } from '../account/viewer';
+import { createPage, getRowRange, mapPage } from '../paging';
+import { mapContentItem } from './content.mapper';
+
+/** The id of a queue entry is the id of its item. */
+export interface ModerationService {
+  listQueue: (cursor?: string) => Promise<Page<ModerationEntry>>;
+  hideItem: (moderator: Viewer, id: string) => Promise<void>;
+  dismissReports: (moderator: Viewer, id: string) => Promise<void>;
+}
+
+function mapEntry(row: ReportedItemRow): ModerationEntry {
+  return {
+    id: row.id,
+    itemType: row.itemType,
+    itemId: row.id,
+    item: mapContentItem(row),
+    reasons: row.reasons,
+    reportCount: row.reasons.length,
+    firstReportedAt: row.firstReportedAt.toISOString(),
+    authorSuspended: row.authorSuspended,
+  };
+}
+
+export function createModerationService({
+  db,
+  pool,
+}: Pick<Dependencies, 'db' | 'pool'>): ModerationService {
+  function resolveEntry(
+    moderator: Viewer,
+    id: string,
+    status: 'published' | 'hidden',
+  ): Promise<void> {
+    return runMemberTransaction(db, moderator, async transaction => {
+      const item = await lockItem(transaction, id);
+      if (!item?.firstReportedAt) {
+        throw new ApiError('not_found', 'This item is no longer in the queue.');
+      }
+      await resolveReports(transaction, id);
+      await updateItem(transaction, id, { status, firstReportedAt: null });
+    });
+  }
+
+  return {
+    async listQueue(cursor) {
+      const range = getRowRange(cursor);
+      const rows = await listReportedItemRows(pool, range);
+      const page = createPage(rows, range, row => ({ timestamp: row.firstReportedAt, id: row.id }));
+      return mapPage(page, mapEntry);
+    },
+    hideItem: (moderator, id) => resolveEntry(moderator, id, 'hidden'),
+    dismissReports: (moderator, id) => resolveEntry(moderator, id, 'published'),
+  };
+}
