@@ -1,32 +1,8 @@
-import { ApiError, DEFAULT_FILTER, type HotelFilter } from '@nightpin/core';
-import { getHotelSchema, searchHotelsSchema } from '@nightpin/core/schemas';
-import type { CatalogueServices } from '../../services/catalogue';
-import { parseBBox, parsePosition } from '../queryParameters';
+import { getHotelSchema } from '@nightpin/core/schemas';
+import type { HotelService } from '../../services/catalogue/hotel.service';
 import type { App } from '../routes.types';
 
-function parseFilter(query: { priceMin?: number; priceMax?: number; stars?: string }): HotelFilter {
-  const { priceMin = DEFAULT_FILTER.priceMin, priceMax = DEFAULT_FILTER.priceMax, stars } = query;
-  if (priceMin > priceMax)
-    throw new ApiError('invalid_input', 'priceMin must be at most priceMax.');
-  return { priceMin, priceMax, stars: stars ? stars.split(',').map(Number) : [] };
-}
-
-export function registerHotelRoutes(
-  app: App,
-  { mapSearch, hotels }: Pick<CatalogueServices, 'mapSearch' | 'hotels'>,
-): void {
-  app.get('/hotels', { schema: searchHotelsSchema }, ({ query }) =>
-    mapSearch.searchHotels({
-      query: query.q?.trim(),
-      around: query.around ? parsePosition('around', query.around) : undefined,
-      aspect: query.aspect,
-      bbox: query.bbox ? parseBBox(query.bbox) : undefined,
-      near: query.near ? parsePosition('near', query.near) : undefined,
-      currency: query.currency,
-      filter: parseFilter(query),
-    }),
-  );
-
+export function registerHotelRoutes(app: App, hotels: HotelService): void {
   app.get('/hotels/:id', { schema: getHotelSchema }, ({ params, query, viewer }) =>
     hotels.getHotel(params.id, query.currency, viewer),
   );

@@ -52,6 +52,7 @@ export async function createHotelIndex({
       await applyRatingChanges(snapshot, await listRatingChanges(pool, snapshot.state, state));
       snapshot.state = state;
     } else {
+      logger.info('reloading the catalogue');
       snapshot = await loadCurrentSnapshot(signal);
       const { version } = snapshot.state;
       logger.info({ version, hotelCount: snapshot.table.rowCount }, 'catalogue reloaded');
