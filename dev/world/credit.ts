@@ -1,0 +1,2 @@
+export const SAMPLE_CREDIT =
+  'Nightpin sample data: the hotels, restaurants and reviews are made up';

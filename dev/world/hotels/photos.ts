@@ -1,0 +1,23 @@
+import type { Facility } from '@nightpin/core';
+import { createIllustrationUrl, type Subject } from '../illustrations/illustrationUrl';
+import type { Random } from '../random';
+import type { HotelProfile } from './hotelProfile';
+
+export function generatePhotoUrls(
+  random: Random,
+  { country, destination, stars }: HotelProfile,
+  facilities: Facility[],
+): string[] {
+  const subjects: Subject[] = ['facade', 'room', 'view'];
+  if (facilities.includes('pool')) subjects.push('pool');
+  if (stars >= 4) subjects.push('lobby');
+  if (stars >= 3 && facilities.includes('breakfast')) subjects.push('breakfast');
+
+  const cover = random.nextBoolean(0.3) ? 'facade' : random.pickOne(subjects);
+  const { landscape } = destination;
+  const { architecture } = country.culture;
+  const seed = random.nextInteger(0, 99_999);
+  return [cover, ...subjects.filter(subject => subject !== cover)].map(subject =>
+    createIllustrationUrl({ subject, landscape, architecture, seed }),
+  );
+}

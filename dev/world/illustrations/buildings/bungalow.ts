@@ -1,0 +1,62 @@
+import { darken, lighten, SHADOW, WHITE } from '../colors';
+import type { Scene } from '../scene';
+import {
+  addMirrorImage,
+  drawRow,
+  ellipse,
+  type Markup,
+  path,
+  placeAt,
+  rect,
+  stroke,
+  traceBox,
+} from '../svg';
+import { drawDoor, drawRailing, pickGlassColor } from './elements';
+
+const ROOF_OUTLINES = [
+  'M-236-176Q-90-250 0-380Q90-250 236-176q-236 26-472 0z',
+  'M-236-176l130-96l46-96h120l46 96l130 96q-236 26-472 0z',
+  'M-226-172Q-190-350 0-376Q190-350 226-172q-226 18-452 0z',
+];
+
+function drawBungalow(scene: Scene, roofOutline: string, thatchColor: string): Markup {
+  const { tint, decor } = scene;
+  const woodColor = tint(decor.wood);
+  return [
+    ellipse(0, 4, 240, 16, SHADOW),
+    drawRow(6, 76, x => rect(x - 6, -40, 12, 44, darken(woodColor, 0.4))),
+    rect(-170, -190, 340, 146, woodColor),
+    addMirrorImage([
+      rect(74, -150, 76, 88, pickGlassColor(scene)),
+      path('M150-150h-34q6 56 26 88h8z', tint(WHITE)),
+    ]),
+    placeAt(
+      0,
+      -48,
+      1,
+      drawDoor(scene, traceBox({ x: -50, y: -106, width: 100, height: 106 }), 106),
+    ),
+    rect(-170, -180, 340, 32, SHADOW),
+    path(roofOutline, thatchColor),
+    drawRow(11, 36, x => stroke(`M${x * 0.14}-330L${x}-180`, SHADOW, 3)),
+    stroke('M-226-175q226 22 452 0', lighten(thatchColor, 0.2), 10),
+    rect(-214, -50, 428, 14, lighten(woodColor, 0.25), 3),
+    addMirrorImage([
+      drawRailing(scene, 140, -52, 140, WHITE),
+      rect(112, -78, 40, 36, tint(decor.primary), 3),
+    ]),
+  ];
+}
+
+/** A thatched pavilion on stilts, between two more distant ones. */
+export function drawBungalows(scene: Scene): Markup {
+  const { random, tint } = scene;
+  const roofOutline = random.pickOne(ROOF_OUTLINES);
+  const thatchColor = tint(random.pickOne(['#d9ac62', '#b98a52', '#8a6547', '#c2653f']));
+  return [
+    addMirrorImage(
+      placeAt(random.nextFloat(330, 400), -56, 0.56, drawBungalow(scene, roofOutline, thatchColor)),
+    ),
+    placeAt(0, 0, 1.15, drawBungalow(scene, roofOutline, thatchColor)),
+  ];
+}

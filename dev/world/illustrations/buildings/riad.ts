@@ -1,0 +1,73 @@
+import { createArray } from '../../lists';
+import { BRASS, darken, lighten, mixColors, SHADOW, WHITE } from '../colors';
+import type { Scene } from '../scene';
+import {
+  addMirrorImage,
+  drawRow,
+  type Markup,
+  path,
+  placeAt,
+  rect,
+  stroke,
+  tracePointedArch,
+} from '../svg';
+import { drawDoor, drawHotelSign, pickGlassColor } from './elements';
+
+const FLOOR_HEIGHT = 124;
+
+function drawDome({ tint }: Scene, color: string): Markup {
+  return [
+    stroke('M0-150v-30', tint(BRASS), 5),
+    path('M-84 0C-124-84-30-110 0-156C30-110 124-84 84 0z', color),
+    path('M40 0C70-70 16-110 0-156C30-110 124-84 84 0z', SHADOW),
+  ];
+}
+
+function drawCrenellatedWall(
+  { tint, decor }: Scene,
+  width: number,
+  height: number,
+  color: string,
+): Markup {
+  const merlonCount = Math.floor(width / 30);
+  return [
+    rect(-width / 2, -height, width, height, color),
+    rect(-width / 2, -height + 12, width, 22, tint(decor.primary)),
+    drawRow(merlonCount, width / merlonCount, x => [
+      path(`M${x - 11} ${-height + 1}v-10l11-12l11 12v10z`, color),
+      path(`M${x} ${-height + 15}l8 8l-8 8l-8-8z`, tint(WHITE)),
+    ]),
+  ];
+}
+
+export function drawRiad(scene: Scene): Markup {
+  const { random, tint, decor } = scene;
+  const floorCount = random.nextInteger(2, 3);
+  const bayCount = random.pickOne([6, 8]);
+  const width = bayCount * 88 + 20;
+  const height = floorCount * FLOOR_HEIGHT + 44;
+  const wallColor = tint(mixColors(decor.exterior, '#eaa877', 0.35));
+  const domeColor = tint(random.pickOne([decor.primary, BRASS, WHITE]));
+  return [
+    placeAt(0, -height - 44, floorCount === 2 ? 1.1 : 0.8, drawDome(scene, domeColor)),
+    random.nextBoolean() &&
+      addMirrorImage(placeAt(width / 2 - 60, -height, 0.55, drawDome(scene, domeColor))),
+    drawCrenellatedWall(scene, width, height, darken(wallColor, 0.07)),
+    createArray(floorCount, floor =>
+      drawRow(bayCount, 88, x => {
+        const outline = tracePointedArch({
+          x: x - 24,
+          y: -floor * FLOOR_HEIGHT - 110,
+          width: 48,
+          height: 88,
+        });
+        return [path(outline, pickGlassColor(scene)), stroke(outline, lighten(wallColor, 0.5), 6)];
+      }),
+    ),
+    drawCrenellatedWall(scene, 196, height + 44, lighten(wallColor, 0.12)),
+    path(tracePointedArch({ x: -78, y: -226, width: 156, height: 226 }), tint(decor.primary)),
+    stroke(tracePointedArch({ x: -66, y: -208, width: 132, height: 208 }), tint(WHITE), 3),
+    drawDoor(scene, tracePointedArch({ x: -50, y: -180, width: 100, height: 180 }), 180),
+    placeAt(0, -262, 0.9, drawHotelSign(scene)),
+  ];
+}

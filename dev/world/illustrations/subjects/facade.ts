@@ -1,0 +1,104 @@
+import type { Architecture } from '../../geography/cultures';
+import { drawBungalows } from '../buildings/bungalow';
+import { drawChalet } from '../buildings/chalet';
+import { drawRiad } from '../buildings/riad';
+import { drawRyokan } from '../buildings/ryokan';
+import { drawTower } from '../buildings/tower';
+import { drawTownhouse } from '../buildings/townhouse';
+import { drawVilla } from '../buildings/villa';
+import { lighten, SAND, SHADOW } from '../colors';
+import { drawBackdrop, drawHill } from '../parts/backdrop';
+import { drawStreetLamp } from '../parts/outdoorFurniture';
+import { drawShrub, drawTree } from '../parts/plants';
+import type { Scene } from '../scene';
+import {
+  addMirrorImage,
+  CANVAS_HEIGHT,
+  CANVAS_WIDTH,
+  gradientBand,
+  type Markup,
+  path,
+  placeAt,
+  rect,
+  stroke,
+} from '../svg';
+
+type DrawBuilding = (scene: Scene) => Markup;
+
+const GROUND_Y = 712;
+
+const CITY_BUILDINGS: Record<Architecture, DrawBuilding[]> = {
+  classic: [drawTownhouse, drawTownhouse, drawTownhouse, drawTower],
+  modern: [drawTower, drawTower, drawTownhouse],
+  mediterranean: [drawVilla, drawVilla, drawTownhouse],
+  arabesque: [drawRiad, drawRiad, drawTower],
+  japanese: [drawRyokan, drawTower],
+  tropical: [drawTower, drawVilla],
+};
+
+const RURAL_BUILDINGS: Record<Architecture, DrawBuilding[]> = {
+  classic: [drawTownhouse, drawChalet],
+  modern: [drawTower, drawVilla],
+  mediterranean: [drawVilla],
+  arabesque: [drawRiad],
+  japanese: [drawRyokan],
+  tropical: [drawBungalows, drawBungalows, drawVilla],
+};
+
+function pickBuilding({ random, landscape, architecture }: Scene): DrawBuilding {
+  if (landscape === 'mountain') return drawChalet;
+  return random.pickOne((landscape === 'city' ? CITY_BUILDINGS : RURAL_BUILDINGS)[architecture]);
+}
+
+function drawGround(scene: Scene): Markup {
+  const { landscape, tint } = scene;
+  if (landscape === 'city') {
+    return [
+      gradientBand(660, 760, [tint('#c9bcae'), tint('#e9dfd0')]),
+      rect(0, 756, CANVAS_WIDTH, 44, tint('#5b6078')),
+      rect(0, 752, CANVAS_WIDTH, 9, tint('#f4eee4')),
+    ];
+  }
+  return [
+    drawHill(scene, 630, 14, tint(landscape === 'beach' ? SAND : '#7dba5f')),
+    drawHill(scene, 740, 14, tint(landscape === 'beach' ? '#efd3a0' : '#62a656')),
+    path(`M550 ${GROUND_Y}h100L740 ${CANVAS_HEIGHT}H460z`, tint('#f7ecd6')),
+  ];
+}
+
+function drawOverwaterFacade(scene: Scene): Markup {
+  return [
+    drawBackdrop(scene, 470),
+    placeAt(CANVAS_WIDTH / 2, 650, 1, [
+      drawBungalows(scene),
+      path('M-54-44H54L150 150H-150z', lighten(scene.tint(scene.decor.wood), 0.3)),
+      stroke('M-64-22H64M-78 6H78M-96 42H96M-118 88H118', SHADOW, 3),
+    ]),
+  ];
+}
+
+export function drawFacade(scene: Scene): Markup {
+  const { random, landscape } = scene;
+  if (landscape === 'lagoon') return drawOverwaterFacade(scene);
+  const isInCity = landscape === 'city';
+  return [
+    drawBackdrop(scene, isInCity ? 660 : 520),
+    drawGround(scene),
+    placeAt(CANVAS_WIDTH / 2, GROUND_Y, 1, [
+      placeAt(0, 0, random.nextFloat(0.96, 1.08), pickBuilding(scene)(scene)),
+      [-1, 1].map(side =>
+        placeAt(
+          side * random.nextFloat(400, 510),
+          24,
+          random.nextFloat(0.95, 1.3),
+          drawTree(scene),
+        ),
+      ),
+      addMirrorImage(
+        isInCity
+          ? placeAt(random.nextFloat(250, 350), 32, 0.9, drawStreetLamp(scene))
+          : [170, 330].map(x => placeAt(x, 26, random.nextFloat(0.6, 0.95), drawShrub(scene))),
+      ),
+    ]),
+  ];
+}
