@@ -6,12 +6,6 @@ interface SmtpOptions {
   from: string;
 }
 
-interface SmtpError {
-  code?: string;
-  command?: string;
-  responseCode?: number;
-}
-
 const TIMEOUT_MS = 10_000;
 
 export function createSmtpMailSender({ url, from }: SmtpOptions): MailSender {
@@ -25,11 +19,7 @@ export function createSmtpMailSender({ url, from }: SmtpOptions): MailSender {
 
   return {
     async sendMail(message) {
-      await transport.sendMail({ from, ...message }).catch((error: SmtpError) => {
-        // The original message can quote the recipient, who must stay out of the log.
-        const details = [error.code, error.command, error.responseCode].filter(Boolean);
-        throw new Error(`SMTP delivery failed (${details.join(', ')})`);
-      });
+      await transport.sendMail({ from, ...message });
     },
   };
 }

@@ -26,7 +26,7 @@ export async function runMemberTransaction<Result>(
         return work(transaction, member);
       });
     } catch (error) {
-      // Cascading deletes lock other members' rows in no fixed order.
+      // Blocks and cascading deletes lock other members' rows in no fixed order.
       const isDeadlock = error instanceof pg.DatabaseError && error.code === DEADLOCK_DETECTED;
       if (!isDeadlock || attempt === MAX_ATTEMPTS) throw error;
     }

@@ -1,5 +1,5 @@
 import type { Role } from '@nightpin/core';
-import type { Selectable, Updateable } from 'kysely';
+import { type Selectable, sql, type Updateable } from 'kysely';
 import type { Database } from '../../database';
 import { type RowRange, selectNewestFirst } from '../../keyset';
 import type { UsersTable } from '../../tables/community.tables';
@@ -55,6 +55,8 @@ export async function updateUserRole(db: Database, address: string, role: Role):
 
 /** Cascades to the user's sessions, favourites, blocks and content. */
 export async function deleteUser(db: Database, id: string): Promise<void> {
+  // One at a time, because the cascades of members who commented on each other would deadlock.
+  await sql`select pg_advisory_xact_lock(hashtext('delete_user'))`.execute(db);
   await db.deleteFrom('users').where('id', '=', id).execute();
 }
 
