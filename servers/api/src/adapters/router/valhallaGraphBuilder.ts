@@ -16,7 +16,7 @@ const BINARY_DIRECTORY = join(
 
 /** Each stage of a build, with the text that Valhalla logs when it starts. */
 const STAGES = [
-  { logText: 'Parsing files...', description: 'Reading country borders' },
+  { logText: 'Parsing files:', description: 'Reading country borders' },
   { logText: 'Parsing files for ways', description: 'Reading roads' },
   { logText: 'Creating graph edges', description: 'Building the graph' },
   { logText: 'Enhancing local graph', description: 'Classifying junctions' },
