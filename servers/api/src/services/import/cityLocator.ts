@@ -1,14 +1,18 @@
 import type { Position } from '@nightpin/core';
 import type { Database } from '../../db/database';
 import {
-  listLocatedCities,
   type LocatedCity,
+  readLocatedCities,
 } from '../../db/repositories/import/cityLookup.repository';
 import { createPositionGrid } from './positionGrid';
+import { foldName } from './values/text';
 
 export interface CityLocator {
-  /** The city that a traveller would name for `position`, or null if none is near. */
-  findCityId: (position: Position) => string | null;
+  /**
+   * The city that a traveller would name for `position`, or null if none is within 100 km.
+   * A nearby city called `cityName` wins; otherwise the nearest in proportion to its size does.
+   */
+  findCityId: (position: Position, cityName?: string | null) => string | null;
 }
 
 /** GeoNames' codes for a section of a city, and for historical, abandoned and destroyed places. */
@@ -40,17 +44,28 @@ function excludeDistricts(cities: LocatedCity[]): LocatedCity[] {
   return cities.filter(city => !districts.has(city));
 }
 
-export async function loadCityLocator(db: Database): Promise<CityLocator> {
-  const cities = await listLocatedCities(db);
-  const grid = createPositionGrid(
-    excludeDistricts(cities.filter(city => !EXCLUDED_FEATURE_CODES.has(city.featureCode))),
-  );
+/** Returns the cities with their names folded for comparison. */
+async function loadCities(db: Database): Promise<LocatedCity[]> {
+  const cities: LocatedCity[] = [];
+  for await (const page of readLocatedCities(db)) {
+    for (const city of page) {
+      if (EXCLUDED_FEATURE_CODES.has(city.featureCode)) continue;
+      cities.push({ ...city, name: foldName(city.name) });
+    }
+  }
+  return cities;
+}
 
-  function findWithin(position: Position, radiusMetres: number): string | null {
+export async function loadCityLocator(db: Database): Promise<CityLocator> {
+  const grid = createPositionGrid(excludeDistricts(await loadCities(db)));
+
+  function findWithin(position: Position, radiusMetres: number, name?: string): string | null {
     let bestId: string | null = null;
     let bestScore = Infinity;
     grid.visitWithin(position, radiusMetres, (city, distanceMetres) => {
-      const score = distanceMetres / getRadiusMetres(city);
+      // The score of a city with the given name is negative, and so below all others.
+      const score =
+        city.name === name ? distanceMetres - radiusMetres : distanceMetres / getRadiusMetres(city);
       if (score >= bestScore) return;
       bestId = city.id;
       bestScore = score;
@@ -59,8 +74,12 @@ export async function loadCityLocator(db: Database): Promise<CityLocator> {
   }
 
   return {
-    findCityId: position =>
-      findWithin(position, SEARCH_RADIUS_METRES) ??
-      findWithin(position, REMOTE_SEARCH_RADIUS_METRES),
+    findCityId(position, cityName) {
+      const name = cityName ? foldName(cityName) : undefined;
+      return (
+        findWithin(position, SEARCH_RADIUS_METRES, name) ??
+        findWithin(position, REMOTE_SEARCH_RADIUS_METRES, name)
+      );
+    },
   };
 }

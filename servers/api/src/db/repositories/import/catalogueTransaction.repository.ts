@@ -22,14 +22,14 @@ function bindDatabase(client: pg.PoolClient): Database {
 export async function runCatalogueTransaction<Result>(
   pool: pg.Pool,
   change: (transaction: CatalogueTransaction) => Promise<Result>,
-  { dryRun = false } = {},
 ): Promise<Result> {
   const client = await pool.connect();
   try {
     await client.query('begin');
     await client.query("select pg_advisory_xact_lock(hashtext('catalogue import'))");
+    await client.query("set local work_mem = '64MB'; set local gin_pending_list_limit = '64MB'");
     const result = await change({ db: bindDatabase(client), client });
-    await client.query(dryRun ? 'rollback' : 'commit');
+    await client.query('commit');
     return result;
   } finally {
     // Closing the connection rolls back a failed transaction, even in the middle of a COPY.

@@ -10,10 +10,20 @@ export interface LocatedCity extends Position {
   population: number;
 }
 
-export function listLocatedCities(db: Database): Promise<LocatedCity[]> {
-  return db
-    .selectFrom('cities')
-    .select(['id', 'name', 'country', 'regionCode', 'featureCode', 'population', 'lat', 'lng'])
-    .orderBy('id')
-    .execute();
+const PAGE_SIZE = 5_000;
+
+/** Reads in pages, so that the driver's copies of the rows do not accumulate. */
+export async function* readLocatedCities(db: Database): AsyncGenerator<LocatedCity[]> {
+  let lastId: string | undefined = '0';
+  while (lastId) {
+    const page: LocatedCity[] = await db
+      .selectFrom('cities')
+      .select(['id', 'name', 'country', 'regionCode', 'featureCode', 'population', 'lat', 'lng'])
+      .where('id', '>', lastId)
+      .orderBy('id')
+      .limit(PAGE_SIZE)
+      .execute();
+    yield page;
+    lastId = page.at(-1)?.id;
+  }
 }

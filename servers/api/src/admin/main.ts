@@ -1,0 +1,4 @@
+import { runMain } from '../operatorError';
+import { createAdminProgram } from './program';
+
+await runMain(() => createAdminProgram().parseAsync());

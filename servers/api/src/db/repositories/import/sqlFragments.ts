@@ -1,0 +1,17 @@
+import { type RawBuilder, sql } from 'kysely';
+
+// Import queries call the staging table `staged` and the catalogue table `stored`.
+
+export type Fragment = RawBuilder<unknown>;
+
+/** In a flat projection, which is accurate over tens of kilometres. */
+export const DISTANCE_METRES = sql`111195 * sqrt(
+  (stored.lat - staged.lat) ^ 2 + ((stored.lng - staged.lng) * cosd(staged.lat)) ^ 2)`;
+
+export function listColumns(columns: readonly string[], alias?: 'staged' | 'stored'): Fragment {
+  return sql.join(columns.map(column => sql.ref(alias ? `${alias}.${column}` : column)));
+}
+
+export function matchColumns(columns: readonly string[]): Fragment {
+  return sql`(${listColumns(columns, 'stored')}) = (${listColumns(columns, 'staged')})`;
+}

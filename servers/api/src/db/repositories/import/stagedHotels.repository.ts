@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database';
+import { SOURCE_KEY } from './mergeTarget';
+import { matchColumns } from './sqlFragments';
+
+const MAX_PHOTO_ORIGINS = 100;
+
+/** Copies the end of the rate range that the file lacks, unless the file's end contradicts it. */
+export async function keepStoredRate(db: Database, column: 'minRate' | 'maxRate'): Promise<void> {
+  const storedRate = sql.ref(`stored.${column}`);
+  await sql`
+    update staged set ${sql.ref(column)} = ${storedRate} from hotels as stored
+    where ${matchColumns([...SOURCE_KEY, 'currency'])}
+      and coalesce(staged.min_rate, ${storedRate}) <= coalesce(staged.max_rate, ${storedRate})
+  `.execute(db);
+}
+
+/** The most used origins first. */
+export async function listStagedPhotoOrigins(db: Database): Promise<string[]> {
+  const { rows } = await sql<{ origin: string }>`
+    select split_part(url, '/', 1) || '//' || split_part(url, '/', 3) as origin
+    from staged, unnest(photo_urls) as url
+    group by origin order by count(*) desc, origin limit ${MAX_PHOTO_ORIGINS}
+  `.execute(db);
+  return rows.map(row => row.origin);
+}
+
+export async function listUnconvertibleCurrencies(db: Database): Promise<string[]> {
+  const { rows } = await sql<{ currency: string }>`
+    select distinct currency from staged
+    where currency <> 'USD' and currency not in (select currency from exchange_rates)
+  `.execute(db);
+  return rows.map(row => row.currency).sort();
+}

@@ -1,0 +1,69 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database';
+import type { CatalogueTransaction } from './catalogueTransaction.repository';
+import { copyRows, type RowBatches } from './copy.repository';
+import type { MergeTarget } from './mergeTarget';
+import { type Fragment, listColumns } from './sqlFragments';
+
+export interface RejectedRows {
+  count: number;
+  /** The first `MAX_RETURNED_REJECTIONS`. */
+  items: { recordNumber: number; reason: string }[];
+}
+
+const MAX_RETURNED_REJECTIONS = 1_000;
+
+/** Creates the temporary table `staged` and fills it. Each row also needs a `recordNumber`. */
+export async function loadStagingTable(
+  { db, client }: CatalogueTransaction,
+  { table, keyColumns, columns, lookupColumns = [] }: MergeTarget,
+  batches: RowBatches,
+): Promise<void> {
+  const tableColumns = [...keyColumns, ...columns];
+  const selections = [
+    listColumns(tableColumns),
+    ...lookupColumns.map(column => sql`null::text as ${sql.ref(column)}`),
+  ];
+  await sql`
+    create temporary table staged on commit drop as
+    select 0 as record_number, ${sql.join(selections)} from ${sql.table(table)} with no data
+  `.execute(db);
+  await copyRows(client, 'staged', ['recordNumber', ...tableColumns, ...lookupColumns], batches);
+  await sql`analyze staged (record_number, ${listColumns(keyColumns)})`.execute(db);
+}
+
+/** Deletes the staged rows that `query` selects by `record_number`, each with a `reason`. */
+export async function rejectStagedRows(db: Database, query: Fragment): Promise<RejectedRows> {
+  const { rows } = await sql<{ recordNumber: number; reason: string; totalCount: number }>`
+    with rejected as (
+      delete from staged using (${query}) as selected
+      where staged.record_number = selected.record_number
+      returning selected.record_number, selected.reason
+    )
+    select *, (count(*) over ())::integer as total_count
+    from rejected order by record_number limit ${MAX_RETURNED_REJECTIONS}
+  `.execute(db);
+  return {
+    count: rows[0]?.totalCount ?? 0,
+    items: rows.map(({ recordNumber, reason }) => ({ recordNumber, reason })),
+  };
+}
+
+/** Keeps the first row with each key. */
+export function rejectDuplicateRows(
+  db: Database,
+  { keyColumns }: MergeTarget,
+): Promise<RejectedRows> {
+  const key = listColumns(keyColumns);
+  return rejectStagedRows(
+    db,
+    sql`
+      select record_number,
+        format('duplicate of "%s", first seen at %s', ${sql.ref(keyColumns[0])}, first_number) as reason
+      from staged join (
+        select ${key}, min(record_number) as first_number
+        from staged group by ${key} having count(*) > 1
+      ) as duplicated using (${key})
+      where record_number > first_number`,
+  );
+}

@@ -1,0 +1,38 @@
+import type { Database } from '../../../db/database';
+import type { CopyRow } from '../../../db/repositories/import/copy.repository';
+import type { MergeTarget } from '../../../db/repositories/import/mergeTarget';
+import type { ColumnMapping } from '../columnMapping';
+import type { FieldSchema, FieldValues } from '../fieldSchema';
+import type { ImportOptions } from '../import.types';
+import type { IssueList } from '../issueLog';
+import type { Layout } from '../layouts/layout.types';
+import type { RecordSelector } from '../readers/reader.types';
+import type { Warn } from '../recordParser';
+
+export interface ImportContext {
+  db: Database;
+  source: string;
+  mapping: ColumnMapping;
+  options: ImportOptions;
+}
+
+/** How the records of one file become rows of a table. */
+export interface ImportPlan<Schema extends FieldSchema = FieldSchema> {
+  target: MergeTarget;
+  /** Applies the rules that span several fields. Throws `InvalidValueError` to skip the record. */
+  buildRow(values: FieldValues<Schema>, warn: Warn): CopyRow;
+  /** Links the staged rows to stored ones, and reports those that it had to reject. */
+  resolveReferences?(reportSkipped: (issues: IssueList) => void): Promise<void>;
+  listAdvice?(): Promise<string[]>;
+}
+
+/** Everything that differs between `import hotels`, `import rates` and the other kinds. */
+export interface ImportKind<Schema extends FieldSchema = FieldSchema> {
+  schema: Schema;
+  /** Tried in order before Nightpin's own layout. */
+  layouts?: Layout[];
+  /** Other names that Nightpin's own layout accepts for a field's column. */
+  columnAliases?: Readonly<Record<string, readonly string[]>>;
+  osmSelector?: RecordSelector;
+  createPlan(context: ImportContext): ImportPlan<Schema> | Promise<ImportPlan<Schema>>;
+}

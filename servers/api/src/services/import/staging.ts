@@ -1,0 +1,81 @@
+import type { CatalogueTransaction } from '../../db/repositories/import/catalogueTransaction.repository';
+import type { CopyRow } from '../../db/repositories/import/copy.repository';
+import { loadStagingTable } from '../../db/repositories/import/staging.repository';
+import { createColumnsError } from './columnLookup';
+import type { ImportOptions, SampleRow } from './import.types';
+import { addIssue, createIssueLog, type IssueLog } from './issueLog';
+import type { ImportPlan } from './kinds/kind.types';
+import type { SourceRecord } from './readers/reader.types';
+import { quoteCell } from './recordParser';
+import type { SourceFile } from './sourceFile';
+import { AmbiguousValueError, InvalidValueError } from './values/valueErrors';
+
+export interface StagingResult extends IssueLog {
+  recordCount: number;
+  sampleRows: SampleRow[];
+  /** These rows are faulty rather than missing, so `replace` leaves them alone. */
+  skippedIds: string[];
+  endsWithDefect: boolean;
+}
+
+const SAMPLE_ROW_COUNT = 5;
+const PROGRESS_INTERVAL_ROWS = 25_000;
+
+/** Streams the file's valid records into the staging table. */
+export async function stageFile(
+  transaction: CatalogueTransaction,
+  { table, mapping, parseRecord }: SourceFile,
+  plan: ImportPlan,
+  { replace, onProgress }: ImportOptions,
+): Promise<StagingResult> {
+  const result: StagingResult = {
+    ...createIssueLog(),
+    recordCount: 0,
+    sampleRows: [],
+    skippedIds: [],
+    endsWithDefect: false,
+  };
+
+  function logIssue(type: keyof IssueLog, record: SourceRecord, problem: string): void {
+    const id = String(mapping.sources.get('id')?.readCell(record.cells) ?? '').trim();
+    const reason = id ? `${problem} (id ${quoteCell(id)})` : problem;
+    addIssue(result[type], { recordNumber: record.number, reason });
+    if (replace && type === 'skipped') result.skippedIds.push(id.replaceAll('\0', ''));
+  }
+
+  function convertRecord(record: SourceRecord): CopyRow | null {
+    const recordNumber = record.number;
+    const warn = (problem: string): void => logIssue('warnings', record, problem);
+    try {
+      const values = parseRecord(record, warn);
+      const row = plan.buildRow(values, warn);
+      if (result.sampleRows.length < SAMPLE_ROW_COUNT)
+        result.sampleRows.push({ recordNumber, values });
+      return Object.assign(row, { recordNumber });
+    } catch (error) {
+      if (error instanceof AmbiguousValueError) {
+        const location = `${table.numberingUnit} ${recordNumber}`;
+        throw createColumnsError(`Ambiguous value at ${location}: ${error.message}`, table.columns);
+      }
+      if (!(error instanceof InvalidValueError)) throw error;
+      logIssue('skipped', record, error.message);
+      return null;
+    }
+  }
+
+  function countRecord(record: SourceRecord): void {
+    result.endsWithDefect = record.defect !== undefined;
+    if (++result.recordCount % PROGRESS_INTERVAL_ROWS !== 0) return;
+    onProgress?.(`Read ${result.recordCount.toLocaleString('en')} rows`);
+  }
+
+  async function* convertBatches(): AsyncGenerator<CopyRow[]> {
+    for await (const records of table.readBatches()) {
+      records.forEach(countRecord);
+      yield records.map(convertRecord).filter(row => row !== null);
+    }
+  }
+
+  await loadStagingTable(transaction, plan.target, convertBatches());
+  return result;
+}
