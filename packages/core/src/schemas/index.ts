@@ -1,5 +1,6 @@
 export * from './account.schemas';
 export * from './basemap.schemas';
+export * from './cataloguePhoto.schemas';
 export * from './common.schemas';
 export * from './community.schemas';
 export * from './deal.schemas';

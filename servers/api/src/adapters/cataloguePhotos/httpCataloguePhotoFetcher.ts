@@ -4,8 +4,10 @@ import { isAllowedPhotoUrl } from './photoHosts';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 const MAX_REDIRECTS = 3;
+/** JPEG, PNG, GIF, WebP and AVIF. SVG is left out: a small file can take minutes to render. */
+const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP|.{4}ftypavif)/s;
 
-async function readBody(body: AsyncIterable<Uint8Array>): Promise<Buffer> {
+async function readPhoto(body: AsyncIterable<Uint8Array>): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   for await (const chunk of body) {
@@ -13,7 +15,10 @@ async function readBody(body: AsyncIterable<Uint8Array>): Promise<Buffer> {
     if (byteCount > MAX_PHOTO_BYTES) throw new Error(`Photo exceeds ${MAX_PHOTO_BYTES} bytes`);
     chunks.push(chunk);
   }
-  return Buffer.concat(chunks);
+  const photo = Buffer.concat(chunks);
+  if (!PHOTO_SIGNATURE.test(photo.toString('latin1', 0, 12)))
+    throw new Error('Reply is not a photo');
+  return photo;
 }
 
 /** `timeoutMs` covers the whole download, redirects included. */
@@ -31,7 +36,7 @@ export function createHttpCataloguePhotoFetcher(
     for (let redirectCount = 0; redirectCount <= MAX_REDIRECTS; redirectCount++) {
       if (!isAllowed(url)) throw new Error(`${url} is not on a host in PHOTO_HOSTS`);
       const response = await fetch(url, { signal, redirect: 'manual' });
-      if (response.ok && response.body) return readBody(response.body);
+      if (response.ok && response.body) return readPhoto(response.body);
 
       await response.body?.cancel();
       const location = response.headers.get('location');
