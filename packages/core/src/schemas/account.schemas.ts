@@ -1,11 +1,10 @@
 import Type, { type Static } from 'typebox';
 import { INTERESTS, ROLES } from '../constants';
-import { Nullable, PageOf, StringEnum } from './builders';
+import { PageOf, StringEnum } from './builders';
 import {
   CursorSchema,
   DisplayCurrencySchema,
   IdSchema,
-  MediaPathSchema,
   NoContentSchema,
   PageQuerySchema,
   TimestampSchema,
