@@ -1,8 +1,8 @@
 import swagger, { type SwaggerTransform } from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { ERROR_STATUSES } from '@nightpin/core';
-import { ErrorReplySchema, PhotoFieldsSchema } from '@nightpin/core/schemas';
-import Type from 'typebox';
+import { ErrorReplySchema } from '@nightpin/core/schemas';
+import type { TObject } from 'typebox';
 import packageJson from '../../package.json';
 import type { App } from '../routes/routes.types';
 
@@ -11,21 +11,23 @@ const ErrorResponseSchema = {
   ...ErrorReplySchema,
   description: `An error; \`message\` is fit to show. Codes: ${ERROR_CODES.join(', ')}.`,
 };
-const FileSchema = Type.String({ format: 'binary' });
 
-/** Adds what a route's own schema omits: the token, the error reply and multipart bodies. */
-const completeRouteSchema: SwaggerTransform = ({ schema = {}, url, route }) => {
-  const completedSchema = {
+/** A parameter with a default is always present for the handler, but a caller may omit it. */
+function markDefaultsOptional(query: TObject): object {
+  const required = query.required?.filter(name => !('default' in (query.properties[name] ?? {})));
+  return { ...query, required };
+}
+
+/** Adds what a route's own schema omits: the token and the error reply. */
+const completeRouteSchema: SwaggerTransform = ({ schema = {}, url, route }) => ({
+  url,
+  schema: {
     ...schema,
+    querystring: schema.querystring && markDefaultsOptional(schema.querystring as TObject),
+    security: route.config?.access ? [{ bearerToken: [] }] : undefined,
     response: { ...(schema.response as object), default: ErrorResponseSchema },
-  };
-  if (route.config?.access) completedSchema.security = [{ bearerToken: [] }];
-  if (schema.consumes?.includes('multipart/form-data')) {
-    const textParts = url === '/photos' ? PhotoFieldsSchema.properties : {};
-    completedSchema.body = Type.Object({ ...textParts, file: FileSchema });
-  }
-  return { schema: completedSchema, url };
-};
+  },
+});
 
 /** Serves the reference at `/docs` and its OpenAPI document at `/docs/json`. */
 export async function registerApiReference(app: App): Promise<void> {

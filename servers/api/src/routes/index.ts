@@ -9,8 +9,13 @@ import { registerDirectionsRoutes } from './directions.routes';
 import type { App } from './routes.types';
 import { registerSearchRoutes } from './search.routes';
 import { registerServiceRoutes } from './service.routes';
+import { registerWebRoutes } from './web';
 
-export function registerRoutes(app: App, services: Services, dependencies: Dependencies): void {
+export async function registerRoutes(
+  app: App,
+  services: Services,
+  dependencies: Dependencies,
+): Promise<void> {
   registerServiceRoutes(app, services.status);
   registerCatalogueRoutes(app, services.catalogue);
   registerCataloguePhotoRoutes(app, services.cataloguePhotos);
@@ -19,4 +24,5 @@ export function registerRoutes(app: App, services: Services, dependencies: Depen
   registerBasemapRoutes(app, dependencies.basemap);
   registerAccountRoutes(app, services.account);
   registerCommunityRoutes(app, services.community);
+  await registerWebRoutes(app, services.pagePreviews, dependencies);
 }

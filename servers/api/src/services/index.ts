@@ -7,6 +7,8 @@ import {
   createCataloguePhotoService,
 } from './cataloguePhotos/cataloguePhoto.service';
 import { type CommunityServices, createCommunityServices } from './community';
+import { createImageStorage } from './images/imageStorage.service';
+import { createPagePreviewService, type PagePreviewService } from './pagePreview.service';
 import { createRateLimitService, type RateLimitService } from './rateLimit.service';
 import { createSearchService, type SearchService } from './search/search.service';
 import { createStatusService, type StatusService } from './status.service';
@@ -18,18 +20,26 @@ export interface Services {
   catalogue: CatalogueServices;
   cataloguePhotos: CataloguePhotoService;
   account: AccountServices;
+  pagePreviews: PagePreviewService;
   rateLimit: RateLimitService;
   status: StatusService;
 }
 
 export async function createServices(dependencies: Dependencies): Promise<Services> {
   const hotelIndex = await createHotelIndex(dependencies);
-  const search = await createSearchService({ ...dependencies, hotelIndex });
-  const community = createCommunityServices(dependencies);
+  const search = createSearchService({ ...dependencies, hotelIndex });
+  const imageStorage = createImageStorage(dependencies);
+  const community = createCommunityServices({ ...dependencies, imageStorage });
   const catalogue = createCatalogueServices({ ...dependencies, hotelIndex, search, community });
-  const cataloguePhotos = createCataloguePhotoService(dependencies);
-  const account = createAccountServices({ ...dependencies, catalogue });
-  const rateLimit = createRateLimitService(dependencies);
-  const status = createStatusService(dependencies);
-  return { hotelIndex, search, community, catalogue, cataloguePhotos, account, rateLimit, status };
+  return {
+    hotelIndex,
+    search,
+    community,
+    catalogue,
+    cataloguePhotos: createCataloguePhotoService(dependencies),
+    account: createAccountServices({ ...dependencies, catalogue, imageStorage }),
+    pagePreviews: createPagePreviewService(catalogue),
+    rateLimit: createRateLimitService(dependencies),
+    status: createStatusService(dependencies),
+  };
 }
