@@ -22,7 +22,7 @@ interface DevApiOptions {
   port: number;
   world?: SampleWorldOptions;
   /** Overrides settings. */
-  variables?: NodeJS.ProcessEnv;
+  variables?: Record<string, string>;
   /** A built web app to serve from the same origin. */
   webAppDirectory?: string;
 }

@@ -1,13 +1,14 @@
+import { createRequire } from 'node:module';
 import type { Database } from '@nightpin/api/db/database';
 import { loadCityLocator } from '@nightpin/api/services/import/cityLocator';
 import { getDistanceMetres } from '@nightpin/core';
 import { type FeaturedWorld, generateFeaturedWorld } from '../featuredWorld';
+import { createLandTest } from '../geography/landTest';
 import { planDestinations } from '../geography/planDestinations';
 import { findGuide } from '../guides';
 import type { Guide } from '../guides/guide';
 import { generateHotels } from '../hotels/generateHotels';
 import type { HotelRecord, Town } from '../world.types';
-import { loadLandTest } from './landTest';
 import { listTowns, type StoredTown } from './sampleWorld.repository';
 
 interface World {
@@ -33,7 +34,8 @@ function findTownId(towns: StoredTown[], featured: Town): string {
 export async function generateWorld(db: Database, hotelCount: number, now: Date): Promise<World> {
   const towns = await listTowns(db);
   const cityLocator = await loadCityLocator(db);
-  const options = { isOnLand: await loadLandTest(), now };
+  const land = createRequire(import.meta.url)('world-atlas/land-10m.json');
+  const options = { isOnLand: createLandTest(land), now };
   const plan = planDestinations(towns, hotelCount, options.isOnLand);
   const destinations = plan.featured.map(town => ({ ...town, cityId: findTownId(towns, town) }));
   const featured = generateFeaturedWorld(destinations, options);

@@ -13,7 +13,7 @@ import { SAMPLE_EXCHANGE_RATES } from '../geography/exchangeRates';
 import { FULL_HOTEL_COUNT } from '../geography/planDestinations';
 import type { HotelRecord } from '../world.types';
 import { SAMPLE_SOURCE, toPlaceRow } from './catalogueRows';
-import { copyHotels, copyRecords } from './copyHotels';
+import { copyCommunity, copyHotels, copyRecords } from './copy';
 import { generateWorld } from './generateWorld';
 import {
   addExchangeRates,
@@ -47,21 +47,7 @@ async function insertWorld(
   await addExchangeRates(db, SAMPLE_EXCHANGE_RATES);
   for (const { cityId, guide } of guides) await saveGuide(db, cityId, guide);
   await copyRecords(client, 'places', featured.places.map(toPlaceRow));
-  await copyRecords(
-    client,
-    'users',
-    featured.members.map(member => ({ ...member })),
-  );
-  await copyRecords(
-    client,
-    'contentItems',
-    featured.items.map(item => ({ title: '', ...item })),
-  );
-  await copyRecords(
-    client,
-    'reports',
-    featured.reports.map(report => ({ ...report })),
-  );
+  await copyCommunity(client, featured);
 
   await copyHotels(client, {
     hotels,

@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { mesh } from 'topojson-client';
 import type { LandTest } from '../world.types';
+
+type Topology = Parameters<typeof mesh>[0];
 
 interface Edge {
   fromLng: number;
@@ -16,10 +16,8 @@ function getBandIndex(lng: number): number {
   return Math.floor((lng + 180) * BANDS_PER_DEGREE);
 }
 
-async function readCoastEdges(): Promise<Edge[]> {
-  const path = createRequire(import.meta.url).resolve('world-atlas/land-10m.json');
-  const coastlines = mesh(JSON.parse(await readFile(path, 'utf8'))).coordinates;
-  return coastlines.flatMap(line =>
+function listCoastEdges(land: Topology): Edge[] {
+  return mesh(land).coordinates.flatMap(line =>
     line.slice(1).map(([toLng = 0, toLat = 0], index) => {
       const [fromLng = 0, fromLat = 0] = line[index] ?? [];
       return { fromLng, fromLat, toLng, toLat };
@@ -28,12 +26,12 @@ async function readCoastEdges(): Promise<Edge[]> {
 }
 
 /**
- * Builds a point-in-polygon test on Natural Earth's 1:10m coastline. The North Pole is at sea, so a
+ * Builds a point-in-polygon test on a `world-atlas` land file. The North Pole is at sea, so a
  * position is on land if the meridian from it to the pole crosses the coast an odd number of times.
  */
-export async function loadLandTest(): Promise<LandTest> {
+export function createLandTest(land: Topology): LandTest {
   const bands = Array.from({ length: getBandIndex(180) + 1 }, (): Edge[] => []);
-  for (const edge of await readCoastEdges()) {
+  for (const edge of listCoastEdges(land)) {
     const west = Math.min(edge.fromLng, edge.toLng);
     const east = Math.max(edge.fromLng, edge.toLng);
     const crossesAntimeridian = east - west > 180;

@@ -1,5 +1,6 @@
 import type { CatalogueTransaction } from '@nightpin/api/db/repositories/import/catalogueTransaction.repository';
 import { type CopyRow, copyRows } from '@nightpin/api/db/repositories/import/copy.repository';
+import type { Community } from '../community/generateCommunity';
 import type { HotelRecord } from '../world.types';
 import { HOTEL_COLUMNS, toDealRows, toHotelRow, toRoomRateRows } from './catalogueRows';
 
@@ -15,10 +16,11 @@ interface HotelLoad {
 const BATCH_SIZE = 200;
 
 /** Copies the columns that occur in any of `rows`; a row that lacks one gets NULL. */
-export async function copyRecords(client: Client, table: string, rows: CopyRow[]): Promise<void> {
+export async function copyRecords(client: Client, table: string, rows: object[]): Promise<void> {
   const columns = new Set<string>();
   for (const row of rows) for (const column in row) columns.add(column);
-  if (rows.length > 0) await copyRows(client, table, [...columns], splitIntoBatches(rows));
+  if (rows.length > 0)
+    await copyRows(client, table, [...columns], splitIntoBatches(rows as CopyRow[]));
 }
 
 function* splitIntoBatches(rows: Iterable<CopyRow>): Generator<CopyRow[]> {
@@ -50,4 +52,11 @@ export async function copyHotels(client: Client, load: HotelLoad): Promise<void>
   await copyRows(client, 'hotels', HOTEL_COLUMNS, splitIntoBatches(generateHotelRows()));
   await copyRecords(client, 'roomRates', roomRateRows);
   await copyRecords(client, 'deals', dealRows);
+}
+
+export async function copyCommunity(client: Client, community: Community): Promise<void> {
+  const itemRows = community.items.map(item => ({ title: '', ...item }));
+  await copyRecords(client, 'users', community.members);
+  await copyRecords(client, 'contentItems', itemRows);
+  await copyRecords(client, 'reports', community.reports);
 }

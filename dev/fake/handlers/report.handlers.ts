@@ -1,0 +1,84 @@
+import { parseUserText } from '@nightpin/api/services/community/userText';
+import { ApiError, type ModerationEntry, REPORTS_TO_HIDE } from '@nightpin/core';
+import type { ItemRecord, ReportRecord } from '../../world/community/community.types';
+import type { CallContext, Handlers } from '../call.types';
+import { requireAuthor, requireModerator, requireRecord } from '../guards';
+import { toContentItem } from '../queries/content';
+import { selectPage } from '../queries/pages';
+import { listItems, type Store } from '../store';
+
+type ReportedItem = ItemRecord & { firstReportedAt: Date };
+
+function isReported(item: ItemRecord): item is ReportedItem {
+  return item.firstReportedAt !== null;
+}
+
+function listOpenReports(store: Store, itemId: string): ReportRecord[] {
+  return store.reports.filter(report => report.itemId === itemId && report.state === 'open');
+}
+
+/** Leaves out reporters who have deleted their accounts. */
+function countOpenReporters(store: Store, itemId: string): number {
+  const memberIds = new Set(store.members.map(member => member.id));
+  return listOpenReports(store, itemId).filter(report => memberIds.has(report.reporterId)).length;
+}
+
+function toModerationEntry(store: Store, item: ReportedItem): ModerationEntry {
+  const reasons = listOpenReports(store, item.id).map(report => report.reason);
+  return {
+    id: item.id,
+    itemType: item.itemType,
+    itemId: item.id,
+    item: toContentItem(store, item),
+    reasons,
+    reportCount: reasons.length,
+    firstReportedAt: item.firstReportedAt.toISOString(),
+    authorSuspended: store.suspensionTimes.has(item.authorId),
+  };
+}
+
+function resolveEntry(context: CallContext, id: string, status: ItemRecord['status']): void {
+  requireModerator(context);
+  const item: ItemRecord = requireRecord(context.store.items.filter(isReported), id, 'item');
+  for (const report of listOpenReports(context.store, id)) report.state = 'resolved';
+  item.status = status;
+  item.firstReportedAt = null;
+}
+
+export function createReportHandlers(
+  context: CallContext,
+): Handlers<'createReport' | 'listModerationQueue' | 'hideReportedItem' | 'dismissReports'> {
+  const { store, now } = context;
+  return {
+    createReport({ itemType, itemId, reason: reasonText }) {
+      const { id: reporterId } = requireAuthor(context);
+      const reason = parseUserText('reportReason', reasonText);
+      const item = requireRecord(listItems(store, itemType), itemId, itemType);
+      if (item.authorId === reporterId)
+        throw new ApiError('forbidden', `You cannot report your own ${itemType}.`);
+
+      const isHiddenByModerator = item.status === 'hidden' && !isReported(item);
+      const isRepeated = store.reports.some(
+        report => report.itemId === itemId && report.reporterId === reporterId,
+      );
+      if (isHiddenByModerator || isRepeated) return;
+
+      store.reports.push({ itemId, reporterId, reason, state: 'open' });
+      item.firstReportedAt ??= now;
+      if (countOpenReporters(store, itemId) >= REPORTS_TO_HIDE) item.status = 'hidden';
+    },
+
+    listModerationQueue(cursor) {
+      requireModerator(context);
+      return selectPage(store.items.filter(isReported), {
+        cursor,
+        order: 'oldestFirst',
+        getSortKey: ({ firstReportedAt, id }) => ({ timestamp: firstReportedAt, id }),
+        mapRow: item => toModerationEntry(store, item),
+      });
+    },
+
+    hideReportedItem: entryId => resolveEntry(context, entryId, 'hidden'),
+    dismissReports: entryId => resolveEntry(context, entryId, 'published'),
+  };
+}
