@@ -23,6 +23,8 @@ function restrictImports(files, forbiddenWorkspaces) {
 export default defineConfig(
   globalIgnores([
     '**/dist',
+    '**/dist-test-*',
+    '**/build',
     '**/.data',
     '**/.expo',
     '**/test-results',

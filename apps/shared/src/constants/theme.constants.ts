@@ -1,5 +1,8 @@
 export type ColorScheme = 'light' | 'dark';
 
+export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+export type ThemePreference = (typeof THEME_PREFERENCES)[number];
+
 const LIGHT_COLORS = {
   page: '#FFFFFF',
   surface: '#F5F5F5',
@@ -29,6 +32,8 @@ const LIGHT_COLORS = {
 
 export type ThemeColors = typeof LIGHT_COLORS;
 export type ColorName = keyof ThemeColors;
+/** A colour that has a matching tinted background. */
+export type Tone = 'accent' | 'success' | 'warning' | 'error';
 
 const DARK_COLORS: ThemeColors = {
   ...LIGHT_COLORS,

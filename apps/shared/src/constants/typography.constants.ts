@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, type TextStyle } from 'react-native';
 
 const isWeb = Platform.OS === 'web';
 
@@ -23,13 +23,16 @@ function createTextStyle(
   lineHeight: number,
 ): TextStyle {
   return {
+    flexShrink: 1,
     fontFamily: FONT_FAMILIES[weight],
     fontSize: toScalableSize(size),
     lineHeight: toScalableSize(lineHeight),
   };
 }
 
-export const TEXT_STYLES = {
+export const MAX_TEXT_SCALE = 2;
+
+export const TEXT_STYLES = StyleSheet.create({
   brand: createTextStyle('bold', 32, 38),
   pageTitle: createTextStyle('bold', 28, 34),
   title: createTextStyle('bold', 20, 26),
@@ -43,6 +46,6 @@ export const TEXT_STYLES = {
   meta: createTextStyle('regular', 13, 18),
   tag: createTextStyle('semiBold', 12, 16),
   caption: createTextStyle('regular', 12, 16),
-};
+});
 
 export type TextVariant = keyof typeof TEXT_STYLES;

@@ -36,7 +36,7 @@ export interface MapViewport {
 export interface MapViewProps {
   accessibilityLabel: string;
   camera: MapCamera;
-  /** Unchanged markers keep their object identity between renders. */
+  /** In any order. A map redraws only the markers whose fields have changed. */
   markers: MapMarker[];
   routeLine?: LngLat[];
   /** The part of `routeLine` to emphasise. */
@@ -45,6 +45,7 @@ export interface MapViewProps {
   onViewportChange?: (viewport: MapViewport) => void;
   /** Called when the user starts to pan or zoom. */
   onUserMove?: () => void;
+  /** Called for price pins, dots and clusters. */
   onMarkerPress?: (markerId: string) => void;
   onBackgroundPress?: () => void;
 }

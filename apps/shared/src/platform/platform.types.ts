@@ -1,5 +1,6 @@
 import type { Position, TravelMode } from '@nightpin/core';
 import type { ComponentType } from 'react';
+import type { ThemePreference } from '../constants/theme.constants';
 import type { UploadFile } from '../services/api.types';
 import type { MapViewProps } from './map.types';
 
@@ -65,6 +66,8 @@ export interface Platform {
   tokenStorage: TokenStorage;
   crashReporter: CrashReporter;
   shareContent: (content: ShareContent) => Promise<ShareOutcome>;
+  /** Makes what the system draws, such as scroll bars and the share sheet, follow the app's theme. */
+  applyThemePreference: (preference: ThemePreference) => void;
   triggerHapticTap: () => void;
   openSystemMaps: (destination: Position, mode: TravelMode) => Promise<void>;
   /** Null where an app cannot open the settings, as in a browser. */

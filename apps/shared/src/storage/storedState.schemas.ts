@@ -9,8 +9,7 @@ import {
   UserSchema,
 } from '@nightpin/core/schemas';
 import Type, { type Static } from 'typebox';
-
-export const THEME_PREFERENCES = ['system', 'light', 'dark'] as const;
+import { THEME_PREFERENCES } from '../constants/theme.constants';
 
 const PriceStopSchema = Type.Number({ enum: PRICE_STOPS });
 

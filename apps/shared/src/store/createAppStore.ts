@@ -1,5 +1,10 @@
 import { DEFAULT_CURRENCY, DISPLAY_CURRENCIES } from '@nightpin/core';
-import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  configureStore,
+  createListenerMiddleware,
+  type Store,
+} from '@reduxjs/toolkit';
 import { createHotelCache } from '../storage/hotelCache';
 import { persistState, readStoredState } from '../storage/statePersistence';
 import type { KeyValueStorage } from '../storage/versionedStorage';
@@ -36,7 +41,7 @@ export async function createAppStore({
   };
 
   const store = configureStore({
-    reducer: { ...sliceReducers, [baseQueries.reducerPath]: baseQueries.reducer },
+    reducer: combineReducers({ ...sliceReducers, [baseQueries.reducerPath]: baseQueries.reducer }),
     preloadedState: { settings: { theme: 'system' as const, currency }, ...storedState },
     // The two deep checks would walk 500 hotels on every slider step in development builds.
     middleware: getDefaultMiddleware =>

@@ -30,3 +30,20 @@ export function loadHotel(
     return result;
   };
 }
+
+/** Fetches several hotels, and takes the saved copy of each that cannot be fetched. */
+export function loadHotelsOrCached(
+  ids: string[],
+  currency: DisplayCurrency,
+): AppThunk<Promise<ApiResult<HotelDetail[]>>> {
+  return async (dispatch, _getState, { hotelCache }) => {
+    async function loadHotelOrCached(id: string): Promise<ApiResult<HotelDetail>> {
+      const result = await dispatch(loadHotel(id, currency));
+      const cached = result.error && (await hotelCache.readHotel(id));
+      return cached ? { data: cached } : result;
+    }
+    const results = await Promise.all(ids.map(loadHotelOrCached));
+    const error = results.find(result => result.error)?.error;
+    return error ? { error } : { data: results.flatMap(result => result.data ?? []) };
+  };
+}

@@ -38,3 +38,11 @@ export function locateUser(): AppThunk<Promise<LocationResult>> {
     return result;
   };
 }
+
+/** Gets a new fix without asking a user who has already refused. */
+export function refreshLocation(): AppThunk {
+  return (dispatch, getState) => {
+    const status = selectLocationStatus(getState());
+    if (status === 'unknown' || status === 'granted') void dispatch(locateUser());
+  };
+}

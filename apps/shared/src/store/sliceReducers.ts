@@ -5,6 +5,7 @@ import { filterSlice } from './explore/filter.slice';
 import { mapSlice } from './explore/map.slice';
 import { recentSearchesSlice } from './explore/recentSearches.slice';
 import { resultsSlice } from './explore/results.slice';
+import { selectionSlice } from './explore/selection.slice';
 import { locationSlice } from './location.slice';
 import { reviewDraftsSlice } from './reviews/reviewDrafts.slice';
 import { reviewSubmissionsSlice } from './reviews/reviewSubmissions.slice';
@@ -22,6 +23,7 @@ export const sliceReducers = {
   results: resultsSlice.reducer,
   reviewDrafts: reviewDraftsSlice.reducer,
   reviewSubmissions: reviewSubmissionsSlice.reducer,
+  selection: selectionSlice.reducer,
   session: sessionSlice.reducer,
   settings: settingsSlice.reducer,
 };

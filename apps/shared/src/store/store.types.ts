@@ -1,4 +1,10 @@
-import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type {
+  Action,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+  UnsubscribeListener,
+} from '@reduxjs/toolkit';
 import type { Platform } from '../platform/platform.types';
 import type { Api } from '../services/api.types';
 import type { HotelCache } from '../storage/hotelCache';
@@ -16,7 +22,8 @@ export interface StoreDependencies {
 export type AppState = {
   [Name in keyof typeof sliceReducers]: ReturnType<(typeof sliceReducers)[Name]>;
 };
-export type AppDispatch = ThunkDispatch<AppState, StoreDependencies, UnknownAction>;
+export type AppDispatch = ((action: Action<'listenerMiddleware/add'>) => UnsubscribeListener) &
+  ThunkDispatch<AppState, StoreDependencies, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<
   Result,
   AppState,

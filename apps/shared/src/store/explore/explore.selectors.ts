@@ -17,3 +17,15 @@ export const selectListedHotels = createSelector(
   [selectSortedHotels, selectHotelFilter],
   (hotels, filter) => hotels.filter(hotel => matchesFilter(hotel, filter)),
 );
+
+export type ResultStatus = 'none' | 'noHotels' | 'noMatches' | 'clustered' | 'complete';
+
+export const selectResultStatus = createSelector(
+  [selectResult, selectMatchCount],
+  (result, matchCount): ResultStatus => {
+    if (result === null) return 'none';
+    if (result.total === 0) return 'noHotels';
+    if (matchCount === 0) return 'noMatches';
+    return result.clusters.length > 0 ? 'clustered' : 'complete';
+  },
+);

@@ -12,12 +12,9 @@ function runSearch(search: MapSearch): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     dispatch(searchStarted(search));
     const filter = selectHotelFilter(getState());
-    const request = {
-      area: search.area,
-      filter,
-      currency: selectCurrency(getState()),
-      near: selectUserPosition(getState()),
-    };
+    // Around a sight, distances are from the sight even when the user is close by.
+    const near = search.destination?.kind === 'place' ? null : selectUserPosition(getState());
+    const request = { area: search.area, filter, currency: selectCurrency(getState()), near };
     const { data: result, error } = await dispatch(callApi(api => api.searchHotels(request)));
     if (getState().map.latestSearch !== search) return;
     if (error) {
@@ -124,5 +121,14 @@ export function openInitialArea(
     await dispatch(searchAroundUser(aspect));
     if (getState().map.latestSearch === null && !getState().map.hasUserMoved)
       await searchFallbackArea();
+  };
+}
+
+/** Searches again if the latest search failed or was priced in another currency. */
+export function refreshStaleResults(): AppThunk {
+  return (dispatch, getState) => {
+    const { map, results, settings } = getState();
+    if (map.searchError || results.result?.currency !== settings.currency)
+      void dispatch(repeatSearch());
   };
 }

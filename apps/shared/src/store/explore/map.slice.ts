@@ -20,7 +20,6 @@ interface MapState {
   searchError: ApiFailure | null;
   /** The user has panned or zoomed since the latest search started. */
   hasUserMoved: boolean;
-  selectedHotelId: string | null;
 }
 
 const initialState: MapState = {
@@ -29,7 +28,6 @@ const initialState: MapState = {
   isSearching: false,
   searchError: null,
   hasUserMoved: false,
-  selectedHotelId: null,
 };
 
 export const mapSlice = createSlice({
@@ -41,9 +39,6 @@ export const mapSlice = createSlice({
     },
     userMovedMap(state) {
       state.hasUserMoved = true;
-    },
-    hotelSelected(state, action: PayloadAction<string | null>) {
-      state.selectedHotelId = action.payload;
     },
     searchStarted(state, action: PayloadAction<MapSearch>) {
       state.latestSearch = action.payload;
@@ -62,5 +57,4 @@ export const mapSlice = createSlice({
     }),
 });
 
-export const { cameraMoved, userMovedMap, hotelSelected, searchStarted, searchFailed } =
-  mapSlice.actions;
+export const { cameraMoved, userMovedMap, searchStarted, searchFailed } = mapSlice.actions;

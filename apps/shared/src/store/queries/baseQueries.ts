@@ -2,6 +2,7 @@ import type { Page } from '@nightpin/core';
 import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { Api, Cursor } from '../../services/api.types';
 import { type ApiFailure, callApi } from '../callApi';
+import type { AppDispatch } from '../store.types';
 
 /** `Content` covers everything that a member's or a moderator's action can change. */
 export const QUERY_TAGS = ['Catalogue', 'Content'] as const;
@@ -15,7 +16,7 @@ const runApiCall: BaseQueryFn<(api: Api) => Promise<unknown>, unknown, ApiFailur
   call,
   { dispatch },
 ) => {
-  const { data, error } = await dispatch(callApi(call));
+  const { data, error } = await (dispatch as AppDispatch)(callApi(call));
   return error ? { error } : { data: data ?? null };
 };
 

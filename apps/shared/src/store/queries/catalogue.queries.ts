@@ -10,8 +10,8 @@ import type {
   Suggestion,
 } from '@nightpin/core';
 import type { Cursor, DealScope, RouteRequest, SuggestionRequest } from '../../services/api.types';
-import { loadHotel } from '../loadHotel';
-import type { StoreDependencies } from '../store.types';
+import { loadHotel, loadHotelsOrCached } from '../loadHotel';
+import type { AppDispatch, StoreDependencies } from '../store.types';
 import { baseQueries, CURSOR_PAGING } from './baseQueries';
 
 interface RecordRequest {
@@ -24,6 +24,7 @@ export const {
   useListSuggestionsQuery,
   useGetHotelQuery,
   useGetCachedHotelQuery,
+  useListHotelDetailsQuery,
   useGetCityQuery,
   useGetPlaceQuery,
   useListDealsInfiniteQuery,
@@ -39,13 +40,19 @@ export const {
       providesTags: ['Catalogue'],
     }),
     getHotel: build.query<HotelDetail, RecordRequest>({
-      queryFn: ({ id, currency }, { dispatch }) => dispatch(loadHotel(id, currency)),
+      queryFn: ({ id, currency }, { dispatch }) =>
+        (dispatch as AppDispatch)(loadHotel(id, currency)),
       providesTags: ['Content'],
     }),
     getCachedHotel: build.query<HotelDetail | null, string>({
       queryFn: async (id, { extra }) => ({
         data: await (extra as StoreDependencies).hotelCache.readHotel(id),
       }),
+    }),
+    listHotelDetails: build.query<HotelDetail[], { ids: string[]; currency: DisplayCurrency }>({
+      queryFn: ({ ids, currency }, { dispatch }) =>
+        (dispatch as AppDispatch)(loadHotelsOrCached(ids, currency)),
+      providesTags: ['Content'],
     }),
     getCity: build.query<CityGuide, RecordRequest>({
       query: request => api => api.getCity(request.id, request.currency),

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+import type { ColorName } from '../constants/theme.constants';
+import { MAX_TEXT_SCALE, TEXT_STYLES, type TextVariant } from '../constants/typography.constants';
+import { useTheme } from '../contexts/ThemeContext';
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  headingLevel?: 1 | 2 | 3;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  headingLevel,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Text
+      role={headingLevel && 'heading'}
+      aria-level={headingLevel}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
+}

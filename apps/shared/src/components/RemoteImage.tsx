@@ -1,0 +1,64 @@
+import { IMAGE_WIDTHS, MAX_PHOTO_EDGE_PX } from '@nightpin/core';
+import { Image, type ImageContentFit } from 'expo-image';
+import { type ReactNode, useMemo } from 'react';
+import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { IconName } from '../constants/icon.constants';
+import { useEnvironment } from '../contexts/EnvironmentContext';
+import { createThemedStyles } from '../contexts/ThemeContext';
+import { Icon } from './Icon';
+
+// Photos gain nothing visible above twice the point density, and travellers pay for data.
+const MAX_PIXEL_RATIO = 2;
+
+interface RemoteImageProps {
+  mediaPath: string | undefined;
+  /** The width in points at which it is shown, which selects the size to download. */
+  displayWidth: number;
+  style: StyleProp<ViewStyle>;
+  /** Empty for a decorative image. */
+  description?: string;
+  /** Shown on a tinted ground while there is no picture. */
+  placeholderIcon?: IconName;
+  contentFit?: ImageContentFit;
+  isPrivate?: boolean;
+}
+
+export function RemoteImage({
+  mediaPath,
+  displayWidth,
+  style,
+  description = '',
+  placeholderIcon,
+  contentFit,
+  isPrivate,
+}: RemoteImageProps): ReactNode {
+  const styles = useStyles();
+  const { api } = useEnvironment();
+  const pixelWidth = displayWidth * Math.min(PixelRatio.get(), MAX_PIXEL_RATIO);
+  const width = IMAGE_WIDTHS.find(candidate => candidate >= pixelWidth) ?? MAX_PHOTO_EDGE_PX;
+  const source = useMemo(
+    () => (mediaPath === undefined ? null : api.getImageSource(mediaPath, width, isPrivate)),
+    [api, mediaPath, width, isPrivate],
+  );
+  return (
+    <View style={[styles.frame, placeholderIcon && styles.placeholder, style]}>
+      {placeholderIcon && (
+        <Icon name={placeholderIcon} size={Math.min(48, displayWidth / 3)} color="accent" />
+      )}
+      {source && (
+        <Image
+          source={source}
+          recyclingKey={source.uri}
+          accessibilityLabel={description}
+          contentFit={contentFit}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  placeholder: { backgroundColor: colors.accentTint },
+}));

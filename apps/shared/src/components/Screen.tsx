@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../constants/layout.constants';
+import { createThemedStyles } from '../contexts/ThemeContext';
+import { AppText } from './AppText';
+import { OfflineBanner } from './feedback/OfflineBanner';
+import { Row } from './Row';
+
+interface ScreenProps {
+  /** The large title of a tab. A pushed screen has its title in the navigation header. */
+  title?: string;
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ title, action, children }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.screen}>
+      {title !== undefined && (
+        <Row spreads wraps style={[styles.header, { marginTop: insets.top }]}>
+          <AppText variant="pageTitle" headingLevel={1}>
+            {title}
+          </AppText>
+          {action}
+        </Row>
+      )}
+      <OfflineBanner />
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  header: {
+    minHeight: 64,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm,
+    alignContent: 'center',
+  },
+}));

@@ -1,0 +1,38 @@
+import type { Author } from '@nightpin/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../utils/format.utils';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Column } from '../Column';
+import { Row } from '../Row';
+import { Tag } from '../Tag';
+
+interface BylineProps {
+  content: { author: Author; status: string; createdAt: string; editedAt?: string | null };
+  /** Tags and actions at the end of the line. */
+  children?: ReactNode;
+}
+
+/** The author over the date. Hidden content, which only its author and moderators see, says so. */
+export function Byline({ content, children }: BylineProps): ReactNode {
+  const { t } = useTranslation();
+  const date = formatDate(content.createdAt);
+  return (
+    <Row gap="md">
+      <Avatar author={content.author} />
+      <Column fills>
+        <AppText variant="label">{content.author.displayName}</AppText>
+        <Row wraps>
+          <AppText variant="meta" color="muted">
+            {content.editedAt ? t('community.editedDate', { date }) : date}
+          </AppText>
+          {content.status === 'hidden' && (
+            <Tag tone="error" icon="hidden" label={t('community.status.hidden')} />
+          )}
+        </Row>
+      </Column>
+      {children}
+    </Row>
+  );
+}

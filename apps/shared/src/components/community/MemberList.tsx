@@ -1,0 +1,59 @@
+import type { Author } from '@nightpin/core';
+import type { ReactElement, ReactNode } from 'react';
+import type { PagedItems } from '../../hooks/usePagedItems';
+import { useWrite, type WriteThunk } from '../../hooks/useWrite';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Button } from '../Button';
+import { Column } from '../Column';
+import { Notice } from '../feedback/Notice';
+import { PagedList } from '../PagedList';
+import { Row } from '../Row';
+
+interface MemberAction {
+  actionLabel: string;
+  createThunk: (userId: string) => WriteThunk;
+}
+
+interface MemberListProps extends MemberAction {
+  members: PagedItems<Author>;
+  emptyState: ReactElement;
+}
+
+function MemberRow({
+  member,
+  actionLabel,
+  createThunk,
+}: MemberAction & { member: Author }): ReactNode {
+  const write = useWrite();
+  return (
+    <Column isPadded gap="sm">
+      <Row gap="md">
+        <Avatar author={member} />
+        <Column fills>
+          <AppText variant="rowTitle">{member.displayName}</AppText>
+        </Column>
+        <Button
+          variant="plain"
+          label={actionLabel}
+          isBusy={write.isBusy}
+          disabled={write.isDisabled}
+          onPress={() => write.run(createThunk(member.id))}
+        />
+      </Row>
+      {write.errorMessage !== null && <Notice message={write.errorMessage} />}
+    </Column>
+  );
+}
+
+/** Blocked or suspended members, each with the button that undoes it. */
+export function MemberList({ members, emptyState, ...action }: MemberListProps): ReactNode {
+  return (
+    <PagedList
+      paged={members}
+      keyExtractor={member => member.id}
+      renderItem={({ item }) => <MemberRow key={item.id} member={item} {...action} />}
+      emptyState={emptyState}
+    />
+  );
+}

@@ -1,0 +1,122 @@
+import type { CommunityOverview, Target } from '@nightpin/core';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING } from '../../constants/layout.constants';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useMemberAction } from '../../hooks/useMemberAction';
+import { Card } from '../Card';
+import { Column } from '../Column';
+import { PhotoCarousel } from '../photos/PhotoCarousel';
+import type { ViewerPhoto } from '../photos/viewerPhoto';
+import { UnderlineTabs } from '../UnderlineTabs';
+import { PhotosSection } from './PhotosSection';
+import { ReviewsSection } from './ReviewsSection';
+
+type DetailTab = 'overview' | 'reviews' | 'photos';
+
+interface DetailLayoutProps {
+  target: Target;
+  coverPhotos: ViewerPhoto[];
+  /** The content of the summary card. */
+  summary: ReactNode;
+  /** Undefined until the record has loaded. */
+  community: CommunityOverview | undefined;
+  /** The overview's own sections, above the latest reviews and photos. */
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+/** The frame of a hotel, a city and a place: photos, a summary card, sticky tabs and the community's content. */
+export function DetailLayout({
+  target,
+  coverPhotos,
+  summary,
+  community,
+  children,
+  footer,
+}: DetailLayoutProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const runAsMember = useMemberAction();
+  const paddingBottom = useBottomInset();
+  const windowHeight = useWindowDimensions().height;
+  const [tab, setTab] = useState<DetailTab>('overview');
+  const scrollView = useRef<ScrollView>(null);
+  const headerHeight = useRef(0);
+  const hasTabChanged = useRef(false);
+
+  function selectTab(nextTab: DetailTab): void {
+    hasTabChanged.current = nextTab !== tab;
+    setTab(nextTab);
+  }
+
+  // Waits for the new tab's layout, which a browser does only once the screen is uncovered.
+  function scrollToChangedTab(_width: number, height: number): void {
+    if (!hasTabChanged.current || height === 0) return;
+    hasTabChanged.current = false;
+    scrollView.current?.scrollTo({ y: headerHeight.current, animated: false });
+  }
+
+  function startContribution(screen: 'WriteReview' | 'AddPhoto'): void {
+    runAsMember(() => {
+      selectTab(screen === 'WriteReview' ? 'reviews' : 'photos');
+      navigation.navigate(screen, target);
+    });
+  }
+
+  const isOverview = tab === 'overview' || community === undefined;
+  const tabs: { key: DetailTab; label: string }[] = [
+    { key: 'overview', label: t('detail.overview') },
+    { key: 'reviews', label: t('detail.reviewsTab', { count: community?.ratingCount ?? 0 }) },
+    { key: 'photos', label: t('detail.photosTab') },
+  ];
+
+  return (
+    <ScrollView
+      ref={scrollView}
+      stickyHeaderIndices={[1]}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom }}
+      onContentSizeChange={scrollToChangedTab}
+    >
+      <View
+        onLayout={({ nativeEvent }) => {
+          headerHeight.current = nativeEvent.layout.height || headerHeight.current;
+        }}
+      >
+        <PhotoCarousel photos={coverPhotos} />
+        <Card style={[styles.summary, coverPhotos.length > 0 && styles.overPhoto]}>{summary}</Card>
+      </View>
+      <View>
+        <UnderlineTabs tabs={tabs} selectedKey={tab} onSelect={selectTab} />
+      </View>
+      <Column isPadded gap="xl" style={{ minHeight: windowHeight / 2 }}>
+        {isOverview && children}
+        {community && tab !== 'photos' && (
+          <ReviewsSection
+            target={target}
+            community={community}
+            onContribute={() => startContribution('WriteReview')}
+            onShowAll={isOverview ? () => selectTab('reviews') : undefined}
+          />
+        )}
+        {community && tab !== 'reviews' && (
+          <PhotosSection
+            target={target}
+            community={community}
+            onContribute={() => startContribution('AddPhoto')}
+            onShowAll={isOverview ? () => selectTab('photos') : undefined}
+          />
+        )}
+        {isOverview && footer}
+      </Column>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { margin: SPACING.lg, marginBottom: SPACING.sm },
+  overPhoto: { marginTop: -SPACING.xl },
+});

@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import type { Failure } from '../../utils/failure.utils';
+import { ErrorState } from './ErrorState';
+import { SkeletonRows } from './SkeletonRows';
+
+export interface LoadStateProps {
+  error: Failure | undefined;
+  onRetry: () => void;
+}
+
+/** Stands in for content that has not loaded: skeleton rows, or the error with a retry. */
+export function LoadState({ error, onRetry }: LoadStateProps): ReactNode {
+  return error ? <ErrorState failure={error} onRetry={onRetry} /> : <SkeletonRows />;
+}

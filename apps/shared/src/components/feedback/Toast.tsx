@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FLOATING_SHADOW, RADIUS, SPACING, TAB_BAR_HEIGHT } from '../../constants/layout.constants';
+import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useScreenWidth } from '../../hooks/useScreenWidth';
+import { AppText } from '../AppText';
+import { Row } from '../Row';
+import { Touchable } from '../Touchable';
+
+export interface ToastContent {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function Toast({
+  content,
+  onDismiss,
+}: {
+  content: ToastContent | null;
+  onDismiss: () => void;
+}): ReactNode {
+  const styles = useStyles();
+  const width = useScreenWidth();
+  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + SPACING.md;
+
+  function runAction(): void {
+    content?.action?.onPress();
+    onDismiss();
+  }
+
+  return (
+    <View role="status" style={[styles.region, { width, bottom }]}>
+      {content && (
+        <Row spreads gap="lg" style={styles.toast}>
+          <AppText color="onInverse" style={styles.message}>
+            {content.message}
+          </AppText>
+          {content.action && (
+            <Touchable onPress={runAction}>
+              <AppText variant="label" color="onInverse" style={styles.action}>
+                {content.action.label}
+              </AppText>
+            </Touchable>
+          )}
+        </Row>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  region: { position: 'absolute', paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },
+  toast: {
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.inverse,
+    boxShadow: FLOATING_SHADOW,
+  },
+  message: { paddingVertical: SPACING.md },
+  action: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,36 @@
+import { wrapLongitude } from '@nightpin/core';
+import { getMarkerSize } from '../../constants/marker.constants';
+import type { MapMarker } from '../../platform/map.types';
+import { projectLatitude } from '../../utils/mercator.utils';
+
+// Leaves a pin its 44-point touch target, and lets the streets show between labels.
+const LABEL_GAP = 16;
+
+/** In points, with the centre at `lng` and `y`. */
+interface LabelBox {
+  lng: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/**
+ * Turns each price pin that would cover an earlier marker into a dot.
+ * `markers` are in order of priority, and `scale` is in points per degree of longitude.
+ */
+export function shrinkCoveredLabels(markers: MapMarker[], scale: number): MapMarker[] {
+  const placedBoxes: LabelBox[] = [];
+  return markers.map(marker => {
+    const { width, height } = getMarkerSize(marker);
+    const box = { lng: marker.lng, y: projectLatitude(marker.lat) * scale, width, height };
+    const coversAnother = placedBoxes.some(
+      placed =>
+        Math.abs(placed.y - box.y) < (placed.height + height) / 2 + LABEL_GAP &&
+        Math.abs(wrapLongitude(placed.lng - box.lng)) * scale <
+          (placed.width + width) / 2 + LABEL_GAP,
+    );
+    if (coversAnother && marker.kind === 'price') return { ...marker, kind: 'dot' };
+    placedBoxes.push(box);
+    return marker;
+  });
+}

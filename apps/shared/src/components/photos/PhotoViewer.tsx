@@ -1,0 +1,100 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { SPACING } from '../../constants/layout.constants';
+import { THEMES } from '../../constants/theme.constants';
+import { ThemeContext } from '../../contexts/ThemeContext';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { RemoteImage } from '../RemoteImage';
+import { Row } from '../Row';
+import { PagerArrows } from './PagerArrows';
+import type { ViewerPhoto } from './viewerPhoto';
+
+interface PhotoViewerProps {
+  photos: ViewerPhoto[];
+  initialIndex: number;
+  onClose: () => void;
+}
+
+/** Full screen on black in either theme, with swipe, pinch and double tap. */
+export default function PhotoViewer({
+  photos,
+  initialIndex,
+  onClose,
+}: PhotoViewerProps): ReactNode {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const gallery = useRef<GalleryRefType>(null);
+  const [index, setIndex] = useState(initialIndex);
+  const caption = photos[index]?.caption;
+
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('photo.viewer')}
+      onRequestClose={onClose}
+    >
+      <ThemeContext value={THEMES.dark}>
+        <StatusBar barStyle="light-content" />
+        <GestureHandlerRootView style={styles.viewer}>
+          <Row spreads style={[styles.header, { top: insets.top }]}>
+            <AppText variant="label" role="status">
+              {t('photo.position', { position: index + 1, total: photos.length })}
+            </AppText>
+            <IconButton
+              floats
+              icon="close"
+              color="text"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </Row>
+          <Gallery
+            ref={gallery}
+            data={photos}
+            initialIndex={initialIndex}
+            keyExtractor={photo => photo.mediaPath}
+            onIndexChange={setIndex}
+            renderItem={photo => (
+              <RemoteImage
+                {...photo}
+                displayWidth={width}
+                contentFit="contain"
+                style={{ width, height }}
+              />
+            )}
+          />
+          <PagerArrows
+            index={index}
+            count={photos.length}
+            onSelect={nextIndex => gallery.current?.setIndex(nextIndex)}
+          />
+          {caption !== undefined && (
+            <View style={[styles.caption, { paddingBottom: insets.bottom + SPACING.lg }]}>
+              <AppText>{caption}</AppText>
+            </View>
+          )}
+        </GestureHandlerRootView>
+      </ThemeContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: THEMES.dark.colors.page },
+  header: { position: 'absolute', right: 0, left: 0, zIndex: 1, padding: SPACING.lg },
+  caption: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    padding: SPACING.lg,
+    backgroundColor: THEMES.dark.colors.scrim,
+  },
+});

@@ -1,0 +1,41 @@
+import { type Interest, INTERESTS, type User } from '@nightpin/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/feedback/Notice';
+import { useWrite } from '../../hooks/useWrite';
+import { changeProfile } from '../../store/session/session.thunks';
+import { createSerialQueue } from '../../utils/createSerialQueue';
+import { toggleItem } from '../../utils/toggleItem';
+import { ChipGroup } from './ChipGroup';
+
+export function InterestsCard({ user }: { user: User }): ReactNode {
+  const { t } = useTranslation();
+  const write = useWrite();
+  // Chips answer at once, and quick taps reach the server in order.
+  const [enqueueSave] = useState(createSerialQueue);
+  const [unsavedInterests, setUnsavedInterests] = useState<Interest[] | null>(null);
+  const shownInterests = unsavedInterests ?? user.interests;
+
+  async function toggleInterest(interest: Interest): Promise<void> {
+    const interests = toggleItem(shownInterests, interest);
+    setUnsavedInterests(interests);
+    await enqueueSave(() => write.run(changeProfile(api => api.updateMe({ interests }))));
+    setUnsavedInterests(current => (current === interests ? null : current));
+  }
+
+  return (
+    <Card>
+      <ChipGroup
+        title={t('account.interests')}
+        hint={t('account.interestsHint')}
+        options={INTERESTS}
+        selectedOptions={shownInterests}
+        getLabel={interest => t(`interests.${interest}`)}
+        disabled={write.isDisabled}
+        onPress={toggleInterest}
+      />
+      {write.errorMessage !== null && <Notice message={write.errorMessage} />}
+    </Card>
+  );
+}

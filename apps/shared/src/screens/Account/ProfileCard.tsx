@@ -1,0 +1,85 @@
+import type { User } from '@nightpin/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Column } from '../../components/Column';
+import { Dialog } from '../../components/dialogs/Dialog';
+import { TextEditor } from '../../components/dialogs/TextEditor';
+import { Notice } from '../../components/feedback/Notice';
+import { IconButton } from '../../components/IconButton';
+import { usePhotoPicker } from '../../components/photos/usePhotoPicker';
+import { Row } from '../../components/Row';
+import { useWrite } from '../../hooks/useWrite';
+import { changeProfile } from '../../store/session/session.thunks';
+import { formatDate } from '../../utils/format.utils';
+
+export function ProfileCard({ user }: { user: User }): ReactNode {
+  const { t } = useTranslation();
+  const write = useWrite();
+  const { pickPhoto, isPreparing, problemNotice } = usePhotoPicker();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const stopRenaming = (): void => setIsRenaming(false);
+
+  async function changeAvatar(): Promise<void> {
+    const photo = await pickPhoto('library');
+    if (photo) await write.run(changeProfile(api => api.uploadAvatar(photo.file)));
+  }
+
+  return (
+    <Card>
+      <Row gap="md">
+        <Avatar author={user} size={64} />
+        <Column fills>
+          <AppText variant="title" headingLevel={2}>
+            {user.displayName}
+          </AppText>
+          <AppText variant="meta" color="muted">
+            {t(`account.since.${user.role}`, { date: formatDate(user.createdAt) })}
+          </AppText>
+        </Column>
+        <IconButton
+          icon="edit"
+          label={t('account.changeName')}
+          disabled={write.isDisabled}
+          onPress={() => setIsRenaming(true)}
+        />
+      </Row>
+      <Row gap="md">
+        <Button
+          fills
+          variant="outlined"
+          label={t('account.changeAvatar')}
+          isBusy={isPreparing || write.isBusy}
+          disabled={write.isDisabled}
+          onPress={changeAvatar}
+        />
+        {user.avatarUrl !== null && (
+          <Button
+            fills
+            variant="outlined"
+            label={t('account.removeAvatar')}
+            disabled={write.isDisabled}
+            onPress={() => write.run(changeProfile(api => api.deleteAvatar()))}
+          />
+        )}
+      </Row>
+      {problemNotice && <Notice {...problemNotice} />}
+      {write.errorMessage !== null && <Notice message={write.errorMessage} />}
+      {user.suspended && <Notice tone="warning" icon="block" message={t('account.suspended')} />}
+      {isRenaming && (
+        <Dialog title={t('account.changeName')} closesOnBackdrop={false} onClose={stopRenaming}>
+          <TextEditor
+            field="displayName"
+            label={t('account.displayName')}
+            initialText={user.displayName}
+            createThunk={displayName => changeProfile(api => api.updateMe({ displayName }))}
+            onClose={stopRenaming}
+          />
+        </Dialog>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,135 @@
+import {
+  type HotelSummary,
+  type Position,
+  type RouteStep,
+  TRAVEL_MODES,
+  type TravelMode,
+} from '@nightpin/core';
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ActionRow } from '../../components/ActionRow';
+import { AppText } from '../../components/AppText';
+import { Chip } from '../../components/Chip';
+import { Column } from '../../components/Column';
+import { Credit } from '../../components/Credit';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { Row } from '../../components/Row';
+import { Spinner } from '../../components/Spinner';
+import { SPACING } from '../../constants/layout.constants';
+import { useSidePane } from '../../contexts/SidePaneContext';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { useGetRouteQuery } from '../../store/queries/catalogue.queries';
+import { describeFailure } from '../../utils/failure.utils';
+import { formatDistance, formatDuration } from '../../utils/format.utils';
+import { RouteMap } from './RouteMap';
+import { StepRow } from './StepRow';
+import { SystemMapsButton } from './SystemMapsButton';
+
+interface RoutePlanProps {
+  hotel: HotelSummary;
+  start: Position;
+  startName: string;
+  onChangeStart: () => void;
+}
+
+export function RoutePlan({ hotel, start, startName, onChangeStart }: RoutePlanProps): ReactNode {
+  const { t } = useTranslation();
+  const isWide = useIsWideLayout();
+  const paddingBottom = useBottomInset();
+  const [mode, setMode] = useState<TravelMode>('driving');
+  const [tappedStep, setTappedStep] = useState<RouteStep | null>(null);
+  const query = useGetRouteQuery({
+    from: { lat: start.lat, lng: start.lng },
+    to: { lat: hotel.lat, lng: hotel.lng },
+    mode,
+  });
+  const route = query.currentData;
+  const error = route || query.isFetching ? undefined : query.error;
+  const selectedStep = route?.steps.find(step => step === tappedStep);
+
+  const map = useMemo(
+    () => (
+      <RouteMap
+        start={start}
+        startName={startName}
+        hotel={hotel}
+        route={route}
+        selectedStep={selectedStep}
+      />
+    ),
+    [hotel, route, selectedStep, start, startName],
+  );
+  useSidePane(map);
+
+  return (
+    <>
+      {!isWide && <View style={error ? styles.lowMap : styles.map}>{map}</View>}
+      <ScrollView contentContainerStyle={{ paddingBottom }}>
+        <View style={styles.strip}>
+          <ActionRow
+            icon="depart"
+            label={t('directions.from', { name: startName })}
+            hint={t('directions.changeStart')}
+            trailingIcon="forward"
+            onPress={onChangeStart}
+          />
+          <Row wraps spreads>
+            <Row wraps role="group" aria-label={t('directions.mode')}>
+              {TRAVEL_MODES.map(option => (
+                <Chip
+                  key={option}
+                  icon={option}
+                  label={t(`directions.modes.${option}`)}
+                  isSelected={option === mode}
+                  onPress={() => setMode(option)}
+                />
+              ))}
+            </Row>
+            {route && (
+              <Column testID="route-summary" style={styles.summary}>
+                <AppText variant="title">{formatDuration(route.duration, t)}</AppText>
+                <AppText variant="meta" color="muted">
+                  {formatDistance(route.distance, t)}
+                </AppText>
+              </Column>
+            )}
+            {!route && !error && <Spinner />}
+          </Row>
+        </View>
+        {error && (
+          <EmptyState
+            icon="directions"
+            title={t('directions.unavailable')}
+            hint={describeFailure(error, t)}
+          >
+            <SystemMapsButton variant="primary" destination={hotel} mode={mode} />
+          </EmptyState>
+        )}
+        {route?.steps.map((step, index) => (
+          <StepRow
+            key={index}
+            step={step}
+            number={index + 1}
+            isSelected={step === selectedStep}
+            onPress={() => setTappedStep(step === selectedStep ? null : step)}
+          />
+        ))}
+        {route && (
+          <Column isPadded gap="lg">
+            <SystemMapsButton variant="outlined" destination={hotel} mode={mode} />
+            <Credit text={route.credit} />
+          </Column>
+        )}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { height: '45%' },
+  lowMap: { height: '30%' },
+  strip: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
+  summary: { alignItems: 'flex-end', marginLeft: 'auto' },
+});

@@ -1,0 +1,64 @@
+import { PRICE_LIMIT, PRICE_STOPS } from '@nightpin/core';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
+import { Column } from '../../../components/Column';
+import { Row } from '../../../components/Row';
+import { selectMatchCount } from '../../../store/explore/explore.selectors';
+import { filterChanged, selectHotelFilter } from '../../../store/explore/filter.slice';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { formatMoney } from '../../../utils/format.utils';
+import { PriceHistogram } from './PriceHistogram';
+import { type IndexRange, RangeSlider } from './RangeSlider';
+
+function getStopPrice(index: number): number {
+  return PRICE_STOPS[index] ?? PRICE_LIMIT;
+}
+
+export function PriceFilter(): ReactNode {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { priceMin, priceMax } = useAppSelector(selectHotelFilter);
+  const matchCount = useAppSelector(state =>
+    state.results.result ? selectMatchCount(state) : null,
+  );
+  // Saved results keep the currency in which they were loaded.
+  const currency = useAppSelector(
+    state => state.results.result?.currency ?? state.settings.currency,
+  );
+  const range = { low: PRICE_STOPS.indexOf(priceMin), high: PRICE_STOPS.indexOf(priceMax) };
+
+  function describeStop(index: number): string {
+    const price = formatMoney(getStopPrice(index), currency);
+    return getStopPrice(index) === PRICE_LIMIT ? t('filter.andAbove', { price }) : price;
+  }
+
+  function changeRange({ low, high }: IndexRange): void {
+    dispatch(filterChanged({ priceMin: getStopPrice(low), priceMax: getStopPrice(high) }));
+  }
+
+  return (
+    <Column gap="xs">
+      <Row spreads wraps>
+        <AppText variant="label">
+          {`${describeStop(range.low)} – ${describeStop(range.high)} `}
+          <AppText variant="meta" color="muted">
+            {t('hotel.perNight')}
+          </AppText>
+        </AppText>
+        <AppText variant="chip" color="accent" role="status" aria-live="polite">
+          {matchCount !== null && t('explore.hotelCount', { count: matchCount })}
+        </AppText>
+      </Row>
+      <RangeSlider
+        range={range}
+        lastIndex={PRICE_STOPS.length - 1}
+        labels={{ low: t('filter.lowestPrice'), high: t('filter.highestPrice') }}
+        describeIndex={describeStop}
+        onChange={changeRange}
+      >
+        <PriceHistogram range={range} />
+      </RangeSlider>
+    </Column>
+  );
+}

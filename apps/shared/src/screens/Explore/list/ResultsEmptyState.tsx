@@ -1,0 +1,52 @@
+import { DEFAULT_FILTER } from '@nightpin/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/feedback/EmptyState';
+import { SkeletonRows } from '../../../components/feedback/SkeletonRows';
+import { selectResultStatus } from '../../../store/explore/explore.selectors';
+import { filterChanged } from '../../../store/explore/filter.slice';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+
+export function ResultsEmptyState(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const status = useAppSelector(selectResultStatus);
+  const hasFailed = useAppSelector(state => state.map.searchError !== null);
+
+  switch (status) {
+    case 'none':
+      return hasFailed ? (
+        <EmptyState
+          icon="offline"
+          title={t('explore.nothingSaved')}
+          hint={t('explore.nothingSavedHint')}
+        />
+      ) : (
+        <SkeletonRows />
+      );
+    case 'noHotels':
+      return (
+        <EmptyState icon="hotel" title={t('explore.noHotels')} hint={t('explore.noHotelsHint')}>
+          <Button
+            icon="search"
+            label={t('search.title')}
+            onPress={() => navigation.navigate('Search')}
+          />
+        </EmptyState>
+      );
+    case 'noMatches':
+      return (
+        <EmptyState icon="search" title={t('explore.noMatches')} hint={t('explore.noMatchesHint')}>
+          <Button
+            label={t('filter.clear')}
+            onPress={() => dispatch(filterChanged(DEFAULT_FILTER))}
+          />
+        </EmptyState>
+      );
+    default:
+      return null;
+  }
+}

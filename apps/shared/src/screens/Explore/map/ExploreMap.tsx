@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../../components/Button';
+import { FLOATING_SHADOW, RADIUS, SPACING } from '../../../constants/layout.constants';
+import { createThemedStyles } from '../../../contexts/ThemeContext';
+import { useBottomInset } from '../../../hooks/useBottomInset';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { PriceFilter } from '../filters/PriceFilter';
+import { StarFilter } from '../filters/StarFilter';
+import { SearchBar } from '../SearchBar';
+import { HotelPreview } from './HotelPreview';
+import { LocateButton } from './LocateButton';
+import { MapNotices } from './MapNotices';
+import { ResultsMap } from './ResultsMap';
+
+/** The results map with its controls. In the wide layout, search and filters stand in the List beside it. */
+export const ExploreMap = memo(function ExploreMap() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isWide = useIsWideLayout();
+  const top = useSafeAreaInsets().top;
+  const bottom = useBottomInset();
+
+  return (
+    <View style={styles.container}>
+      <View style={[StyleSheet.absoluteFill, styles.controls, { top, bottom }]}>
+        {!isWide && (
+          <View style={styles.searchRow}>
+            <SearchBar floats />
+            <Button
+              variant="floating"
+              icon="list"
+              label={t('explore.list')}
+              onPress={() =>
+                navigation.navigate('Tabs', { screen: 'Explore', params: { screen: 'List' } })
+              }
+            />
+          </View>
+        )}
+        <MapNotices />
+        <View style={styles.locate}>
+          <LocateButton />
+        </View>
+        {!isWide && (
+          <View style={styles.filterCard}>
+            <PriceFilter />
+            <StarFilter />
+          </View>
+        )}
+      </View>
+      <ResultsMap />
+      <HotelPreview bottomInset={bottom} />
+    </View>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  container: { flex: 1, overflow: 'hidden', backgroundColor: colors.surface },
+  // First in reading order, so that the controls come before hundreds of pins.
+  controls: { zIndex: 1, gap: SPACING.sm, padding: SPACING.md, pointerEvents: 'box-none' },
+  searchRow: { flexDirection: 'row', gap: SPACING.sm },
+  locate: { alignSelf: 'flex-end' },
+  filterCard: {
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.floating,
+    backgroundColor: colors.card,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));

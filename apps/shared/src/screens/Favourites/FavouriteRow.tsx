@@ -1,0 +1,47 @@
+import { lazy, type ReactNode, Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionRow } from '../../components/ActionRow';
+import { Column } from '../../components/Column';
+import { HotelRow } from '../../components/hotel/HotelRow';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { useNavigation } from '@react-navigation/native';
+import { useRemoveFavourite } from '../../hooks/useRemoveFavourite';
+import { useAppSelector } from '../../store/hooks';
+
+const SwipeToRemove = lazy(() => import('./SwipeToRemove'));
+
+export function FavouriteRow({ hotelId }: { hotelId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const removeFavourite = useRemoveFavourite();
+  const hotel = useAppSelector(state => state.favouriteHotels[hotelId]);
+
+  if (hotel === undefined) {
+    return (
+      <Row>
+        <Column fills isPadded>
+          <ActionRow
+            icon="hotel"
+            label={t('favourites.notLoaded')}
+            hint={t('favourites.notLoadedHint')}
+            onPress={() => navigation.navigate('Hotel', { id: hotelId })}
+          />
+        </Column>
+        <IconButton
+          icon="heart"
+          color="favourite"
+          label={t('favourites.remove')}
+          onPress={() => removeFavourite(hotelId)}
+        />
+      </Row>
+    );
+  }
+
+  const row = <HotelRow hotel={hotel} />;
+  return (
+    <Suspense fallback={row}>
+      <SwipeToRemove onRemove={() => removeFavourite(hotelId, hotel)}>{row}</SwipeToRemove>
+    </Suspense>
+  );
+}

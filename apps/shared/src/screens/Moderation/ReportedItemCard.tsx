@@ -1,0 +1,104 @@
+import type { ModerationEntry } from '@nightpin/core';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Column } from '../../components/Column';
+import { toContentEntry } from '../../components/community/contentEntry';
+import { ContentItemView } from '../../components/community/ContentItemView';
+import { Confirmation } from '../../components/dialogs/Confirmation';
+import { Dialog } from '../../components/dialogs/Dialog';
+import { Notice } from '../../components/feedback/Notice';
+import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Row';
+import { Tag } from '../../components/Tag';
+import { RADIUS, SPACING } from '../../constants/layout.constants';
+import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
+import { useWrite } from '../../hooks/useWrite';
+import { changeContent } from '../../store/queries/changeContent';
+import { formatDate } from '../../utils/format.utils';
+
+export function ReportedItemCard({ entry }: { entry: ModerationEntry }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const write = useWrite();
+  const [isSuspending, setIsSuspending] = useState(false);
+  const { author, status } = toContentEntry(entry.item).content;
+  const tone = status === 'hidden' ? 'error' : 'warning';
+  const isLocked = write.isDisabled || write.isBusy;
+  const suspendLabel = t('moderation.suspendMember', { name: author.displayName });
+  const closeDialog = (): void => setIsSuspending(false);
+
+  const authorAction = entry.authorSuspended ? (
+    <Tag tone="error" label={t('moderation.tabs.suspended')} />
+  ) : (
+    <IconButton
+      icon="block"
+      color="error"
+      label={suspendLabel}
+      disabled={isLocked}
+      onPress={() => setIsSuspending(true)}
+    />
+  );
+
+  return (
+    <Card testID="reported-item" style={[styles.card, { borderLeftColor: colors[tone] }]}>
+      <Column>
+        <Row spreads wraps>
+          <Tag
+            tone={tone}
+            icon="report"
+            label={t('moderation.reportCount', { count: entry.reportCount })}
+          />
+          <AppText variant="caption" color="muted">
+            {t('moderation.since', { date: formatDate(entry.firstReportedAt) })}
+          </AppText>
+        </Row>
+        <ContentItemView item={entry.item} action={authorAction} />
+      </Column>
+      <Column gap="xs" style={styles.reasons}>
+        {[...new Set(entry.reasons)].map(reason => (
+          <Row key={reason}>
+            <Icon name="report" size={13} color="muted" />
+            <AppText variant="meta">{reason}</AppText>
+          </Row>
+        ))}
+      </Column>
+      {write.errorMessage !== null && <Notice message={write.errorMessage} />}
+      <Row gap="md">
+        <Button
+          fills
+          variant="outlined"
+          label={t('moderation.dismiss')}
+          disabled={isLocked}
+          onPress={() => write.run(changeContent(api => api.dismissReports(entry.id)))}
+        />
+        <Button
+          fills
+          variant="danger"
+          label={t('moderation.hide')}
+          disabled={isLocked}
+          onPress={() => write.run(changeContent(api => api.hideReportedItem(entry.id)))}
+        />
+      </Row>
+      {isSuspending && (
+        <Dialog title={suspendLabel} onClose={closeDialog}>
+          <Confirmation
+            message={t('moderation.suspendWarning')}
+            confirmLabel={t('moderation.suspend')}
+            thunk={changeContent(api => api.suspendMember(author.id))}
+            onClose={closeDialog}
+          />
+        </Dialog>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm, borderLeftWidth: 4 },
+  reasons: { padding: SPACING.md, borderRadius: RADIUS.control, backgroundColor: colors.divider },
+}));
