@@ -1,0 +1,27 @@
+import type { Platform } from '@nightpin/shared';
+import { createCrashReporter } from './crashReporter';
+import { location } from './location';
+import { MapView } from './map/MapView';
+import { photoPicker } from './photoPicker';
+import { shareContent } from './share';
+import { openSystemMaps } from './systemMaps';
+import { tokenStorage } from './tokenStorage';
+
+const HAPTIC_TAP_MS = 10;
+
+export const webPlatform: Platform = {
+  MapView,
+  location,
+  photoPicker,
+  tokenStorage,
+  crashReporter: createCrashReporter(import.meta.env.SENTRY_DSN ?? null),
+  shareContent,
+  openSystemMaps,
+  openSystemSettings: null,
+  triggerHapticTap() {
+    if ('vibrate' in navigator) navigator.vibrate(HAPTIC_TAP_MS);
+  },
+  applyThemePreference(preference) {
+    document.documentElement.style.colorScheme = preference === 'system' ? '' : preference;
+  },
+};

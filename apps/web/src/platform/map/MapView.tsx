@@ -1,0 +1,60 @@
+import { type MapViewProps, useTheme } from '@nightpin/shared';
+import 'ol/ol.css';
+import {
+  type CSSProperties,
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import './map.css';
+import { createMapController, type MapController } from './mapController';
+
+/** OpenLayers behind the app's map interface. */
+export function MapView(props: MapViewProps): ReactNode {
+  const { accessibilityLabel, camera, markers, routeLine, highlightedLine } = props;
+  const { t } = useTranslation();
+  const { colorScheme, colors } = useTheme();
+  const container = useRef<HTMLDivElement>(null);
+  const controller = useRef<MapController | null>(null);
+  const getCallbacks = useEffectEvent(() => props);
+  const getZoomLabels = useEffectEvent(() => ({
+    zoomInTipLabel: t('map.zoomIn'),
+    zoomOutTipLabel: t('map.zoomOut'),
+  }));
+
+  useLayoutEffect(() => {
+    if (container.current === null) return;
+    const created = createMapController(container.current, getZoomLabels(), () => getCallbacks());
+    controller.current = created;
+    return () => created.dispose();
+  }, []);
+
+  useLayoutEffect(() => controller.current?.setCamera(camera), [camera]);
+  useLayoutEffect(() => controller.current?.setMarkers(markers, colors), [markers, colors]);
+  useEffect(
+    () => controller.current?.setRoute(routeLine, highlightedLine, colors),
+    [routeLine, highlightedLine, colors],
+  );
+  useEffect(() => void controller.current?.setColorScheme(colorScheme), [colorScheme]);
+
+  const themeVariables = {
+    '--card': colors.card,
+    '--text': colors.text,
+    '--muted': colors.muted,
+    '--credit-offset': `${camera.insets.bottom}px`,
+  } as CSSProperties;
+
+  return (
+    <div
+      ref={container}
+      className="map"
+      role="application"
+      aria-label={accessibilityLabel}
+      tabIndex={0}
+      style={themeVariables}
+    />
+  );
+}

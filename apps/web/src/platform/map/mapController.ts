@@ -1,0 +1,99 @@
+import type { MapCamera, MapViewProps } from '@nightpin/shared';
+import type { ColorScheme } from '@nightpin/shared/constants/theme.constants';
+import Attribution from 'ol/control/Attribution';
+import Zoom, { type Options as ZoomOptions } from 'ol/control/Zoom';
+import { defaults as createDefaultInteractions } from 'ol/interaction/defaults';
+import LayerGroup from 'ol/layer/Group';
+import OlMap from 'ol/Map';
+import View from 'ol/View';
+import { fitCamera, getViewport } from './mapViewport';
+import { createMarkerLayer, findMarkerId, type MarkerLayer } from './markerLayer';
+import { createRouteLayer, type RouteLayer } from './routeLayer';
+
+const MAX_ZOOM = 20;
+
+export interface MapController
+  extends Pick<MarkerLayer, 'setMarkers'>, Pick<RouteLayer, 'setRoute'> {
+  setCamera: (camera: MapCamera) => void;
+  setColorScheme: (colorScheme: ColorScheme) => Promise<void>;
+  dispose: () => void;
+}
+
+type MapCallbacks = Pick<
+  MapViewProps,
+  'onViewportChange' | 'onUserMove' | 'onMarkerPress' | 'onBackgroundPress'
+>;
+
+function listenForPresses(map: OlMap, getCallbacks: () => MapCallbacks): void {
+  // OpenLayers reports a click only if the pointer did not drag.
+  map.on('click', ({ originalEvent }) => {
+    const markerId = findMarkerId(originalEvent.target);
+    if (markerId === undefined) getCallbacks().onBackgroundPress?.();
+    else getCallbacks().onMarkerPress?.(markerId);
+  });
+  // A keyboard or a screen reader clicks a marker without a pointer.
+  map.getViewport()?.addEventListener('click', event => {
+    const markerId = findMarkerId(event.target);
+    if (event.detail === 0 && markerId !== undefined) getCallbacks().onMarkerPress?.(markerId);
+  });
+}
+
+export function createMapController(
+  target: HTMLElement,
+  zoomLabels: ZoomOptions,
+  getCallbacks: () => MapCallbacks,
+): MapController {
+  const baseLayers = new LayerGroup();
+  const markerLayer = createMarkerLayer();
+  const routeLayer = createRouteLayer();
+  const view = new View({ enableRotation: false, maxZoom: MAX_ZOOM, multiWorld: true });
+  const map = new OlMap({
+    target,
+    view,
+    layers: [baseLayers, routeLayer.layer, markerLayer.layer],
+    controls: [new Zoom(zoomLabels), new Attribution({ collapsible: false })],
+    interactions: createDefaultInteractions({
+      onFocusOnly: false,
+      altShiftDragRotate: false,
+      pinchRotate: false,
+    }),
+  });
+  let pendingCamera: MapCamera | null = null;
+
+  function reportViewport(): void {
+    const viewport = getViewport(map);
+    if (viewport) getCallbacks().onViewportChange?.(viewport);
+  }
+
+  // A covered screen has no size, so its camera waits until it is shown.
+  function applyPendingCamera(): void {
+    if (pendingCamera === null || !map.getSize()?.every(length => length > 0)) return;
+    fitCamera(view, pendingCamera);
+    pendingCamera = null;
+    reportViewport();
+  }
+
+  map.on('change:size', () => queueMicrotask(applyPendingCamera));
+  map.on('moveend', reportViewport);
+  // The camera jumps, so every gesture and every animation is the user's.
+  map.on('movestart', () => {
+    if (view.getInteracting() || view.getAnimating()) getCallbacks().onUserMove?.();
+  });
+  listenForPresses(map, getCallbacks);
+
+  return {
+    setMarkers: markerLayer.setMarkers,
+    setRoute: routeLayer.setRoute,
+    setCamera(camera) {
+      pendingCamera = camera;
+      map.updateSize();
+      applyPendingCamera();
+    },
+    async setColorScheme(colorScheme) {
+      const { createBaseLayers } = await import('./baseLayers');
+      baseLayers.getLayers().clear();
+      baseLayers.getLayers().push(createBaseLayers(colorScheme));
+    },
+    dispose: () => map.dispose(),
+  };
+}
