@@ -19,6 +19,7 @@ import {
   addExchangeRates,
   configureBulkLoad,
   finishTableLoad,
+  hasGeoNamesCities,
   hasHotels,
   renewExpiredDeals,
   saveGuide,
@@ -85,8 +86,10 @@ export async function loadSampleWorld(
   await migrateDatabase(connection.db);
   if (await hasHotels(connection.db)) return renewExpiredDeals(connection.db, now);
 
-  onProgress('Loading the world’s cities');
-  await initializeCatalogue(connection);
+  if (!(await hasGeoNamesCities(connection.db))) {
+    onProgress('Loading the world’s cities');
+    await initializeCatalogue(connection);
+  }
   await runCatalogueTransaction(connection.pool, transaction =>
     insertWorld(transaction, { hotelCount, now, transformHotel, onProgress }),
   );

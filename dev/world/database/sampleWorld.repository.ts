@@ -14,6 +14,11 @@ export async function hasHotels(db: Database): Promise<boolean> {
   return (await db.selectFrom('hotels').select('id').limit(1).execute()).length > 0;
 }
 
+export async function hasGeoNamesCities(db: Database): Promise<boolean> {
+  const query = db.selectFrom('cities').select('id').where('source', '=', 'geonames').limit(1);
+  return (await query.execute()).length > 0;
+}
+
 export function listTowns(db: Database): Promise<StoredTown[]> {
   return db
     .selectFrom('cities')

@@ -15,21 +15,35 @@ import {
   placeAt,
 } from './svg';
 
-const DRAW_SUBJECT: Record<Subject, (scene: Scene) => Markup> = {
-  facade: drawFacade,
-  room: drawRoom,
-  pool: drawPool,
-  lobby: drawLobby,
-  breakfast: drawBreakfast,
-  view: drawView,
+interface SubjectSettings {
+  draw: (scene: Scene) => Markup;
+  maxZoom: number;
+  hasLettering?: boolean;
+}
+
+const SUBJECT_SETTINGS: Record<Subject, SubjectSettings> = {
+  facade: { draw: drawFacade, maxZoom: 1.8, hasLettering: true },
+  room: { draw: drawRoom, maxZoom: 1.35 },
+  pool: { draw: drawPool, maxZoom: 1.3 },
+  lobby: { draw: drawLobby, maxZoom: 1.3 },
+  breakfast: { draw: drawBreakfast, maxZoom: 1.15 },
+  view: { draw: drawView, maxZoom: 1.1 },
 };
+
+/** Zooms in by a random amount, so that pictures with the same layout are framed differently. */
+function cropRandomly({ random }: Scene, picture: Markup, maxZoom: number): Markup {
+  const zoom = 1 + (maxZoom - 1) * random.nextFloat() ** 1.5;
+  const x = CANVAS_WIDTH * (1 - zoom) * random.nextFloat(0.2, 0.8);
+  const y = CANVAS_HEIGHT * (1 - zoom) * random.nextFloat(0.75, 0.9);
+  return placeAt(x, y, zoom, picture);
+}
 
 /** Returns an SVG document. It uses no filters or fonts, so that rasterising it is cheap. */
 export function drawIllustration(illustration: Illustration): string {
   const scene = createScene(illustration);
-  const picture = DRAW_SUBJECT[illustration.subject](scene);
-  // A façade has lettering, which must not be reversed.
-  const isFlipped = illustration.subject !== 'facade' && scene.random.nextBoolean();
+  const { draw, maxZoom, hasLettering } = SUBJECT_SETTINGS[illustration.subject];
+  const picture = cropRandomly(scene, draw(scene), maxZoom);
+  const isFlipped = !hasLettering && scene.random.nextBoolean();
   const content = isFlipped ? placeAt(CANVAS_WIDTH, 0, 1, flipHorizontally(picture)) : picture;
-  return createDocument(CANVAS_WIDTH, CANVAS_HEIGHT, content);
+  return createDocument(content);
 }

@@ -18,7 +18,9 @@ export interface Scene {
 
 export function createScene({ subject, landscape, architecture, seed }: Illustration): Scene {
   const random = new Random(`${seed}/${subject}`);
-  const lighting = random.pickOne(LIGHTINGS);
+  // Without lit windows, a night scene is too dark.
+  const isUnlit = subject === 'view' && landscape !== 'city';
+  const lighting = random.pickOne(LIGHTINGS.filter(({ hasStars }) => !(isUnlit && hasStars)));
   const hazeColor = mixColors(lighting.sky[1], lighting.sky[2], 0.4);
   return {
     random,

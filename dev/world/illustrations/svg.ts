@@ -15,9 +15,9 @@ function serialize(markup: Markup): string {
   return Array.isArray(markup) ? markup.map(serialize).join('') : markup || '';
 }
 
-export function createDocument(width: number, height: number, content: Markup): string {
-  const elements = serialize(content).replace(/(\.\d\d)\d+/g, '$1');
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">${elements}</svg>`;
+export function createDocument(content: Markup): string {
+  const elements = serialize(content).replace(/(\.\d{4})\d+/g, '$1');
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${CANVAS_WIDTH}" height="${CANVAS_HEIGHT}" viewBox="0 0 ${CANVAS_WIDTH} ${CANVAS_HEIGHT}">${elements}</svg>`;
 }
 
 // Like JSX tags, the element builders are named after the shapes that they create.

@@ -47,8 +47,8 @@ function drawBed(scene: Scene): Markup {
   ]);
   return [
     drawHeadboard(scene),
-    ellipse(0, 118, 290, 20, SHADOW),
-    addMirrorImage(rect(214, 90, 18, 30, darken(decor.wood, 0.45), 4)),
+    ellipse(0, 110, 290, 20, SHADOW),
+    addMirrorImage(rect(214, 90, 18, 22, darken(decor.wood, 0.45), 4)),
     addMirrorImage([rect(10, -168, 172, 90, '#e9e2d8', 26), rect(16, -150, 160, 74, WHITE, 24)]),
     path('M-196-90H196L256 10v76q0 14-14 14H-242q-14 0-14-14V10z', WHITE),
     addMirrorImage(rect(34, -134, 92, 68, cushionColor, 16)),
