@@ -66,15 +66,16 @@ create table search_destinations (
 
 create table search_names (
   name text collate "C" not null,
-  -- Prominence in steps, 0 being the highest.
+  -- Prominence in steps, from 0 (highest) to 14.
   tier smallint not null,
   destination_id text collate "C" not null,
   kind text not null,
   is_alternate boolean not null,
   primary key (name, tier, destination_id) deferrable
 );
--- Returns the most prominent names under a prefix without reading the rest.
-create index search_names_tier_name on search_names (tier, name);
+-- Returns the most prominent names under a prefix without reading the rest. Its operator class
+-- differs from the primary key's so that the planner cannot choose that instead.
+create index search_names_tier_name on search_names (tier, name text_pattern_ops) where tier < 14;
 
 -- The vocabulary from which a word is completed or corrected.
 create table search_words (

@@ -30,6 +30,8 @@ const MIN_VENUE_QUERY_LENGTH = 3;
 const NEARBY_RADIUS_METRES = 30_000;
 const SUBURB_METRES = 5_000;
 const MAX_NAMED_AREAS = 3;
+const MIN_LEADING_NAME_LENGTH = 4;
+const WELL_KNOWN_POPULARITY = 5;
 const NAME_PREFIX_BONUS = 0.2;
 const NAMED_AREA_WEIGHT = 0.12;
 
@@ -109,6 +111,25 @@ async function matchVenuesInNamedArea(pool: pg.Pool, query: Query): Promise<Cand
     }),
   );
   return candidates.flat();
+}
+
+/** "Barcelona old town": the last resort is a well-known destination that the query begins with. */
+export async function matchLeadingDestination(
+  pool: pg.Pool,
+  { words, kind }: Query,
+): Promise<Candidate[]> {
+  const names = listSplits(words).map(([head]) => head.join(' '));
+  return (
+    await listDestinationsByName(
+      pool,
+      names.filter(name => name.length >= MIN_LEADING_NAME_LENGTH),
+    )
+  )
+    .map(target => ({ target, score: getPopularity(target) }))
+    .filter(
+      ({ target, score }) =>
+        score >= WELL_KNOWN_POPULARITY && target.kind === (kind ?? target.kind),
+    );
 }
 
 type Matcher = (pool: pg.Pool, query: Query) => Promise<Candidate[]>;

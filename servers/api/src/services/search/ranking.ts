@@ -15,7 +15,8 @@ export const MAX_SUGGESTIONS = 8;
 
 const INHABITANTS_PER_HOTEL = 1500;
 const COMPLETE_NAME_BONUS = 1.5;
-const COMPLETE_ALTERNATE_NAME_BONUS = 0.8;
+const COMPLETE_ALTERNATE_NAME_BONUS = 0.5;
+const ACCENT_BONUS = 0.7;
 const PARTIAL_ALTERNATE_NAME_PENALTY = 2;
 const PARTIAL_AREA_NAME_PENALTY = 1;
 const VENUE_SCORES = { hotel: 1.5, place: 3.5 };
@@ -49,10 +50,27 @@ function scoreProximity(position: Position, near?: Position): number {
   return MAX_PROXIMITY_BONUS / (1 + getDistanceMetres(position, near) / HALF_PROXIMITY_METRES);
 }
 
+/** Accents that the user took the trouble to type tell Münster from Munster. */
+function scoreAccents(name: string, typedAccents: string[]): number {
+  return typedAccents.some(letter => name.toLowerCase().includes(letter)) ? ACCENT_BONUS : 0;
+}
+
 /** Returns the best distinct targets, best first. */
-export function rankCandidates(candidates: Candidate[], near?: Position): Candidate['target'][] {
+export function rankCandidates(
+  candidates: Candidate[],
+  typedText: string,
+  near?: Position,
+): Candidate['target'][] {
+  const typedAccents =
+    typedText
+      .normalize()
+      .toLowerCase()
+      .match(/(?![a-z])\p{Script=Latin}/gu) ?? [];
   const sorted = candidates
-    .map(({ target, score }) => ({ target, score: score + scoreProximity(target, near) }))
+    .map(({ target, score }) => ({
+      target,
+      score: score + scoreAccents(target.name, typedAccents) + scoreProximity(target, near),
+    }))
     .sort((a, b) => b.score - a.score || (a.target.id < b.target.id ? -1 : 1));
   const targets = new Map(sorted.map(({ target }) => [`${target.kind} ${target.id}`, target]));
   return [...targets.values()].slice(0, MAX_SUGGESTIONS);

@@ -2,7 +2,7 @@ import type { Position, Suggestion, SuggestionKind } from '@nightpin/core';
 import { findDestination } from '../../db/repositories/search/destinations.repository';
 import { parseQuery } from '../../db/repositories/search/vocabulary.repository';
 import type { Dependencies } from '../../dependencies';
-import { matchQuery } from './matching';
+import { matchLeadingDestination, matchQuery } from './matching';
 import { type Candidate, rankCandidates } from './ranking';
 import { getSuggestionAreas, type HotelCounter } from './suggestionAreas';
 import { matchWithTypo } from './typos';
@@ -16,6 +16,9 @@ export interface SearchService {
   /** The city's name, context and areas, as a suggestion gives them. */
   describeCity: (cityId: string) => Promise<Suggestion | null>;
 }
+
+/** "Hotels in Rome" and "Rome hotels" ask for Rome. */
+const LODGING_PHRASE = /^\s*hotels? (in|near) +(?=\S)|(?<=\S) +hotels\s*$/i;
 
 export function createSearchService({
   pool,
@@ -37,12 +40,15 @@ export function createSearchService({
 
   return {
     async listSuggestions({ query: typedText, kind, near }) {
-      const parsedQuery = await parseQuery(pool, typedText);
+      const parsedQuery = await parseQuery(pool, typedText.replace(LODGING_PHRASE, ''));
       if (!parsedQuery) return [];
       const query = { ...parsedQuery, kind, near };
-      const candidates = await matchQuery(pool, query);
-      if (candidates.length === 0) candidates.push(...(await matchWithTypo(pool, query)));
-      return rankCandidates(candidates, near).map(createSuggestion);
+      for (const match of [matchQuery, matchWithTypo, matchLeadingDestination]) {
+        const candidates = await match(pool, query);
+        if (candidates.length > 0)
+          return rankCandidates(candidates, typedText, near).map(createSuggestion);
+      }
+      return [];
     },
 
     async describeCity(cityId) {

@@ -18,16 +18,20 @@ export async function synchronizeRows(
   { table, expectedRows, scope = sql`true` }: DerivedRows,
 ): Promise<void> {
   const target = sql.table(table);
+  // Unlike an anti-join, a full join is never a nested loop, however stale the statistics are.
   await sql`
-    with expected as materialized (
-      select row(query.*)::${target} as record from (${expectedRows}) query
+    with differences as materialized (
+      select expected.record, stored.row_id
+      from (select row(query.*)::${target} as record, true as is_expected from (${expectedRows}) query) expected
+      full join (select ctid as row_id, stored as record from ${target} stored where ${scope}) stored
+        on stored.record = expected.record
+      where is_expected is null or row_id is null
     ),
     deleted as (
-      delete from ${target} stored
-      where ${scope} and not exists (select from expected where record = stored)
+      delete from ${target}
+      where ctid = any(array(select row_id from differences where row_id is not null))
     )
-    insert into ${target} select (record).* from expected
-    where not exists (select from ${target} stored where ${scope} and record = stored)
+    insert into ${target} select (record).* from differences where row_id is null
   `.execute(db);
   await sql`analyze ${target}`.execute(db);
 }

@@ -28,7 +28,7 @@ export interface Area extends Position {
   isSuggested: boolean;
 }
 
-export const LOWEST_NAME_TIER = 24;
+export const LOWEST_NAME_TIER = 14;
 
 function selectAreas(areas: Area[]): RawBuilder<unknown> {
   return sql`
@@ -68,7 +68,7 @@ export function synchronizeDestinations(db: Database, areas: Area[]): Promise<vo
         log(population + 100) + case level when 'country' then 0.5 when 'county' then -0.5 else 0 end,
         "parentIds", bbox,
         (select string_agg(normalize_search_text(qualifier), ' ')
-          from unnest(name || "alternateNames" || codes) qualifier)
+          from unnest(name || codes || case when level <> 'county' then "alternateNames" end) qualifier)
       from areas
       union all
       select city.id::text, 'city', city.name, city.country,

@@ -25,7 +25,7 @@ export interface QualifiedName {
 const MAX_COMPLETE_NAMES = 12;
 const MAX_PARTIAL_NAMES = 40;
 const MAX_MATCHES = 14;
-const TIERS = Array.from({ length: LOWEST_NAME_TIER + 1 }, (_, tier) => tier).join();
+const TIERS = Array.from({ length: LOWEST_NAME_TIER }, (_, tier) => tier).join();
 
 const NAME_COLUMNS = 'name, tier, destination_id, is_alternate';
 const HAS_KIND = 'coalesce(kind = (select $2::text), true)';
@@ -46,7 +46,7 @@ function selectMatches(names: string): string {
     from (
       select * from (
         select distinct on (destination_id) *,
-          tier - case when not is_complete then 0 when is_alternate then 9 else 5 end as rank
+          tier - case when not is_complete then 0 when is_alternate then 8 else 5 end as rank
         from (${names}) names order by destination_id, rank
       ) best_names
       order by rank limit ${MAX_MATCHES}
@@ -60,13 +60,14 @@ const selectByPrefix = prepareLookup<DestinationMatch>(
   selectMatches(`
     select names.*, name = (select $1::text) as is_complete from (
       (select ${NAME_COLUMNS} from search_names
-        where name = (select $1) and ${HAS_KIND}
-        order by tier limit ${MAX_COMPLETE_NAMES})
+        where ${startsWith('name', '(select $1)')} and ${HAS_KIND}
+        order by name, tier limit ${MAX_COMPLETE_NAMES})
       union all
       (select names.* from unnest('{${TIERS}}'::smallint[]) tiers (value), lateral (
         select ${NAME_COLUMNS} from search_names
-        where tier = value and ${startsWith('name', '(select $1)')} and ${HAS_KIND}
-        order by name limit ${MAX_PARTIAL_NAMES}
+        where tier = value and tier < ${LOWEST_NAME_TIER} and ${HAS_KIND}
+          and name ~>=~ (select $1) and name ~<~ ((select $1) || chr(1114111))
+        order by name using ~<~ limit ${MAX_PARTIAL_NAMES}
       ) names limit ${MAX_PARTIAL_NAMES})
     ) names`),
 );

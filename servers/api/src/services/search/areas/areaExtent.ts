@@ -1,4 +1,10 @@
-import { type BBox, normalizeBBox, type Position, wrapLongitude } from '@nightpin/core';
+import {
+  type BBox,
+  clampNumber,
+  normalizeBBox,
+  type Position,
+  wrapLongitude,
+} from '@nightpin/core';
 
 interface PopulatedPosition extends Position {
   population: number;
@@ -16,6 +22,7 @@ const MIN_GAP_SHARE = 0.12;
 const MIN_GAP_DEGREES = 1;
 const PADDING_SHARE = 0.04;
 const MIN_PADDING_DEGREES = 0.08;
+const MAX_PADDING_DEGREES = 1;
 
 function findQuantileIndex(sorted: WeightedValue[], share: number): number {
   let remainingWeight = share * sorted.reduce((sum, { weight }) => sum + weight, 0);
@@ -40,7 +47,11 @@ function findRange(
   const coreSpan = findEdge(upperValues, 0) - findEdge(lowerValues, 0);
   const maxGap = Math.max(MIN_GAP_DEGREES, coreSpan * MIN_GAP_SHARE);
   const [min, max] = [findEdge(lowerValues, maxGap), findEdge(upperValues, maxGap)];
-  const padding = Math.max(MIN_PADDING_DEGREES, (max - min) * PADDING_SHARE);
+  const padding = clampNumber(
+    (max - min) * PADDING_SHARE,
+    MIN_PADDING_DEGREES,
+    MAX_PADDING_DEGREES,
+  );
   return [min - padding, max + padding];
 }
 

@@ -41,7 +41,7 @@ async function readDivisions(fileName: string): Promise<{ code: string; name: st
 /** Drops the administrative term, as travellers do: "Maui County" is Maui. */
 function shortenName(officialName: string): string {
   const name = officialName.replace(ADMINISTRATIVE_PREFIX, '').replace(ADMINISTRATIVE_SUFFIX, '');
-  return INCOMPLETE_NAME.test(name) ? officialName : name;
+  return INCOMPLETE_NAME.test(name) ? officialName : name.replace(/^St\.?[- ]/, 'Saint ');
 }
 
 /** The names of regions and counties, by GeoNames code. */

@@ -11,10 +11,12 @@ type CityGroup = [largest: AreaCity, ...others: AreaCity[]];
 
 /** A city that shares its area's name ranks above the area from this share of its population. */
 const MIN_NAMESAKE_SHARE = 0.1;
+const NAMESAKE_AREA_WEIGHT = 0.05;
 /** From this share of the population in one city, a county is that city under another name. */
 const CITY_COUNTY_SHARE = 0.4;
 /** Visitors, not inhabitants, make a holiday area prominent. */
 const MIN_HOLIDAY_POPULATION = 500_000;
+const NAME_COLLATOR = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
 
 function groupCities(
   cities: AreaCity[],
@@ -53,7 +55,7 @@ function createArea(
   const namesake = cities.find(
     city =>
       city.population >= population * MIN_NAMESAKE_SHARE &&
-      (city.name === name || city.name === `${name} City`),
+      [name, `${name} City`].some(cityName => NAME_COLLATOR.compare(city.name, cityName) === 0),
   );
   const isCityCounty =
     level === 'county' &&
@@ -66,7 +68,8 @@ function createArea(
     ...getBBoxCentre(bbox),
     country: largestCity.country,
     bbox,
-    population: namesake && level !== 'country' ? namesake.population / 10 : population,
+    population:
+      namesake && level !== 'country' ? namesake.population * NAMESAKE_AREA_WEIGHT : population,
     isSuggested: !isCityCounty && !isHolidayArea,
   };
 }
