@@ -59,8 +59,9 @@ create table search_destinations (
   prominence real not null,
   -- The areas that contain this destination.
   area_ids text[] collate "C" not null,
-  -- Areas only: the extent, and the words that select the area after a name, as in "Paris, TX".
+  -- Areas only.
   bbox jsonb,
+  -- The words that select this destination after another name: "Paris, TX", "Hotel Adlon, Berlin".
   qualifier_words text collate "C"
 );
 
@@ -82,7 +83,7 @@ create table search_words (
   word text collate "C" not null,
   catalogue_table text collate "C" not null,
   frequency integer not null,
-  primary key (word, catalogue_table) deferrable
+  primary key (catalogue_table, word) deferrable
 );
 
 create table search_hotel_counts (

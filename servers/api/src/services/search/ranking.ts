@@ -4,12 +4,7 @@ import type {
   DestinationMatch,
 } from '../../db/repositories/search/destinations.repository';
 import type { Venue } from '../../db/repositories/search/venues.repository';
-
-/** Scores are logarithmic: one point is worth ten times the population. */
-export interface Candidate {
-  target: Destination | Venue;
-  score: number;
-}
+import type { Candidate, Target } from './search.types';
 
 export const MAX_SUGGESTIONS = 8;
 
@@ -21,6 +16,10 @@ const PARTIAL_ALTERNATE_NAME_PENALTY = 2;
 const PARTIAL_AREA_NAME_PENALTY = 1;
 const VENUE_SCORES = { hotel: 1.5, place: 3.5 };
 const VENUE_CITY_WEIGHT = 0.03;
+const PHRASE_BONUS = 0.2;
+const NAMED_AREA_WEIGHT = 0.025;
+const TYPO_PENALTY = 2.5;
+const MIN_STRONG_SCORE = 4;
 const MAX_PROXIMITY_BONUS = 0.4;
 const HALF_PROXIMITY_METRES = 100_000;
 
@@ -38,11 +37,36 @@ export function scoreDestination(match: DestinationMatch): Candidate {
   return { target: match, score: getPopularity(match) + scoreName(match) };
 }
 
-/** Scores a venue by the share of its name that `typedText` covers. */
-export function scoreVenue(venue: Venue, typedText: string, bonus = 0): Candidate {
-  const coverage = Math.min(1, typedText.length / venue.searchName.length);
-  const score = VENUE_SCORES[venue.kind] + coverage + venue.cityProminence * VENUE_CITY_WEIGHT;
-  return { target: venue, score: score + bonus };
+/** Scores a venue by the share of its name that `words` cover. */
+export function scoreVenue(venue: Venue, words: string[]): Candidate {
+  const text = words.join(' ');
+  const coverage = Math.min(1, text.length / venue.searchName.length);
+  const phraseBonus = venue.searchName.includes(text) ? PHRASE_BONUS : 0;
+  const cityBonus = venue.cityProminence * VENUE_CITY_WEIGHT;
+  return { target: venue, score: VENUE_SCORES[venue.kind] + coverage + phraseBonus + cityBonus };
+}
+
+/** Scores a venue that lies in an area that the query names besides `words`. */
+export function scoreVenueInArea(venue: Venue, words: string[], area: Destination): Candidate {
+  const { score } = scoreVenue(venue, words);
+  return { target: venue, score: score + getPopularity(area) * NAMED_AREA_WEIGHT - PHRASE_BONUS };
+}
+
+export function applyTypoPenalty({ target, score }: Candidate): Candidate {
+  return { target, score: score - TYPO_PENALTY };
+}
+
+/** A sight, or a town of ten thousand, is so likely to be meant that no further hotel is sought. */
+export function isStrongMatch({ target, score }: Candidate): boolean {
+  return (
+    score >= MIN_STRONG_SCORE &&
+    (!('prominence' in target) || getPopularity(target) >= MIN_STRONG_SCORE)
+  );
+}
+
+/** For an implausible match, such as part of a village's foreign name, a typo is likelier. */
+export function isPlausibleMatch({ score }: Candidate): boolean {
+  return score >= VENUE_SCORES.hotel;
 }
 
 function scoreProximity(position: Position, near?: Position): number {
@@ -60,7 +84,7 @@ export function rankCandidates(
   candidates: Candidate[],
   typedText: string,
   near?: Position,
-): Candidate['target'][] {
+): Target[] {
   const typedAccents =
     typedText
       .normalize()

@@ -1,18 +1,14 @@
-import type { Position, Suggestion, SuggestionKind } from '@nightpin/core';
+import type { Suggestion } from '@nightpin/core';
 import { findDestination } from '../../db/repositories/search/destinations.repository';
-import { parseQuery } from '../../db/repositories/search/vocabulary.repository';
 import type { Dependencies } from '../../dependencies';
-import { matchLeadingDestination, matchQuery } from './matching';
-import { type Candidate, rankCandidates } from './ranking';
+import { matchLeadingDestination, matchText } from './matching';
+import { isPlausibleMatch, rankCandidates } from './ranking';
+import type { Candidate, SearchOptions, Target } from './search.types';
 import { getSuggestionAreas, type HotelCounter } from './suggestionAreas';
 import { matchWithTypo } from './typos';
 
 export interface SearchService {
-  listSuggestions: (request: {
-    query: string;
-    kind?: SuggestionKind;
-    near?: Position;
-  }) => Promise<Suggestion[]>;
+  listSuggestions: (request: SearchOptions & { query: string }) => Promise<Suggestion[]>;
   /** The city's name, context and areas, as a suggestion gives them. */
   describeCity: (cityId: string) => Promise<Suggestion | null>;
 }
@@ -24,7 +20,15 @@ export function createSearchService({
   pool,
   hotelIndex,
 }: Pick<Dependencies, 'pool'> & { hotelIndex: HotelCounter }): SearchService {
-  function createSuggestion(target: Candidate['target']): Suggestion {
+  async function findCandidates(text: string, options: SearchOptions): Promise<Candidate[]> {
+    const { words, candidates } = await matchText(pool, text, options);
+    if (words.length === 0 || candidates.some(isPlausibleMatch)) return candidates;
+    const query = { ...options, words };
+    candidates.push(...(await matchWithTypo(pool, query)));
+    return candidates.length > 0 ? candidates : matchLeadingDestination(pool, query);
+  }
+
+  function createSuggestion(target: Target): Suggestion {
     const { kind, id, name, country, context, lat, lng } = target;
     return {
       kind,
@@ -39,16 +43,9 @@ export function createSearchService({
   }
 
   return {
-    async listSuggestions({ query: typedText, kind, near }) {
-      const parsedQuery = await parseQuery(pool, typedText.replace(LODGING_PHRASE, ''));
-      if (!parsedQuery) return [];
-      const query = { ...parsedQuery, kind, near };
-      for (const match of [matchQuery, matchWithTypo, matchLeadingDestination]) {
-        const candidates = await match(pool, query);
-        if (candidates.length > 0)
-          return rankCandidates(candidates, typedText, near).map(createSuggestion);
-      }
-      return [];
+    async listSuggestions({ query: typedText, ...options }) {
+      const candidates = await findCandidates(typedText.replace(LODGING_PHRASE, ''), options);
+      return rankCandidates(candidates, typedText, options.near).map(createSuggestion);
     },
 
     async describeCity(cityId) {

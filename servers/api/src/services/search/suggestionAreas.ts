@@ -6,8 +6,8 @@ import {
   type Suggestion,
 } from '@nightpin/core';
 import type { Destination } from '../../db/repositories/search/destinations.repository';
-import type { Venue } from '../../db/repositories/search/venues.repository';
 import type { HotelIndex } from '../catalogue/hotelIndex';
+import type { Target } from './search.types';
 
 export type HotelCounter = Pick<HotelIndex, 'countHotels' | 'fitAreaAround'>;
 type SuggestionAreas = Pick<Suggestion, 'bbox' | 'wholeArea'>;
@@ -50,10 +50,7 @@ function widenArea(
 }
 
 /** The area that the map opens for a suggestion and, for a city too full for pins, all of it. */
-export function getSuggestionAreas(
-  hotelIndex: HotelCounter,
-  target: Destination | Venue,
-): SuggestionAreas {
+export function getSuggestionAreas(hotelIndex: HotelCounter, target: Target): SuggestionAreas {
   if ('bbox' in target && target.bbox) return { bbox: target.bbox, wholeArea: null };
   const isCity = target.kind === 'city';
   const minRadiusMetres = isCity ? getCityRadiusMetres(target) : VENUE_RADIUS_METRES;

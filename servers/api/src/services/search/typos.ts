@@ -2,46 +2,60 @@ import type pg from 'pg';
 import { listDestinationsByAnyPrefix } from '../../db/repositories/search/destinations.repository';
 import { getWordFrequencies } from '../../db/repositories/search/vocabulary.repository';
 import { listSingleEdits } from './edits';
-import { matchQuery, type Query } from './matching';
-import { type Candidate, scoreDestination } from './ranking';
+import { matchText } from './matching';
+import { applyTypoPenalty, scoreDestination } from './ranking';
+import type { Candidate, Query } from './search.types';
 
 const MIN_CORRECTED_LENGTH = 4;
-const MAX_CORRECTED_LENGTH = 30;
-const MAX_WORD_CORRECTIONS = 3;
-const TYPO_PENALTY = 2.5;
-
-function listCorrections(text: string): string[] {
-  return text.length > MAX_CORRECTED_LENGTH ? [] : listSingleEdits(text);
-}
+const MAX_DESTINATION_NAME_LENGTH = 30;
+const MAX_TRIED_CORRECTIONS = 3;
 
 /** "barcelna", "newyork". */
-async function matchMisspeltDestination(pool: pg.Pool, query: Query): Promise<Candidate[]> {
-  const matches = await listDestinationsByAnyPrefix(pool, listCorrections(query.text), query.kind);
-  return matches.map(scoreDestination);
+async function matchMisspeltDestination(
+  pool: pg.Pool,
+  { words, kind }: Query,
+): Promise<Candidate[]> {
+  const text = words.join(' ');
+  if (text.length > MAX_DESTINATION_NAME_LENGTH) return [];
+  return (await listDestinationsByAnyPrefix(pool, listSingleEdits(text), kind)).map(
+    scoreDestination,
+  );
 }
 
-function replaceWord(query: Query, index: number, word: string): Query {
-  const words = query.words.with(index, word);
-  const completions = index === words.length - 1 ? [word] : query.completions;
-  return { ...query, text: words.join(' '), words, completions };
-}
-
-/** The index of the rarest word. A last word that can be completed is suspected only after unknown ones. */
-async function findSuspectWordIndex(pool: pg.Pool, { words, completions }: Query): Promise<number> {
+async function findRarestWordIndex(pool: pg.Pool, words: string[]): Promise<number> {
   const knownFrequencies = await getWordFrequencies(pool, words);
-  const frequencies = words.map((word, index) => {
-    const completionCount = index === words.length - 1 ? completions.length - 1 : 0;
-    return (knownFrequencies.get(word) ?? 0) + completionCount;
-  });
+  const frequencies = words.map(word => knownFrequencies.get(word) ?? 0);
   return frequencies.indexOf(Math.min(...frequencies));
+}
+
+/** The texts in which one edit turns the rarest word into known words, likeliest first. */
+async function listCorrections(pool: pg.Pool, words: string[]): Promise<string[]> {
+  const index = await findRarestWordIndex(pool, words);
+  // The neighbours are edited too, because the mistake may be a misplaced space.
+  const start = Math.max(0, index - 1);
+  const phrase = words.slice(start, index + 2);
+  const edits = listSingleEdits(phrase.join(' '))
+    .map(edit => edit.split(' '))
+    .filter(editedWords => editedWords.every(word => word !== words[index]));
+  const frequencies = await getWordFrequencies(pool, [...new Set(edits.flat())]);
+  return edits
+    .map(editedWords => {
+      const newWords = editedWords.filter(word => !phrase.includes(word));
+      return {
+        editedWords,
+        frequency: Math.min(...newWords.map(word => frequencies.get(word) ?? 0)),
+      };
+    })
+    .filter(({ frequency }) => frequency > 0)
+    .sort((a, b) => b.frequency - a.frequency)
+    .map(({ editedWords }) => words.toSpliced(start, phrase.length, ...editedWords).join(' '));
 }
 
 /** "hiltn paris", "toledo, spian". */
 async function matchMisspeltWord(pool: pg.Pool, query: Query): Promise<Candidate[]> {
-  const index = await findSuspectWordIndex(pool, query);
-  const corrections = await getWordFrequencies(pool, listCorrections(query.words[index] ?? ''));
-  for (const word of [...corrections.keys()].slice(0, MAX_WORD_CORRECTIONS)) {
-    const candidates = await matchQuery(pool, replaceWord(query, index, word));
+  const corrections = await listCorrections(pool, query.words);
+  for (const text of corrections.slice(0, MAX_TRIED_CORRECTIONS)) {
+    const { candidates } = await matchText(pool, text, query);
     if (candidates.length > 0) return candidates;
   }
   return [];
@@ -49,10 +63,10 @@ async function matchMisspeltWord(pool: pg.Pool, query: Query): Promise<Candidate
 
 /** Finds what the query matches once one typing mistake is corrected. */
 export async function matchWithTypo(pool: pg.Pool, query: Query): Promise<Candidate[]> {
-  if (query.text.length < MIN_CORRECTED_LENGTH) return [];
+  if (query.words.join(' ').length < MIN_CORRECTED_LENGTH) return [];
   const candidates = await Promise.all([
     matchMisspeltDestination(pool, query),
     matchMisspeltWord(pool, query),
   ]);
-  return candidates.flat().map(({ target, score }) => ({ target, score: score - TYPO_PENALTY }));
+  return candidates.flat().map(applyTypoPenalty);
 }

@@ -31,7 +31,7 @@ export async function synchronizeRows(
       delete from ${target}
       where ctid = any(array(select row_id from differences where row_id is not null))
     )
-    insert into ${target} select (record).* from differences where row_id is null
+    insert into ${target} select (record).* from differences where row_id is null order by 1
   `.execute(db);
   await sql`analyze ${target}`.execute(db);
 }

@@ -78,7 +78,7 @@ export function synchronizeDestinations(db: Database, areas: Area[]): Promise<vo
         log(city.population + 100::float8) + case city.feature_code
           when 'PPLC' then 0.5 when 'PPLA' then 0.1 when 'PPLX' then -0.5 else 0 end,
         array_remove(array[country.id, region.id, county.id], null) || holiday_cities.area_ids,
-        null, null
+        null, normalize_search_text(city.name)
       from cities city
       left join areas country on country.id = city.country
       left join areas region on region.id = city.country || '.' || city.region_code
@@ -102,7 +102,7 @@ export function synchronizeNames(db: Database, areas: Area[]): Promise<void> {
           min(position) > 1 as is_alternate
         from sources
         join search_destinations using (id),
-          unnest(name || alternate_names) with ordinality as spellings (spelling, position)
+          unnest(name || array_remove(alternate_names, name)) with ordinality as spellings (spelling, position)
         group by 1, id, kind, prominence
       )
       select name,
@@ -112,8 +112,7 @@ export function synchronizeNames(db: Database, areas: Area[]): Promise<void> {
         )),
         id, kind, is_alternate
       from names
-      where name <> ''
-      order by name`,
+      where name <> ''`,
   });
 }
 

@@ -2,8 +2,9 @@ import type { SuggestionKind } from '@nightpin/core';
 import type pg from 'pg';
 import type { SearchDestinationsTable } from '../../tables/search.tables';
 import { LOWEST_NAME_TIER } from './destinationIndexing.repository';
-import { prepareLookup, startsWith } from './preparedLookup';
+import { HIGHEST_CHARACTER, isRequestedKind, prepareLookup, startsWith } from './lookupSql';
 
+/** A city or an area. */
 export interface Destination extends Omit<SearchDestinationsTable, 'areaIds' | 'qualifierWords'> {
   hotelCount: number;
   /** How far a city's hotels reach from its centre. */
@@ -16,19 +17,21 @@ export interface DestinationMatch extends Destination {
   isAlternate: boolean;
 }
 
-export interface QualifiedName {
-  name: string;
-  /** Words that name the areas around the destination. The last one may be incomplete. */
-  qualifier: string[];
+interface NamedDestination extends Destination {
+  matchedName: string;
 }
 
-const MAX_COMPLETE_NAMES = 12;
-const MAX_PARTIAL_NAMES = 40;
-const MAX_MATCHES = 14;
-const TIERS = Array.from({ length: LOWEST_NAME_TIER }, (_, tier) => tier).join();
+const MAX_ALPHABETICAL_NAMES = 16;
+const MAX_PROMINENT_NAMES = 32;
+const MAX_MATCHES = 12;
+const MAX_NAMESAKES = 3;
+/** How many tiers a completely typed name gains when the matches to be ranked are chosen. */
+const COMPLETE_NAME_TIERS = 5;
+const COMPLETE_ALTERNATE_NAME_TIERS = 4;
 
-const NAME_COLUMNS = 'name, tier, destination_id, is_alternate';
-const HAS_KIND = 'coalesce(kind = (select $2::text), true)';
+const INDEXED_TIERS = Array.from({ length: LOWEST_NAME_TIER }, (_, tier) => tier).join();
+const SELECT_NAMES = `
+  select name, tier, destination_id, is_alternate from search_names where ${isRequestedKind('kind')}`;
 
 function selectDestination(id: string): string {
   return `
@@ -39,91 +42,85 @@ function selectDestination(id: string): string {
     where id = ${id} limit 1`;
 }
 
+/** The names equal to `prefix` come first. */
+function selectAlphabeticalNames(prefix: string): string {
+  return `${SELECT_NAMES} and ${startsWith('name', prefix)}
+    order by name, tier limit ${MAX_ALPHABETICAL_NAMES}`;
+}
+
+/** Reads the tiers from the highest, and stops when it has enough names. */
+function selectProminentNames(prefix: string): string {
+  return `
+    select names.* from unnest('{${INDEXED_TIERS}}'::smallint[]) current_tier, lateral (
+      ${SELECT_NAMES} and tier = current_tier and tier < ${LOWEST_NAME_TIER}
+        and name ~>=~ ${prefix} and name ~<~ (${prefix} || ${HIGHEST_CHARACTER})
+      order by name using ~<~ limit ${MAX_PROMINENT_NAMES}
+    ) names limit ${MAX_PROMINENT_NAMES}`;
+}
+
+/** Tries each split of `words` into a name and the areas around it: "portland | maine usa". */
+function selectQualifiedNames(words: string): string {
+  const lastWord = `${words}[cardinality(${words})]`;
+  return `
+    select names.*, strpos(areas.text, ' ' || ${lastWord} || ' ') > 0 as is_complete
+    from generate_series(1, cardinality(${words}) - 1) split,
+      lateral (${SELECT_NAMES} and name = array_to_string(${words}[:split], ' ') order by tier) names,
+      lateral (
+        select ' ' || string_agg(area.qualifier_words, ' ') || ' ' as text
+        from search_destinations destination
+        join search_destinations area on area.id = any(destination.area_ids)
+        where destination.id = destination_id
+      ) areas
+    where string_to_array(areas.text, ' ') @> trim_array(${words}[split + 1:], 1)
+      and strpos(areas.text, ' ' || ${lastWord}) > 0`;
+}
+
 /** Keeps the best of each destination's `names`, and reads the best destinations. */
 function selectMatches(names: string): string {
   return `
     select destination.*, is_complete as "isComplete", is_alternate as "isAlternate"
     from (
       select * from (
-        select distinct on (destination_id) *,
-          tier - case when not is_complete then 0 when is_alternate then 8 else 5 end as rank
-        from (${names}) names order by destination_id, rank
+        select distinct on (destination_id) destination_id, is_complete, is_alternate, tier
+        from (${names}) names order by destination_id, is_complete desc, is_alternate
       ) best_names
-      order by rank limit ${MAX_MATCHES}
+      order by tier - case
+        when not is_complete then 0
+        when is_alternate then ${COMPLETE_ALTERNATE_NAME_TIERS}
+        else ${COMPLETE_NAME_TIERS}
+      end
+      limit ${MAX_MATCHES}
     ) match, lateral (${selectDestination('match.destination_id')}) destination`;
 }
 
-const selectById = prepareLookup<Destination>('destination', selectDestination('$1'));
+/** SQL for the `DestinationMatch` rows of a query, given as `text` and as an array of `words`. */
+export function selectDestinationMatches(text: string, words: string): string {
+  return selectMatches(`
+    select *, name = ${text} as is_complete
+    from ((${selectAlphabeticalNames(text)}) union all (${selectProminentNames(text)})) names
+    union all ${selectQualifiedNames(words)}`);
+}
 
-const selectByPrefix = prepareLookup<DestinationMatch>(
-  'destinations_by_prefix',
-  selectMatches(`
-    select names.*, name = (select $1::text) as is_complete from (
-      (select ${NAME_COLUMNS} from search_names
-        where ${startsWith('name', '(select $1)')} and ${HAS_KIND}
-        order by name, tier limit ${MAX_COMPLETE_NAMES})
-      union all
-      (select names.* from unnest('{${TIERS}}'::smallint[]) tiers (value), lateral (
-        select ${NAME_COLUMNS} from search_names
-        where tier = value and tier < ${LOWEST_NAME_TIER} and ${HAS_KIND}
-          and name ~>=~ (select $1) and name ~<~ ((select $1) || chr(1114111))
-        order by name using ~<~ limit ${MAX_PARTIAL_NAMES}
-      ) names limit ${MAX_PARTIAL_NAMES})
-    ) names`),
-);
+const selectById = prepareLookup<Destination>('destination', selectDestination('$1'));
 
 const selectByAnyPrefix = prepareLookup<DestinationMatch>(
   'destinations_by_any_prefix',
   selectMatches(`
     select names.*, name = prefix as is_complete
-    from unnest((select $1::text[])) prefix, lateral (
-      select ${NAME_COLUMNS} from search_names where ${startsWith('name', 'prefix')} and ${HAS_KIND}
-      order by name, tier limit ${MAX_PARTIAL_NAMES}
-    ) names`),
+    from unnest((select $1::text[])) prefix, lateral (${selectAlphabeticalNames('prefix')}) names`),
 );
 
-const selectByQualifiedName = prepareLookup<DestinationMatch>(
-  'destinations_by_qualified_name',
-  selectMatches(`
-    select tier, destination_id, is_alternate, areas.words like last_pattern || ' %' as is_complete
-    from jsonb_to_recordset((select $1::jsonb)) query (name text, patterns text[], last_pattern text),
-      lateral (
-        select ${NAME_COLUMNS} from search_names where name = query.name and ${HAS_KIND} order by tier
-      ) names,
-      lateral (
-        select ' ' || string_agg(area.qualifier_words, ' ') || ' ' as words
-        from search_destinations destination
-        join search_destinations area on area.id = any(destination.area_ids)
-        where destination.id = destination_id
-      ) areas
-    where areas.words like all(patterns) and areas.words like last_pattern || '%'`),
-);
-
-const selectByName = prepareLookup<Destination & { matchedName: string }>(
+const selectByName = prepareLookup<NamedDestination>(
   'destinations_by_name',
   `select destination.*, query as "matchedName"
   from unnest((select $1::text[])) query,
-    lateral (
-      select * from (
-        select ${NAME_COLUMNS} from search_names where name = query
-        order by tier limit ${MAX_COMPLETE_NAMES}
-      ) names order by tier - 4 * is_alternate::integer limit 3
-    ) match,
+    lateral (${SELECT_NAMES} and name = query order by tier limit ${MAX_NAMESAKES}) match,
     lateral (${selectDestination('match.destination_id')}) destination`,
 );
 
 export async function findDestination(pool: pg.Pool, id: string): Promise<Destination | undefined> {
   const [destination] = await selectById(pool, [id]);
   return destination;
-}
-
-/** Lists the most prominent destinations that have a name beginning with `prefix`. */
-export function listDestinationsByPrefix(
-  pool: pg.Pool,
-  prefix: string,
-  kind?: SuggestionKind,
-): Promise<DestinationMatch[]> {
-  return selectByPrefix(pool, [prefix, kind]);
 }
 
 /** Reads only the first names under each prefix, so it suits many long prefixes. */
@@ -135,24 +132,11 @@ export function listDestinationsByAnyPrefix(
   return selectByAnyPrefix(pool, [prefixes, kind]);
 }
 
-export function listDestinationsByQualifiedName(
-  pool: pg.Pool,
-  qualifiedNames: QualifiedName[],
-  kind?: SuggestionKind,
-): Promise<DestinationMatch[]> {
-  // Normalised words contain no character that is special to LIKE.
-  const records = qualifiedNames.map(({ name, qualifier }) => ({
-    name,
-    patterns: qualifier.slice(0, -1).map(word => `% ${word} %`),
-    last_pattern: `% ${qualifier.at(-1)}`,
-  }));
-  return selectByQualifiedName(pool, [JSON.stringify(records), kind]);
-}
-
 /** Lists the few most prominent destinations with each of `names`. */
 export function listDestinationsByName(
   pool: pg.Pool,
   names: string[],
-): Promise<(Destination & { matchedName: string })[]> {
-  return selectByName(pool, [names]);
+  kind?: SuggestionKind,
+): Promise<NamedDestination[]> {
+  return selectByName(pool, [names, kind]);
 }

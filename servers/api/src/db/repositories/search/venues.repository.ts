@@ -1,7 +1,8 @@
 import { type BBox, type Position, splitAtAntimeridian, type SuggestionKind } from '@nightpin/core';
 import type pg from 'pg';
 import type { VenueKind } from '../../tables/search.tables';
-import { prepareLookup, startsWith } from './preparedLookup';
+import { isRequestedKind, prepareLookup, startsWith } from './lookupSql';
+import { selectCompletions } from './vocabulary.repository';
 
 /** A hotel or a place. */
 export interface Venue extends Position {
@@ -14,111 +15,119 @@ export interface Venue extends Position {
   cityProminence: number;
 }
 
-export interface WordLookup {
-  /** The name has all of these words... */
-  words: string[];
-  /** ...and at least one of these. */
-  alternatives: string[];
-}
-
 const MAX_VENUES = 8;
-const MAX_SORTED_VENUES = 200;
-const MAX_CELLS = 8000;
-const TERMS = 'list_search_terms(search_name, lat, lng)';
-const HAS_WORDS = `${TERMS} @> (select $1::text[]) and ${TERMS} && (select $3::text[])`;
-const [WEST, SOUTH, EAST, NORTH] = [4, 5, 6, 7].map(index => `(select $${index}::float8)`);
-const AREA = `box(point(${WEST}, ${SOUTH}), point(${EAST}, ${NORTH}))`;
-const COLUMNS = 'id, name, search_name, lat, lng, city_id';
+const MAX_SCANNED_VENUES = 200;
+/** What travellers leave out at the beginning of a hotel's name. */
+const OMITTED_BEGINNINGS = `array['', 'hotel ', 'the ']`;
 
-/** Applies `selectRows` to the hotels and to the places that the kind in `$2` allows. */
-function selectFromBothTables(selectRows: (source: string) => string): string {
-  return ['place', 'hotel']
-    .map(kind => {
-      const source = `${kind}s where not retired and coalesce((select $2::text) = '${kind}', true)`;
-      return `select '${kind}' as kind, * from (${selectRows(source)}) venues`;
-    })
-    .join(' union all ');
+const TERMS = 'list_search_terms(search_name, lat, lng)';
+const WORDS = '(select $1::text[])';
+const [WEST, SOUTH, EAST, NORTH] = [3, 4, 5, 6].map(index => `(select $${index}::float8)`);
+const AREA = `box(point(${WEST}, ${SOUTH}), point(${EAST}, ${NORTH}))`;
+// Series in a select list keep the cost estimate below the threshold for JIT compilation.
+const IS_IN_AREA = `point(lng, lat) <@ ${AREA} and ${TERMS} && array(
+  select get_cell_term(cell_lat, cell_lng)
+  from unnest(array(select generate_series(floor(${WEST})::integer, floor(${EAST})::integer))) cell_lng,
+    unnest(array(select generate_series(floor(${SOUTH})::integer, floor(${NORTH})::integer))) cell_lat
+)`;
+
+function selectActiveVenues(kind: VenueKind): string {
+  return `
+    select '${kind}' as kind, id, name, search_name, lat, lng, city_id
+    from ${kind}s where not retired and ${isRequestedKind(`'${kind}'`)}`;
 }
 
-function selectWithCity(venues: string): string {
+/** Names that have all of `words`, in any order. The last word may be incomplete. */
+function selectWithWords(kind: VenueKind, words: string, condition = 'true'): string {
+  return `${selectActiveVenues(kind)} and ${condition}
+    and ${TERMS} @> trim_array(${words}, 1)
+    and ${TERMS} && ${selectCompletions(`${kind}s`, `(${words})[cardinality(${words})]`)}
+    limit ${MAX_SCANNED_VENUES}`;
+}
+
+/** The shortest names are the closest to what was typed. */
+function selectShortest(venues: string, tieBreaker = 'id'): string {
+  return `(
+    select * from (${venues}) venues order by length(search_name), ${tieBreaker} limit ${MAX_VENUES}
+  )`;
+}
+
+function selectWithCity(...venues: string[]): string {
   return `
-    select venue.kind, venue.id, venue.name, search_name as "searchName", venue.lat, venue.lng,
+    select venue.kind, venue.id::text, venue.name, search_name as "searchName", venue.lat, venue.lng,
       city.country, concat_ws(', ', city.name, city.context) as context,
       coalesce(city.prominence, 0) as "cityProminence"
-    from (${venues}) venue
+    from (${venues.join(' union all ')}) venue
     left join lateral (
-      select * from search_destinations where id = venue.city_id::text limit 1
+      select name, country, context, prominence, qualifier_words
+      from search_destinations where id = venue.city_id::text limit 1
     ) city on true`;
 }
 
-const selectByPrefix = prepareLookup<Venue>(
-  'venues_by_prefix',
-  selectWithCity(
-    selectFromBothTables(
-      source => `
-        select ${COLUMNS} from ${source} and ${startsWith('search_name', '(select $1::text)')}
-        order by search_name limit ${MAX_VENUES}`,
-    ),
-  ),
+/** SQL for `Venue` rows: the hotels that begin with `text`, and the places that have its `words`. */
+export function selectVenueMatches(text: string, words: string): string {
+  const hotels = `
+    select hotels.* from unnest(${OMITTED_BEGINNINGS}) beginning, lateral (
+      ${selectActiveVenues('hotel')} and ${startsWith('search_name', `beginning || ${text}`)}
+      order by search_name limit ${MAX_VENUES}
+    ) hotels`;
+  return selectWithCity(selectShortest(hotels), selectShortest(selectWithWords('place', words)));
+}
+
+const selectByNameAndCity = prepareLookup<Venue>(
+  'hotels_by_name_and_city',
+  `${selectWithCity(`
+    select hotels.*, array_to_string((${WORDS})[split + 1:], ' ') as city_prefix
+    from unnest(array(select generate_series(2, cardinality(${WORDS}) - 1))) split, lateral (
+      ${selectActiveVenues('hotel')} and search_name = array_to_string((${WORDS})[:split], ' ')
+      limit ${MAX_SCANNED_VENUES}
+    ) hotels`)}
+  where starts_with(city.qualifier_words, city_prefix)
+  order by city.qualifier_words = city_prefix desc, city.prominence desc limit ${MAX_VENUES}`,
 );
 
 const selectByWords = prepareLookup<Venue>(
-  'venues_by_words',
-  selectWithCity(
-    selectFromBothTables(
-      source => `
-        select * from (
-          select ${COLUMNS} from ${source} and ${HAS_WORDS}
-          limit ${MAX_SORTED_VENUES}
-        ) venues order by length(search_name), id limit ${MAX_VENUES}`,
-    ),
-  ),
+  'hotels_by_words',
+  selectWithCity(selectShortest(selectWithWords('hotel', WORDS))),
 );
 
 const selectInArea = prepareLookup<Venue>(
   'venues_in_area',
   selectWithCity(
-    selectFromBothTables(
-      source => `
-        select * from (
-          select ${COLUMNS} from ${source} and ${HAS_WORDS}
-            and ${TERMS} && array(
-              select get_cell_term(lat, lng)
-              from generate_series(floor(${WEST})::integer, floor(${EAST})::integer) lng,
-                generate_series(floor(${SOUTH})::integer, floor(${NORTH})::integer) lat
-              limit ${MAX_CELLS}
-            )
-            and point(lng, lat) <@ ${AREA}
-          limit ${MAX_SORTED_VENUES}
-        ) venues
-        order by length(search_name), point(lng, lat) <-> center(${AREA}) limit ${MAX_VENUES}`,
+    ...(['hotel', 'place'] as const).map(kind =>
+      selectShortest(
+        selectWithWords(kind, WORDS, IS_IN_AREA),
+        `point(lng, lat) <-> center(${AREA})`,
+      ),
     ),
   ),
 );
 
-export function listVenuesByPrefix(
+/** Reads `words` as a hotel's whole name, of two words or more, and the beginning of its city's. */
+export function listHotelsByNameAndCity(
   pool: pg.Pool,
-  prefix: string,
+  words: string[],
   kind?: SuggestionKind,
 ): Promise<Venue[]> {
-  return selectByPrefix(pool, [prefix, kind]);
+  return selectByNameAndCity(pool, [words, kind]);
 }
 
-export function listVenuesByWords(
+export function listHotelsByWords(
   pool: pg.Pool,
-  { words, alternatives }: WordLookup,
+  words: string[],
   kind?: SuggestionKind,
 ): Promise<Venue[]> {
-  return selectByWords(pool, [words, kind, alternatives]);
+  return selectByWords(pool, [words, kind]);
 }
 
 export async function listVenuesInArea(
   pool: pg.Pool,
-  { words, alternatives, bbox }: WordLookup & { bbox: BBox },
+  words: string[],
+  bbox: BBox,
   kind?: SuggestionKind,
 ): Promise<Venue[]> {
   const venues = await Promise.all(
-    splitAtAntimeridian(bbox).map(part => selectInArea(pool, [words, kind, alternatives, ...part])),
+    splitAtAntimeridian(bbox).map(part => selectInArea(pool, [words, kind, ...part])),
   );
   return venues.flat();
 }

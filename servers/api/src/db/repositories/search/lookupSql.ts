@@ -1,5 +1,9 @@
 import type pg from 'pg';
 
+/** Every lookup receives its input as `$1`, and the requested kind or null as `$2`. */
+const REQUESTED_KIND = '(select $2::text)';
+export const HIGHEST_CHARACTER = 'chr(1114111)';
+
 /**
  * Declares a statement that each connection plans once, since planning a lookup costs more than
  * running it. Write parameters as `(select $1)`: PostgreSQL keeps planning a statement for as long
@@ -17,5 +21,9 @@ export function prepareLookup<Row extends pg.QueryResultRow>(
 
 /** A prefix condition written as a range, so that an index serves it for a variable `prefix`. */
 export function startsWith(column: string, prefix: string): string {
-  return `${column} >= ${prefix} and ${column} < ${prefix} || chr(1114111)`;
+  return `${column} >= ${prefix} and ${column} < ${prefix} || ${HIGHEST_CHARACTER}`;
+}
+
+export function isRequestedKind(kind: string): string {
+  return `coalesce(${kind} = ${REQUESTED_KIND}, true)`;
 }

@@ -1,0 +1,136 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { containsPosition, getDistanceMetres } from '@nightpin/core';
+import { sql } from 'kysely';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { initializeCatalogue } from '../../../src/services/import/init.service';
+import { updateSearchIndex } from '../../../src/services/search/searchIndexing.service';
+import { formatSuggestion, getTopSuggestion, listSuggestions } from '../../support/searchClient';
+import { createTestServer } from '../../support/testServer';
+
+const { REAL_DATA_DIR } = process.env;
+const LOAD_TIMEOUT_MS = 300_000;
+const HOLIDAY_DESTINATIONS = [
+  ['Bali', 'region', 'ID'],
+  ['Tuscany', 'region', 'IT'],
+  ['Maui', 'region', 'US'],
+  ['Maldives', 'country', 'MV'],
+  ['Goa', 'region', 'IN'],
+  ['Crete', 'region', 'GR'],
+  ['Madeira', 'region', 'PT'],
+  ['Cornwall', 'region', 'GB'],
+  ['Florida', 'region', 'US'],
+  ['Tenerife', 'region', 'ES'],
+  ['Majorca', 'region', 'ES'],
+  ['Phuket', 'region', 'TH'],
+  ['Toscana', 'region', 'IT'],
+  ['Jamaica', 'country', 'JM'],
+];
+
+let server;
+
+beforeAll(async () => {
+  server = await createTestServer();
+  await initializeCatalogue(server);
+}, LOAD_TIMEOUT_MS);
+
+afterAll(() => server.close());
+
+describe('cities', () => {
+  it.each([
+    ['Malmoe', 'Malmö', 'SE'],
+    ['Malmo', 'Malmö', 'SE'],
+    ['Lodz', 'Łódź', 'PL'],
+    ['istanbul', 'Istanbul', 'TR'],
+    ['München', 'Munich', 'DE'],
+    ['Munich', 'Munich', 'DE'],
+    ['Münster', 'Münster', 'DE'],
+    ['St.Petersburg', 'Saint Petersburg', 'RU'],
+    ['МОСКВА', 'Moscow', 'RU'],
+    ['東京', 'Tokyo', 'JP'],
+    ['new york', 'New York City', 'US'],
+    ['barcelna', 'Barcelona', 'ES'],
+    ['amstred', 'Amsterdam', 'NL'],
+    ['par', 'Paris', 'FR'],
+  ])('finds "%s" as %s', async (query, name, country) => {
+    expect(await getTopSuggestion(server, query)).toMatchObject({ kind: 'city', name, country });
+  });
+
+  it.each([
+    ['Toledo, Spain', 'Toledo, Castille-La Mancha, Spain'],
+    ['toledo spian', 'Toledo, Castille-La Mancha, Spain'],
+    ['Toledo, España', 'Toledo, Castille-La Mancha, Spain'],
+    ['Portland, ME', 'Portland, Maine, United States'],
+    ['Portland, Maine, USA', 'Portland, Maine, United States'],
+    ['paris texas', 'Paris, Texas, United States'],
+    ['paris tex', 'Paris, Texas, United States'],
+    ['Manchester, NH', 'Manchester, New Hampshire, United States'],
+    ['London, ON', 'London, Ontario, Canada'],
+  ])('lets the area named in "%s" win', async (query, expected) => {
+    expect(formatSuggestion(await getTopSuggestion(server, query))).toBe(expected);
+  });
+
+  it.skipIf(!REAL_DATA_DIR)('answers 95% of the published geocoder test queries', async () => {
+    const text = await readFile(join(REAL_DATA_DIR, 'search/cities.jsonl'), 'utf8');
+    const cases = text
+      .trim()
+      .split('\n')
+      .map(line => JSON.parse(line));
+    const missedQueries = [];
+    for (const expected of cases) {
+      const suggestions = (await listSuggestions(server, expected.q)).slice(0, expected.topN);
+      const isFound = suggestions.some(suggestion =>
+        expected.lat === undefined
+          ? suggestion.country === expected.country
+          : getDistanceMetres(suggestion, expected) <= 25_000,
+      );
+      if (!isFound) missedQueries.push(expected.q);
+    }
+    expect(missedQueries.length, missedQueries.join('; ')).toBeLessThanOrEqual(cases.length * 0.05);
+  });
+});
+
+describe('the extent of a country', () => {
+  it.each([
+    ['United States', 'Key West', 'Honolulu'],
+    ['Spain', 'Palma, Spain', 'Las Palmas de Gran Canaria'],
+    ['Portugal', 'Faro, Portugal', 'Funchal'],
+    ['Australia', 'Perth', 'Auckland'],
+    ['Russia', 'Vladivostok', 'Berlin'],
+    ['Fiji', 'Labasa', 'Nouméa'],
+  ])('%s holds %s but not %s', async (...queries) => {
+    const [country, inside, outside] = await Promise.all(
+      queries.map(query => getTopSuggestion(server, query)),
+    );
+    expect([inside, outside].map(city => containsPosition(country.bbox, city))).toEqual([
+      true,
+      false,
+    ]);
+  });
+});
+
+describe('without hotels', () => {
+  it.each(HOLIDAY_DESTINATIONS)(
+    'puts %s before towns of that name',
+    async (query, kind, country) => {
+      expect(await getTopSuggestion(server, query)).toMatchObject({ kind, country });
+    },
+  );
+});
+
+describe('with hotels in proportion to the population', () => {
+  beforeAll(async () => {
+    await sql`
+      insert into hotels (source, source_id, name, lat, lng, city_id)
+      select 'test', id || '-' || number, name, lat, lng, id
+      from cities, generate_series(1, population / 100000) number`.execute(server.db);
+    await updateSearchIndex(server.db, 'hotels');
+  }, LOAD_TIMEOUT_MS);
+
+  it.each(HOLIDAY_DESTINATIONS)(
+    'puts %s before towns of that name',
+    async (query, kind, country) => {
+      expect(await getTopSuggestion(server, query)).toMatchObject({ kind, country });
+    },
+  );
+});
