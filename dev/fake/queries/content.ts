@@ -47,17 +47,18 @@ export function toContentRow<Item extends ItemRecord>(
 ): ContentRowOf<Item['itemType']>;
 export function toContentRow(store: Store, item: ItemRecord): ContentRow {
   const { displayName, avatarFileId } = requireRecord(store.members, item.authorId, 'member');
-  const comments = listItems(store, 'comment').filter(
-    comment => comment.reviewId === item.id && comment.status === 'published',
-  );
-  return {
+  const row = {
     ...item,
     displayName,
     avatarFileId,
     createdAt: item.createdAt.toISOString(),
     editedAt: item.editedAt?.toISOString() ?? null,
-    commentCount: comments.length,
   };
+  if (row.itemType !== 'review') return row;
+  const comments = listItems(store, 'comment').filter(
+    comment => comment.reviewId === item.id && comment.status === 'published',
+  );
+  return { ...row, commentCount: comments.length };
 }
 
 export function toContentItem(store: Store, item: ItemRecord): ContentItem {

@@ -58,12 +58,13 @@ export function ControlPanel({ backend }: { backend: FakeBackend }): ReactElemen
         <ModeSelect label="Network" options={NETWORK_OPTIONS} onSelect={backend.setModes} />
         <ModeSelect label="Delay" options={DELAY_OPTIONS} onSelect={backend.setModes} />
         <ModeSelect label="Error" options={ERROR_OPTIONS} onSelect={backend.setModes} />
-        <p>
-          Sign in as {SAMPLE_MEMBER.address} or {SAMPLE_MODERATOR.address}.
-        </p>
-        {latestMessage && (
+        {latestMessage ? (
           <p>
             Code for {latestMessage.to}: <output>{latestMessage.code}</output>
+          </p>
+        ) : (
+          <p>
+            Sign in as {SAMPLE_MEMBER.address} or {SAMPLE_MODERATOR.address}.
           </p>
         )}
       </div>

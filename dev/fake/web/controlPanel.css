@@ -1,6 +1,6 @@
 .control-panel {
   position: fixed;
-  bottom: 22%;
+  bottom: 140px;
   left: 0;
   z-index: 10000;
   display: flex;

@@ -94,8 +94,8 @@ test('a guide city has a description, rated sights and reviews', async () => {
 });
 
 test("a hotel's photo is drawn on request", async () => {
-  const { photoUrls } = await guest.getHotel('1', 'USD');
-  expect(await fetchImageMetadata(photoUrls[0])).toMatchObject({ width: 320 });
+  const { items } = await guest.listDeals({ interests: ['luxury'] }, 'USD', null);
+  expect(await fetchImageMetadata(items[0].hotel.photoUrls[0])).toMatchObject({ width: 320 });
 });
 
 test("a traveller's photo is drawn on request", async () => {

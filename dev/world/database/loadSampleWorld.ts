@@ -90,7 +90,9 @@ export async function loadSampleWorld(
     onProgress('Loading the world’s cities');
     await initializeCatalogue(connection);
   }
-  await runCatalogueTransaction(connection.pool, transaction =>
-    insertWorld(transaction, { hotelCount, now, transformHotel, onProgress }),
-  );
+  await runCatalogueTransaction(connection.pool, async transaction => {
+    // Another process may have loaded hotels while this one waited for the catalogue lock.
+    if (await hasHotels(transaction.db)) return;
+    await insertWorld(transaction, { hotelCount, now, transformHotel, onProgress });
+  });
 }

@@ -22,8 +22,10 @@ const CITY_STAR_WEIGHTS = [8, 21, 39, 25, 7];
 const RURAL_STAR_WEIGHTS = [12, 31, 41, 14, 2];
 const RESORT_STAR_WEIGHTS = [4, 11, 24, 29, 32];
 
-/** The share of hotels that have each optional attribute. Real feeds have such gaps too. */
-const SHARES = { stars: 0.97, rates: 0.98, photos: 0.98, externalRating: 0.92, deal: 0.1 };
+const DEAL_SHARE = 0.1;
+const EXTERNAL_RATING_SHARE = 0.92;
+/** As in real feeds, some modest hotels lack stars, rates or photos, each with this probability. */
+const GAP_PROBABILITY = 0.03;
 
 function generateExternalRating(random: Random, { stars }: HotelProfile): ExternalRating {
   const score = clampNumber(6.9 + 0.36 * stars + 0.5 * random.nextNormal(), 1, 9.8);
@@ -44,23 +46,23 @@ function generateHotel(
   const { lat, lng } = pickHotelPosition(random, profile.destination, isOnLand);
   const { address, phone, website } = generateContact(random, profile, name);
   const facilities = generateFacilities(random, profile);
-  const roomRates = random.nextBoolean(SHARES.rates) ? generateRoomRates(random, profile) : [];
+  const hasGap = (): boolean => profile.stars <= 3 && random.nextBoolean(GAP_PROBABILITY);
+  const roomRates = hasGap() ? [] : generateRoomRates(random, profile);
   const minRate = roomRates.at(0)?.nightlyRate ?? null;
-  const hasDeal = minRate !== null && random.nextBoolean(SHARES.deal);
-  const hasExternalRating = random.nextBoolean(SHARES.externalRating);
-  const hasPhotos = random.nextBoolean(SHARES.photos);
+  const hasDeal = minRate !== null && random.nextBoolean(DEAL_SHARE);
+  const hasExternalRating = random.nextBoolean(EXTERNAL_RATING_SHARE);
   return {
     name,
     lat,
     lng,
-    stars: random.nextBoolean(SHARES.stars) ? profile.stars : null,
+    stars: hasGap() ? null : profile.stars,
     currency: profile.country.currency,
     minRate,
     maxRate: roomRates.at(-1)?.nightlyRate ?? null,
     roomRates,
     deal: hasDeal ? generateDeal(random, profile, { minRate, facilities }, now) : null,
     facilities,
-    photoUrls: hasPhotos ? generatePhotoUrls(random, profile, facilities) : [],
+    photoUrls: hasGap() ? [] : generatePhotoUrls(random, profile, facilities),
     tips: generateTips(random, profile, facilities),
     externalRating: hasExternalRating ? generateExternalRating(random, profile) : null,
     description: generateDescription(random, profile),

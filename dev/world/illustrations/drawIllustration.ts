@@ -22,7 +22,7 @@ interface SubjectSettings {
 }
 
 const SUBJECT_SETTINGS: Record<Subject, SubjectSettings> = {
-  facade: { draw: drawFacade, maxZoom: 1.8, hasLettering: true },
+  facade: { draw: drawFacade, maxZoom: 1.5, hasLettering: true },
   room: { draw: drawRoom, maxZoom: 1.35 },
   pool: { draw: drawPool, maxZoom: 1.3 },
   lobby: { draw: drawLobby, maxZoom: 1.3 },

@@ -57,6 +57,6 @@ export function drawBungalows(scene: Scene): Markup {
     addMirrorImage(
       placeAt(random.nextFloat(330, 400), -56, 0.56, drawBungalow(scene, roofOutline, thatchColor)),
     ),
-    placeAt(0, 0, 1.15, drawBungalow(scene, roofOutline, thatchColor)),
+    placeAt(0, 0, 1, drawBungalow(scene, roofOutline, thatchColor)),
   ];
 }

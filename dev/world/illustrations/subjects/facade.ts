@@ -1,6 +1,7 @@
 import type { Architecture } from '../../geography/cultures';
 import { drawBungalows } from '../buildings/bungalow';
 import { drawChalet } from '../buildings/chalet';
+import { drawPavilion } from '../buildings/pavilion';
 import { drawRiad } from '../buildings/riad';
 import { drawRyokan } from '../buildings/ryokan';
 import { drawTower } from '../buildings/tower';
@@ -10,6 +11,7 @@ import { lighten, SAND, SHADOW } from '../colors';
 import { drawBackdrop, drawHill } from '../parts/backdrop';
 import { drawStreetLamp } from '../parts/outdoorFurniture';
 import { drawShrub, drawTree } from '../parts/plants';
+import { drawSailingBoat } from '../parts/water';
 import type { Scene } from '../scene';
 import {
   addMirrorImage,
@@ -38,11 +40,11 @@ const CITY_BUILDINGS: Record<Architecture, DrawBuilding[]> = {
 
 const RURAL_BUILDINGS: Record<Architecture, DrawBuilding[]> = {
   classic: [drawTownhouse, drawChalet],
-  modern: [drawTower, drawVilla],
-  mediterranean: [drawVilla],
-  arabesque: [drawRiad],
+  modern: [drawTower, drawPavilion, drawVilla],
+  mediterranean: [drawVilla, drawVilla, drawPavilion],
+  arabesque: [drawRiad, drawRiad, drawPavilion],
   japanese: [drawRyokan],
-  tropical: [drawBungalows, drawBungalows, drawVilla],
+  tropical: [drawBungalows, drawBungalows, drawPavilion, drawVilla],
 };
 
 function pickBuilding({ random, landscape, architecture }: Scene): DrawBuilding {
@@ -67,12 +69,16 @@ function drawGround(scene: Scene): Markup {
 }
 
 function drawOverwaterFacade(scene: Scene): Markup {
+  const { random, tint, decor } = scene;
+  const jetty = [
+    path('M-54-44H54L250 352H-250z', lighten(tint(decor.wood), 0.3)),
+    stroke('M-64-22H64M-78 6H78M-96 42H96M-118 88H118M-148 150H148M-188 230H188', SHADOW, 3),
+  ];
   return [
     drawBackdrop(scene, 470),
-    placeAt(CANVAS_WIDTH / 2, 650, 1, [
-      drawBungalows(scene),
-      path('M-54-44H54L150 150H-150z', lighten(scene.tint(scene.decor.wood), 0.3)),
-      stroke('M-64-22H64M-78 6H78M-96 42H96M-118 88H118', SHADOW, 3),
+    placeAt(random.nextFloat(500, 700), 620, random.nextFloat(0.55, 0.85), [
+      random.pickOne([drawBungalows, drawBungalows, drawPavilion])(scene),
+      random.nextBoolean(0.6) ? jetty : placeAt(260, 170, 1, drawSailingBoat(scene)),
     ]),
   ];
 }
