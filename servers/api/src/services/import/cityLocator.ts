@@ -1,11 +1,12 @@
-import type { Position } from '@nightpin/core';
-import type { Database } from '../../db/database';
 import {
-  type LocatedCity,
-  readLocatedCities,
-} from '../../db/repositories/import/cityLookup.repository';
-import { createPositionGrid } from './positionGrid';
-import { foldName } from './values/text';
+  createBBoxAround,
+  EARTH_RADIUS_METRES,
+  type Position,
+  splitAtAntimeridian,
+} from '@nightpin/core';
+import KDBush from 'kdbush';
+import type { Database } from '../../db/database';
+import { type CityColumns, hashCityName, loadCityColumns } from './cityColumns';
 
 export interface CityLocator {
   /**
@@ -15,70 +16,87 @@ export interface CityLocator {
   findCityId: (position: Position, cityName?: string | null) => string | null;
 }
 
-/** GeoNames' codes for a section of a city, and for historical, abandoned and destroyed places. */
-const EXCLUDED_FEATURE_CODES = new Set<string | null>(['PPLX', 'PPLH', 'PPLCH', 'PPLQ', 'PPLW']);
-const CAPITAL_FEATURE_CODE = 'PPLC';
+type VisitCities = (
+  centre: Position,
+  radiusMetres: number,
+  visit: (cityIndex: number, distanceMetres: number) => void,
+) => void;
+
+const METRES_PER_DEGREE = (EARTH_RADIUS_METRES * Math.PI) / 180;
 const MIN_CITY_TO_DISTRICT_RATIO = 3;
 const SEARCH_RADIUS_METRES = 25_000;
 const REMOTE_SEARCH_RADIUS_METRES = 100_000;
 
 /** Estimates the built-up area: 600 m for a village, 6.3 km for Paris, 12.5 km for London. */
-function getRadiusMetres({ population }: LocatedCity): number {
+function getRadiusMetres(population = 0): number {
   return 500 + 4 * Math.sqrt(population);
 }
 
-/** GeoNames lists many boroughs as towns. They lie inside a much larger city of the same region. */
-function excludeDistricts(cities: LocatedCity[]): LocatedCity[] {
-  const grid = createPositionGrid(cities);
-  const districts = new Set<LocatedCity>();
-  for (const city of cities) {
-    grid.visitWithin(city, getRadiusMetres(city), other => {
-      const isDistrict =
-        other.population * MIN_CITY_TO_DISTRICT_RATIO < city.population &&
-        other.country === city.country &&
-        other.regionCode === city.regionCode &&
-        other.featureCode !== CAPITAL_FEATURE_CODE;
-      if (isDistrict) districts.add(other);
-    });
-  }
-  return cities.filter(city => !districts.has(city));
+/** Distances use a flat projection around the centre, which is accurate at these radii. */
+function indexPositions({ lats, lngs }: CityColumns): VisitCities {
+  const tree = new KDBush(lats.length);
+  lats.forEach((lat, index) => tree.add(lngs[index] ?? NaN, lat));
+  tree.finish();
+
+  return (centre, radiusMetres, visit) => {
+    const { lat, lng } = centre;
+    const lngScale = Math.cos((lat * Math.PI) / 180);
+    for (const bbox of splitAtAntimeridian(createBBoxAround(centre, radiusMetres))) {
+      for (const index of tree.range(...bbox)) {
+        const lngGap = Math.abs((lngs[index] ?? NaN) - lng);
+        const x = Math.min(lngGap, 360 - lngGap) * lngScale;
+        const y = (lats[index] ?? NaN) - lat;
+        const distanceMetres = Math.round(Math.sqrt(x * x + y * y) * METRES_PER_DEGREE);
+        if (distanceMetres <= radiusMetres) visit(index, distanceMetres);
+      }
+    }
+  };
 }
 
-/** Returns the cities with their names folded for comparison. */
-async function loadCities(db: Database): Promise<LocatedCity[]> {
-  const cities: LocatedCity[] = [];
-  for await (const page of readLocatedCities(db)) {
-    for (const city of page) {
-      if (EXCLUDED_FEATURE_CODES.has(city.featureCode)) continue;
-      cities.push({ ...city, name: foldName(city.name) });
-    }
-  }
-  return cities;
+/** GeoNames lists many boroughs as towns. They lie inside a much larger city of the same region. */
+function flagDistricts(cities: CityColumns, visitCities: VisitCities): boolean[] {
+  const { lats, lngs, populations, regionHashes, capitalIndexes } = cities;
+  const isDistrict = populations.map(() => false);
+  populations.forEach((population, index) => {
+    const centre = { lat: lats[index] ?? NaN, lng: lngs[index] ?? NaN };
+    visitCities(centre, getRadiusMetres(population), otherIndex => {
+      isDistrict[otherIndex] ||=
+        (populations[otherIndex] ?? 0) * MIN_CITY_TO_DISTRICT_RATIO < population &&
+        regionHashes[otherIndex] === regionHashes[index] &&
+        !capitalIndexes.has(otherIndex);
+    });
+  });
+  return isDistrict;
 }
 
 export async function loadCityLocator(db: Database): Promise<CityLocator> {
-  const grid = createPositionGrid(excludeDistricts(await loadCities(db)));
+  const cities = await loadCityColumns(db);
+  const { ids, populations, nameHashes } = cities;
+  const visitCities = indexPositions(cities);
+  const isDistrict = flagDistricts(cities, visitCities);
 
-  function findWithin(position: Position, radiusMetres: number, name?: string): string | null {
-    let bestId: string | null = null;
+  function findWithin(position: Position, radiusMetres: number, nameHash: number): string | null {
+    let bestIndex = -1;
     let bestScore = Infinity;
-    grid.visitWithin(position, radiusMetres, (city, distanceMetres) => {
-      // The score of a city with the given name is negative, and so below all others.
+    visitCities(position, radiusMetres, (index, distanceMetres) => {
+      // A city with the given name scores below zero, and so below all others.
       const score =
-        city.name === name ? distanceMetres - radiusMetres : distanceMetres / getRadiusMetres(city);
-      if (score >= bestScore) return;
-      bestId = city.id;
+        nameHashes[index] === nameHash
+          ? distanceMetres - radiusMetres
+          : distanceMetres / getRadiusMetres(populations[index]);
+      if (score >= bestScore || isDistrict[index]) return;
+      bestIndex = index;
       bestScore = score;
     });
-    return bestId;
+    return bestIndex < 0 ? null : String(ids[bestIndex]);
   }
 
   return {
     findCityId(position, cityName) {
-      const name = cityName ? foldName(cityName) : undefined;
+      const nameHash = cityName ? hashCityName(cityName) : NaN;
       return (
-        findWithin(position, SEARCH_RADIUS_METRES, name) ??
-        findWithin(position, REMOTE_SEARCH_RADIUS_METRES, name)
+        findWithin(position, SEARCH_RADIUS_METRES, nameHash) ??
+        findWithin(position, REMOTE_SEARCH_RADIUS_METRES, nameHash)
       );
     },
   };

@@ -8,7 +8,7 @@ type CopyValue = string | number | boolean | Date | readonly string[] | null | u
 export type CopyRow = Readonly<Record<string, CopyValue>>;
 export type RowBatches = Iterable<readonly CopyRow[]> | AsyncIterable<readonly CopyRow[]>;
 
-const SPECIAL_CHARACTER = /[\\\t\n\r]/;
+const SPECIAL_CHARACTER = /["\\\t\n\r]/;
 const ESCAPE_SEQUENCES: Record<string, string> = { '\t': '\\t', '\n': '\\n', '\r': '\\r' };
 
 function escapeText(text: string): string {
@@ -16,15 +16,19 @@ function escapeText(text: string): string {
   return text.replace(/[\\\t\n\r]/g, character => ESCAPE_SEQUENCES[character] ?? '\\\\');
 }
 
+function escapeArrayItem(item: string): string {
+  return SPECIAL_CHARACTER.test(item) ? escapeText(item.replace(/["\\]/g, '\\$&')) : item;
+}
+
 function formatArray(items: readonly string[]): string {
-  return `{${items.map(item => `"${item.replace(/["\\]/g, '\\$&')}"`).join(',')}}`;
+  return items.length === 0 ? '{}' : `{"${items.map(escapeArrayItem).join('","')}"}`;
 }
 
 function formatValue(value: CopyValue): string {
   if (value === null || value === undefined) return '\\N';
   if (typeof value === 'string') return escapeText(value);
   if (typeof value !== 'object') return String(value);
-  return value instanceof Date ? value.toISOString() : escapeText(formatArray(value));
+  return value instanceof Date ? value.toISOString() : formatArray(value);
 }
 
 async function* formatBatches(

@@ -4,12 +4,11 @@ import { loadCityLocator } from '../cityLocator';
 import { type ColumnMapping, filterMappedFields, requireFields } from '../columnMapping';
 import { OSM_HOTEL_LAYOUT } from '../layouts/openStreetMap.layouts';
 import { AGODA_LAYOUT, BOOKING_LAYOUT, EXPEDIA_LAYOUT } from '../layouts/vendor.layouts';
-import { rejectZeroPosition } from '../values/position';
 import { HOTEL_SCHEMA } from './hotel.schema';
 import { listCurrencyAdvice, listPhotoHostAdvice } from './hotelAdvice';
-import { getRateColumns, getRatingColumns } from './hotelRules';
+import { buildHotelRow } from './hotelRow';
 import type { ImportKind } from './kind.types';
-import { deriveId, listCityAdvice, resolveLocatedRows } from './locatedRows';
+import { listCityAdvice, resolveLocatedRows } from './locatedRows';
 
 const RATE_FIELDS = ['minRate', 'maxRate'];
 
@@ -58,17 +57,7 @@ export const HOTEL_KIND: ImportKind<typeof HOTEL_SCHEMA> = {
 
     return {
       target: createRetiringTarget('hotels', source, columns),
-      buildRow(hotel, warn) {
-        rejectZeroPosition(hotel);
-        // Copying two dozen properties for each of a million rows would double the reading time.
-        return Object.assign(hotel, getRateColumns(hotel, warn), getRatingColumns(hotel, warn), {
-          source,
-          sourceId: hotel.id ?? deriveId(hotel),
-          citySourceId: hotel.cityId,
-          cityId: cityLocator.findCityId(hotel, hotel.city),
-          retired: false,
-        });
-      },
+      buildRow: (hotel, warn) => buildHotelRow(hotel, { source, cityLocator, warn }),
       async resolveReferences() {
         await resolveLocatedRows(context, 'hotels');
         if (rateFields.length === 1) {

@@ -15,8 +15,7 @@ interface DialectCandidate extends Dialect, Header {
   regularRowCount: number;
 }
 
-// A delimiter with its space comes first, because a quote opens a cell only directly after it.
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 
 function tryDelimiter(file: TextFile, delimiter: string, options: ReaderOptions): DialectCandidate {
   const parser = createRowParser(delimiter);
@@ -59,7 +58,7 @@ export function createDelimitedTable(file: TextFile, dialect: Dialect): SourceTa
     format: `${file.encoding} text separated by ${JSON.stringify(delimiter)}`,
     numberingUnit: 'line',
     columns,
-    likelyDecimalSeparator: delimiter.startsWith(',') ? '.' : undefined,
+    likelyDecimalSeparator: delimiter === ',' ? '.' : undefined,
     async *readBatches() {
       const parser = createRowParser(delimiter);
       for await (const lines of readLineBlocks(file)) yield selectRecords(parser.parseLines(lines));

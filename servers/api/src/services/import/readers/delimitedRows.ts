@@ -19,6 +19,8 @@ function countLines(text: string, start: number, end: number): number {
  * a cell such as `"Le Petit" Hotel` would swallow the lines after it. Its line is read unquoted.
  */
 export function createRowParser(delimiter: string): RowParser {
+  // Papa sees an opening quote only directly after the delimiter. `""` may be an escaped quote.
+  const paddedDelimiter = new RegExp(`[${delimiter}] +(?="(?!")|""[${delimiter}\\n])`, 'g');
   let pendingText = '';
   let lineNumber = 1;
 
@@ -63,7 +65,7 @@ export function createRowParser(delimiter: string): RowParser {
   return {
     parseLines(lines) {
       // Papa drops a leading byte-order mark, as concatenated files have, which shifts its cursor.
-      pendingText += lines.replaceAll(Papa.BYTE_ORDER_MARK, '');
+      pendingText += lines.replaceAll(Papa.BYTE_ORDER_MARK, '').replace(paddedDelimiter, delimiter);
       return consumeRows(true);
     },
     parseRemainder: () => consumeRows(false),

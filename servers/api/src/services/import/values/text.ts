@@ -62,8 +62,12 @@ export function parseToken(cell: FilledCell): string {
 
 /** An array, or text with `|` between the items. Repeated items are dropped. */
 export function parseList(cell: FilledCell): string[] {
-  const items = Array.isArray(cell) ? cell : parseText(cell).split('|');
-  return [...new Set(items.filter(isFilled).map(parseText))];
+  const items = Array.isArray(cell)
+    ? cell.filter(isFilled).map(parseText)
+    : parseText(cell)
+        .split('|')
+        .map(item => item.trim());
+  return items.filter((item, index) => item !== '' && items.indexOf(item) === index);
 }
 
 /** Reduces a name to its letters and digits, so that case, accents and spacing do not matter. */

@@ -3,7 +3,7 @@ import type { FilledCell } from './value.types';
 import { InvalidValueError } from './valueErrors';
 
 const BARE_DOMAIN = /^[\p{L}\d-]+(\.[\p{L}\d-]+)*\.\p{L}{2,}([/?#]\S*)?$/u;
-const URL_BOUNDARY = /[\s,;]+(?=https?:\/\/)/i;
+const URL_BOUNDARY = /[\s,;]+(?=https?:\/\/)/gi;
 
 function isWebUrl(text: string): boolean {
   return /^https?:\/\/[^\n/][^\n]*$/i.test(text) && URL.canParse(text);
@@ -18,7 +18,7 @@ export function parseWebsite(cell: FilledCell): string {
 }
 
 export function parsePhotoUrls(cell: FilledCell): string[] {
-  const urls = parseList(cell).flatMap(item => item.split(URL_BOUNDARY));
+  const urls = parseList(Array.isArray(cell) ? cell : parseText(cell).replace(URL_BOUNDARY, '|'));
   if (!urls.every(isWebUrl)) throw new InvalidValueError('is not a list of http or https URLs');
   return urls;
 }

@@ -1,0 +1,48 @@
+import { crc32 } from 'node:zlib';
+import type { Database } from '../../db/database';
+import { readLocatedCities } from '../../db/repositories/import/cityLookup.repository';
+import { foldName } from './values/text';
+
+/** The world's cities as parallel arrays. As objects they would double an import's memory. */
+export interface CityColumns {
+  ids: number[];
+  lats: number[];
+  lngs: number[];
+  populations: number[];
+  nameHashes: number[];
+  regionHashes: number[];
+  capitalIndexes: Set<number>;
+}
+
+/** GeoNames' codes for a section of a city, and for historical, abandoned and destroyed places. */
+const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLCH', 'PPLQ', 'PPLW'];
+const CAPITAL_FEATURE_CODE = 'PPLC';
+
+export function hashCityName(name: string): number {
+  return crc32(foldName(name));
+}
+
+export async function loadCityColumns(db: Database): Promise<CityColumns> {
+  const columns: CityColumns = {
+    ids: [],
+    lats: [],
+    lngs: [],
+    populations: [],
+    nameHashes: [],
+    regionHashes: [],
+    capitalIndexes: new Set(),
+  };
+  for await (const page of readLocatedCities(db)) {
+    for (const city of page) {
+      if (EXCLUDED_FEATURE_CODES.includes(city.featureCode ?? '')) continue;
+      if (city.featureCode === CAPITAL_FEATURE_CODE) columns.capitalIndexes.add(columns.ids.length);
+      columns.ids.push(Number(city.id));
+      columns.lats.push(city.lat);
+      columns.lngs.push(city.lng);
+      columns.populations.push(city.population);
+      columns.nameHashes.push(hashCityName(city.name));
+      columns.regionHashes.push(crc32(`${city.country}.${city.regionCode}`));
+    }
+  }
+  return columns;
+}
