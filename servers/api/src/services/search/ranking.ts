@@ -1,4 +1,5 @@
 import { getDistanceMetres, type Position } from '@nightpin/core';
+import { BASE_POPULATION } from '../../db/repositories/search/destinationIndexing.repository';
 import type {
   Destination,
   DestinationMatch,
@@ -10,7 +11,7 @@ export const MAX_SUGGESTIONS = 8;
 
 const INHABITANTS_PER_HOTEL = 1500;
 const COMPLETE_NAME_BONUS = 1.5;
-const COMPLETE_ALTERNATE_NAME_BONUS = 0.5;
+const COMPLETE_ALTERNATE_NAME_BONUS = 0.8;
 const ACCENT_BONUS = 0.7;
 const PARTIAL_ALTERNATE_NAME_PENALTY = 2;
 const PARTIAL_AREA_NAME_PENALTY = 1;
@@ -23,8 +24,12 @@ const MIN_STRONG_SCORE = 4;
 const MAX_PROXIMITY_BONUS = 0.4;
 const HALF_PROXIMITY_METRES = 100_000;
 
-export function getPopularity({ prominence, hotelCount }: Destination): number {
-  return Math.log10(10 ** prominence + hotelCount * INHABITANTS_PER_HOTEL);
+/** Prominence, raised as if each hotel added inhabitants, so that a resort outranks a larger town. */
+export function getPopularity({ prominence, population, hotelCount }: Destination): number {
+  return (
+    prominence +
+    Math.log10(1 + (hotelCount * INHABITANTS_PER_HOTEL) / (population + BASE_POPULATION))
+  );
 }
 
 function scoreName({ kind, isComplete, isAlternate }: DestinationMatch): number {

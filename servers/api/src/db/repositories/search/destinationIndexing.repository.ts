@@ -22,12 +22,16 @@ export interface Area extends Position {
   country: string;
   context: string;
   bbox: BBox;
-  /** The population by which the area is ranked. */
   population: number;
+  /** The population of a city that would rank the same. */
+  rankedPopulation: number;
   parentIds: string[];
   isSuggested: boolean;
 }
 
+/** Added to every population, which GeoNames often gives as 0. */
+export const BASE_POPULATION = 100;
+/** The `search_names_tier_name` index covers the tiers above this one. */
 export const LOWEST_NAME_TIER = 14;
 
 function selectAreas(areas: Area[]): RawBuilder<unknown> {
@@ -35,7 +39,7 @@ function selectAreas(areas: Area[]): RawBuilder<unknown> {
     select * from json_to_recordset(${JSON.stringify(areas)}) as area (
       id text collate "C", level text, name text, "alternateNames" text[], codes text[],
       country text, context text, lat float8, lng float8, bbox jsonb, population float8,
-      "parentIds" text[], "isSuggested" boolean
+      "rankedPopulation" float8, "parentIds" text[], "isSuggested" boolean
     )`;
 }
 
@@ -65,17 +69,17 @@ export function synchronizeDestinations(db: Database, areas: Area[]): Promise<vo
       )
       select id, case level when 'country' then 'country' else 'region' end, name, country,
         context, lat, lng, population,
-        log(population + 100) + case level when 'country' then 0.5 when 'county' then -0.5 else 0 end,
+        log("rankedPopulation" + ${BASE_POPULATION}),
         "parentIds", bbox,
         (select string_agg(normalize_search_text(qualifier), ' ')
-          from unnest(name || codes || case when level <> 'county' then "alternateNames" end) qualifier)
+          from unnest(codes || "alternateNames" || case when level <> 'county' then name end) qualifier)
       from areas
       union all
       select city.id::text, 'city', city.name, city.country,
         concat_ws(', ', nullif(nullif(region.name, city.name), country.name), country.name),
         city.lat, city.lng, city.population,
         -- Capitals rank higher than their size, and districts of a city lower.
-        log(city.population + 100::float8) + case city.feature_code
+        log(city.population + ${BASE_POPULATION}::float8) + case city.feature_code
           when 'PPLC' then 0.5 when 'PPLA' then 0.1 when 'PPLX' then -0.5 else 0 end,
         array_remove(array[country.id, region.id, county.id], null) || holiday_cities.area_ids,
         null, normalize_search_text(city.name)

@@ -38,7 +38,7 @@ async function readDivisions(fileName: string): Promise<{ code: string; name: st
   return JSON.parse(await readFile(path, 'utf8'));
 }
 
-/** Drops the administrative term, as travellers do: "Maui County" is Maui. */
+/** Drops the administrative term, as travellers do: "Kauai County" is Kauai. */
 function shortenName(officialName: string): string {
   const name = officialName.replace(ADMINISTRATIVE_PREFIX, '').replace(ADMINISTRATIVE_SUFFIX, '');
   return INCOMPLETE_NAME.test(name) ? officialName : name.replace(/^St\.?[- ]/, 'Saint ');
@@ -53,9 +53,12 @@ export async function loadDivisionNames(): Promise<Map<string, AreaNames>> {
   const names = new Map<string, AreaNames>();
   for (const { code, name: officialName } of divisions.flat()) {
     const codes = [code.slice(3), isoCodes.get(`${code.slice(0, 2)} ${officialName}`) ?? ''];
+    const shortName = shortenName(officialName);
+    // Counties keep the term: too many are named Lake or Washington.
+    const isCounty = code.split('.').length > 2;
     names.set(code, {
-      name: shortenName(officialName),
-      alternateNames: [officialName, ...(ALIASES[code] ?? [])],
+      name: isCounty ? officialName : shortName,
+      alternateNames: [isCounty ? shortName : officialName, ...(ALIASES[code] ?? [])],
       codes: codes.filter(abbreviation => /^[A-Z]{2,3}$/.test(abbreviation)),
     });
   }

@@ -9,6 +9,7 @@ import { HOLIDAY_AREAS, type HolidayArea } from './holidayAreas';
 
 type CityGroup = [largest: AreaCity, ...others: AreaCity[]];
 
+const LEVEL_WEIGHTS = { country: 3, region: 1, county: 0.3, holiday: 1 };
 /** A city that shares its area's name ranks above the area from this share of its population. */
 const MIN_NAMESAKE_SHARE = 0.1;
 const NAMESAKE_AREA_WEIGHT = 0.05;
@@ -49,18 +50,21 @@ function createArea(
   cities: CityGroup,
   parents: Area[],
 ): Area {
-  const { level, name } = identity;
+  const { level } = identity;
+  const names = [identity.name, ...identity.alternateNames];
   const [largestCity] = cities;
   const population = sumPopulation(cities);
   const namesake = cities.find(
     city =>
       city.population >= population * MIN_NAMESAKE_SHARE &&
-      [name, `${name} City`].some(cityName => NAME_COLLATOR.compare(city.name, cityName) === 0),
+      names.some(name => NAME_COLLATOR.compare(city.name.replace(/ City$/, ''), name) === 0),
   );
   const isCityCounty =
     level === 'county' &&
     (namesake !== undefined || largestCity.population >= population * CITY_COUNTY_SHARE);
-  const isHolidayArea = HOLIDAY_AREAS[largestCity.country]?.some(area => area.names.includes(name));
+  const isHolidayArea = HOLIDAY_AREAS[largestCity.country]?.some(area =>
+    names.includes(area.names[0]),
+  );
   const bbox = computeAreaExtent(largestCity, cities);
   return {
     ...identity,
@@ -68,15 +72,21 @@ function createArea(
     ...getBBoxCentre(bbox),
     country: largestCity.country,
     bbox,
-    population:
-      namesake && level !== 'country' ? namesake.population * NAMESAKE_AREA_WEIGHT : population,
+    population,
+    rankedPopulation:
+      namesake && level !== 'country'
+        ? namesake.population * NAMESAKE_AREA_WEIGHT
+        : population * LEVEL_WEIGHTS[level],
     isSuggested: !isCityCounty && !isHolidayArea,
   };
 }
 
 function createHolidayArea({ names, bbox }: HolidayArea, cities: AreaCity[], country: Area): Area {
   const [name, ...alternateNames] = names;
-  const population = sumPopulation(cities.filter(city => containsPosition(bbox, city)));
+  const population = Math.max(
+    MIN_HOLIDAY_POPULATION,
+    sumPopulation(cities.filter(city => containsPosition(bbox, city))),
+  );
   return {
     id: `${country.id}.${name.toLowerCase().replaceAll(' ', '-')}`,
     level: 'holiday',
@@ -87,7 +97,8 @@ function createHolidayArea({ names, bbox }: HolidayArea, cities: AreaCity[], cou
     ...getBBoxCentre(bbox),
     country: country.id,
     bbox,
-    population: Math.max(population, MIN_HOLIDAY_POPULATION),
+    population,
+    rankedPopulation: population * LEVEL_WEIGHTS.holiday,
     isSuggested: true,
   };
 }
