@@ -1,0 +1,9 @@
+<!-- API levels 24 and 25 have no adaptive icons. -->
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+    <item>
+        <shape android:shape="oval">
+            <solid android:color="@color/accent" />
+        </shape>
+    </item>
+    <item android:drawable="@drawable/logo" />
+</layer-list>

@@ -1,0 +1,41 @@
+import type { LocationProvider, LocationResult } from '@nightpin/shared/platform/platform.types';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+  type LocationObject,
+} from 'expo-location';
+
+const FIX_TIMEOUT_MS = 7_000;
+
+/** Resolves to null on timeout: `getCurrentPositionAsync` has none of its own and can hang. */
+function requestFix(accuracy: Accuracy): Promise<LocationObject | null> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS);
+    getCurrentPositionAsync({ accuracy })
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+async function requestPosition(): Promise<LocationResult> {
+  try {
+    const permission = await requestForegroundPermissionsAsync();
+    if (!permission.granted) return { status: 'denied' };
+
+    const fix = (await requestFix(Accuracy.Balanced)) ?? (await requestFix(Accuracy.Low));
+    if (!fix) return { status: 'unavailable' };
+    return { status: 'granted', position: { lat: fix.coords.latitude, lng: fix.coords.longitude } };
+  } catch {
+    // expo-location rejects when location services are switched off.
+    return { status: 'unavailable' };
+  }
+}
+
+async function hasPermission(): Promise<boolean> {
+  const permission = await getForegroundPermissionsAsync();
+  return permission.granted;
+}
+
+export const location: LocationProvider = { requestPosition, hasPermission };

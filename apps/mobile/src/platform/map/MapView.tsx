@@ -1,0 +1,21 @@
+import type { MapViewProps } from '@nightpin/shared/platform/map.types';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import type { MapSize } from './region';
+import { SizedMap } from './SizedMap';
+
+/** Fills its parent. The map mounts after the first layout, because its region depends on its size. */
+export function MapView(props: MapViewProps): ReactElement {
+  const [size, setSize] = useState<MapSize | null>(null);
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    if (width > 0 && height > 0) setSize({ width, height });
+  }
+
+  return (
+    <View testID="map" style={StyleSheet.absoluteFill} onLayout={handleLayout}>
+      {size && <SizedMap {...props} size={size} />}
+    </View>
+  );
+}
