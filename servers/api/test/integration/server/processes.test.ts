@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_PHOTOS_PER_DAY } from '@nightpin/core';
-import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { createDiskPhotoStore } from '../../../src/adapters/photoStore/diskPhotoStore';
 import { incrementCatalogueVersion } from '../../../src/db/repositories/import/catalogueTransaction.repository';
 import { createFileId } from '../../../src/services/images/imageFiles';
