@@ -27,6 +27,17 @@ const PALETTE_RULES: [flavorKey: RegExp, paletteKey: keyof Palette][] = [
 /** These need a sprite sheet, and their icons would compete with the price pins. */
 const OMITTED_LAYER_IDS = ['pois', 'roads_shields', 'roads_oneway', 'address_label'];
 
+/** Smaller and sparser labels than the stock style's. */
+const LAYOUT_OVERRIDES: Record<string, object> = {
+  roads_labels_major: { 'text-size': 11 },
+  roads_labels_minor: { 'text-size': 11 },
+  places_subplace: { 'text-size': 11, 'text-padding': 16 },
+  places_locality: {
+    'text-size': ['step', ['coalesce', ['get', 'population_rank'], 0], 12, 9, 17],
+    'text-padding': 12,
+  },
+};
+
 function createFlavor(colorScheme: ColorScheme): Flavor {
   const stockFlavor = namedFlavor(colorScheme);
   const colors = Object.keys(stockFlavor).flatMap(flavorKey => {
@@ -42,12 +53,23 @@ function createFlavor(colorScheme: ColorScheme): Flavor {
   };
 }
 
+function adaptLabelLayer(layer: { id: string; filter?: unknown; layout?: object }): object {
+  return {
+    ...layer,
+    // An unnamed feature would get an empty label, whose infinite box breaks decluttering.
+    filter: ['all', layer.filter, ['has', 'name']],
+    layout: { ...layer.layout, ...LAYOUT_OVERRIDES[layer.id] },
+  };
+}
+
 /** A MapLibre style for tiles in the Protomaps schema. */
 export function createStreetStyle(colorScheme: ColorScheme): object {
   const styleLayers = layers(STREET_SOURCE_ID, createFlavor(colorScheme), { lang: 'en' });
   return {
     version: 8,
     sources: { [STREET_SOURCE_ID]: { type: 'vector' } },
-    layers: styleLayers.filter(({ id }) => !OMITTED_LAYER_IDS.includes(id)),
+    layers: styleLayers
+      .filter(({ id }) => !OMITTED_LAYER_IDS.includes(id))
+      .map(layer => (layer.type === 'symbol' ? adaptLabelLayer(layer) : layer)),
   };
 }
