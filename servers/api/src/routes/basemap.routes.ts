@@ -13,8 +13,8 @@ export function registerBasemapRoutes(app: App, basemap: Basemap | null): void {
   // Absence is 204 rather than 404, which browsers would log as an error.
   app.get('/basemap/tiles.json', { schema: getTileSetSchema, config }, (_request, reply) => {
     const tileSet = service.getTileSet();
-    reply.header('cache-control', 'no-cache');
-    return tileSet ? reply.send(tileSet) : reply.status(204).send(null);
+    reply.status(tileSet ? 200 : 204).header('cache-control', 'no-cache');
+    return tileSet;
   });
 
   app.get('/basemap/:z/:x/:y.mvt', { schema: getTileSchema, config }, async (request, reply) => {
