@@ -54,7 +54,7 @@ function layOutBlock(outline: Ring, site: Site): Layout {
   const area = getArea(outline);
   if (area < MIN_BLOCK_AREA) return { streets: [], areas: [{ outline, kind: 'park' }] };
 
-  const kind = random.pickWeighted(['residential', 'park', 'school'], [96, 2.5, 1.5]);
+  const kind = random.pickWeighted(['residential', 'park', 'school'] as const, [96, 2.5, 1.5]);
   const [start, , end] = outline;
   if (kind === 'park' && outline.length > 3 && start && end) {
     const name = createStreetName('footpath', country, random);

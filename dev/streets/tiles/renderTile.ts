@@ -6,12 +6,12 @@ import { unwarpPoint } from '../geometry/warp';
 import type { DetailLevel } from '../plan/district';
 import { mergeLayouts } from '../plan/layouts';
 import type { StreetPlan } from '../plan/streetPlan';
+import { drawStreets } from './drawStreets';
 import {
   drawAreas,
   drawBuildings,
   drawLandAndSea,
   drawRivers,
-  drawStreets,
   drawTownNames,
   type TileContext,
 } from './tileLayers';

@@ -1,17 +1,10 @@
 import type { TileAddress } from '@nightpin/core';
 import { getTileBounds } from '../geometry/mercator';
 import { createRectangle, sampleRing } from '../geometry/rings';
-import {
-  areOverlapping,
-  type Bounds,
-  getBounds,
-  type Point,
-  samplePoints,
-  type Segment,
-} from '../geometry/segments';
+import { areOverlapping, type Bounds, getBounds, type Point } from '../geometry/segments';
 import { warpPoint } from '../geometry/warp';
 import { layOutBuildings } from '../plan/buildings';
-import type { Layout, StreetKind } from '../plan/plan.types';
+import type { Layout } from '../plan/plan.types';
 import type { StreetPlan } from '../plan/streetPlan';
 import { findRivers, isInValley } from '../terrain/rivers';
 import type { TileWriter } from './tileWriter';
@@ -27,13 +20,6 @@ export interface TileContext extends Layout {
   writer: TileWriter;
 }
 
-const ROAD_STYLES: Record<StreetKind, { kind: string; minZoom: number; minNameZoom: number }> = {
-  highway: { kind: 'highway', minZoom: 0, minNameZoom: 13 },
-  avenue: { kind: 'major_road', minZoom: 0, minNameZoom: 14 },
-  collector: { kind: 'major_road', minZoom: 11, minNameZoom: 14 },
-  residential: { kind: 'minor_road', minZoom: 12, minNameZoom: 15 },
-  footpath: { kind: 'path', minZoom: 13, minNameZoom: 15 },
-};
 const QUAY_SETBACK = 8;
 const MIN_NEIGHBOURHOOD_NAME_ZOOM = 12;
 
@@ -68,24 +54,6 @@ export function drawBuildings({ areas, plan, writer }: TileContext): void {
     .filter(building => building.every(isDry));
   for (const building of buildings) {
     writer.addPolygon('buildings', { kind: 'building' }, [building.map(warpPoint)]);
-  }
-}
-
-export function drawStreets({ address, streets, vertexSpacing, writer }: TileContext): void {
-  const traceStreet = (street: Segment): Point[] =>
-    samplePoints(street, vertexSpacing).map(warpPoint);
-  for (const [streetKind, { kind, minZoom, minNameZoom }] of Object.entries(ROAD_STYLES)) {
-    const group = streets.filter(street => street.kind === streetKind);
-    if (address.z >= minNameZoom) {
-      for (const street of group) {
-        writer.addLines('roads', { kind, name: street.name, min_zoom: minZoom }, [
-          traceStreet(street),
-        ]);
-      }
-    } else if (address.z >= minZoom && group.length > 0) {
-      // One feature for all unnamed streets is much cheaper for the browser to style.
-      writer.addLines('roads', { kind }, group.map(traceStreet));
-    }
   }
 }
 
