@@ -1,21 +1,27 @@
 import { deflateSync } from 'node:zlib';
+import type { Position } from '@nightpin/core';
 import { PbfWriter } from 'pbf';
 
 // Field numbers are those of OpenStreetMap's fileformat.proto and osmformat.proto.
 
+export interface OsmWay {
+  nodeIndexes: number[];
+  tags: Record<string, string>;
+}
+
 const UNITS_PER_DEGREE = 1e7;
 
-function encodeMessage(writeFields) {
+function encodeMessage(writeFields: (writer: PbfWriter) => void) {
   const writer = new PbfWriter();
   writeFields(writer);
   return writer.finish();
 }
 
-function encodeDeltas(values) {
+function encodeDeltas(values: number[]) {
   return values.map((value, index) => value - (values[index - 1] ?? 0));
 }
 
-function encodeFileBlock(type, content) {
+function encodeFileBlock(type: string, content: Uint8Array) {
   const blob = encodeMessage(writer => {
     writer.writeVarintField(2, content.length);
     writer.writeBytesField(3, deflateSync(content));
@@ -29,7 +35,7 @@ function encodeFileBlock(type, content) {
   return Buffer.concat([headerLength, header, blob]);
 }
 
-function encodeNodeGroup(nodes) {
+function encodeNodeGroup(nodes: Position[]) {
   const ids = nodes.map((_, index) => index + 1);
   const lats = nodes.map(({ lat }) => Math.round(lat * UNITS_PER_DEGREE));
   const lngs = nodes.map(({ lng }) => Math.round(lng * UNITS_PER_DEGREE));
@@ -41,8 +47,8 @@ function encodeNodeGroup(nodes) {
   return encodeMessage(writer => writer.writeBytesField(2, denseNodes));
 }
 
-function encodeWayGroup(ways, strings) {
-  const getStringIndex = text => strings.indexOf(text);
+function encodeWayGroup(ways: OsmWay[], strings: string[]) {
+  const getStringIndex = (text: string) => strings.indexOf(text);
   const encodedWays = ways.map(({ nodeIndexes, tags }, index) =>
     encodeMessage(writer => {
       writer.writeVarintField(1, index + 1);
@@ -54,8 +60,8 @@ function encodeWayGroup(ways, strings) {
   return encodeMessage(writer => encodedWays.forEach(way => writer.writeBytesField(3, way)));
 }
 
-/** Encodes `nodes` (positions) and `ways` (`{ nodeIndexes, tags }`) as an `.osm.pbf` file. */
-export function encodeOsmPbf({ nodes, ways }) {
+/** Encodes the content of an `.osm.pbf` file. */
+export function encodeOsmPbf({ nodes, ways }: { nodes: Position[]; ways: OsmWay[] }) {
   const strings = ['', ...new Set(ways.flatMap(({ tags }) => Object.entries(tags).flat()))];
   const stringTable = encodeMessage(writer =>
     strings.forEach(text => writer.writeStringField(1, text)),
