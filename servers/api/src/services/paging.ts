@@ -4,7 +4,7 @@ import type { RowRange, SortKey } from '../db/keyset';
 const DEFAULT_PAGE_SIZE = 20;
 const CURSOR_PATTERN = /^(\d{1,13})-(\d{1,15})$/;
 
-function formatCursor({ timestamp, id }: SortKey): string {
+export function formatCursor({ timestamp, id }: SortKey): string {
   return `${timestamp.getTime()}-${id}`;
 }
 

@@ -1,9 +1,6 @@
 import type { ImageWidth, User } from '@nightpin/core';
 import { isAvatarFile, updateUser } from '../../db/repositories/account/user.repository';
-import {
-  clearDetachedFile,
-  detachFiles,
-} from '../../db/repositories/community/detachedFile.repository';
+import { attachFile, detachFiles } from '../../db/repositories/community/detachedFile.repository';
 import type { Dependencies } from '../../dependencies';
 import type { ImageSize } from '../images/imageProcessing';
 import type { ImageStorage } from '../images/imageStorage.service';
@@ -28,7 +25,7 @@ export function createAvatarService({
     const result = await runMemberTransaction(db, viewer, async (transaction, member) => {
       if (avatarFileId !== null) {
         assertNotSuspended(member);
-        await clearDetachedFile(transaction, avatarFileId);
+        await attachFile(transaction, avatarFileId);
       }
       const previousFileIds = member.avatarFileId === null ? [] : [member.avatarFileId];
       await detachFiles(transaction, previousFileIds, clock.getNow());

@@ -8,7 +8,7 @@ import {
 import { claimCodeAttempt, deleteCode } from '../../db/repositories/account/signInCode.repository';
 import { findOrCreateUser } from '../../db/repositories/account/user.repository';
 import type { Dependencies } from '../../dependencies';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../time';
+import { addMilliseconds, DAY_MS, HOUR_MS } from '../time';
 import { type AddressFields, parseAddress } from './address';
 import { generateToken, hashCode, hashToken } from './credentials';
 import { mapUser } from './user.mapper';
@@ -24,7 +24,7 @@ export interface SessionService {
 const MAX_CODE_ATTEMPTS = 5;
 const IDLE_TIMEOUT_MS = 30 * DAY_MS;
 /** Spares most requests a write. */
-const MIN_EXTENSION_MS = MINUTE_MS;
+const MIN_EXTENSION_MS = HOUR_MS;
 
 function createInvalidCodeError(): ApiError {
   return new ApiError(

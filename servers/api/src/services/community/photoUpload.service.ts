@@ -6,7 +6,7 @@ import {
   type PhotoFields,
 } from '@nightpin/core';
 import { getContentRow, insertItem } from '../../db/repositories/community/contentItem.repository';
-import { clearDetachedFile } from '../../db/repositories/community/detachedFile.repository';
+import { attachFile } from '../../db/repositories/community/detachedFile.repository';
 import { findUploadedPhoto } from '../../db/repositories/community/photo.repository';
 import type { Dependencies } from '../../dependencies';
 import { runAuthorTransaction } from '../account/memberTransaction';
@@ -58,7 +58,7 @@ export function createPhotoUploadService({
 
       const target = await getTarget(transaction, upload);
       await consumeQuota(transaction, PHOTOS_PER_MEMBER, viewer.id, clock.getNow());
-      await clearDetachedFile(transaction, image.fileId);
+      await attachFile(transaction, image.fileId);
       const { id } = await insertItem(transaction, {
         ...target,
         ...image,

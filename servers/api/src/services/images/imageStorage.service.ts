@@ -1,7 +1,7 @@
 import { ApiError, type ImageWidth } from '@nightpin/core';
 import pLimit from 'p-limit';
 import {
-  clearDetachedFile,
+  deleteDetachedFileRow,
   detachFiles,
   isFileDetached,
 } from '../../db/repositories/community/detachedFile.repository';
@@ -22,7 +22,7 @@ export interface StoredImage {
  * before it is written and when its last reference goes, so that no crash can orphan it.
  */
 export interface ImageStorage {
-  /** The files are kept only if `attachImage` commits a call of `clearDetachedFile`. */
+  /** The files are kept only if `attachImage` commits a call of `attachFile`. */
   storeUpload: <Result>(
     file: Uint8Array,
     size: ImageSize,
@@ -67,7 +67,7 @@ export function createImageStorage({
     try {
       if (!(await isFileDetached(db, fileId))) return;
       await deleteImageFiles(photoStore, fileId);
-      await clearDetachedFile(db, fileId);
+      await deleteDetachedFileRow(db, fileId);
     } catch (error) {
       logger.warn({ err: error }, 'deleting a detached file failed');
     }

@@ -1,5 +1,7 @@
+import { MAX_PHOTO_BYTES } from '@nightpin/core';
 import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { buildApp } from '../../../src/app';
+import { createImageStorage } from '../../../src/services/images/imageStorage.service';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../../src/services/time';
 import { countStatuses, createClient, runInParallel, signIn } from '../../support/apiClient';
 import {
@@ -10,6 +12,7 @@ import {
   getListUrl,
   listStoredFiles,
   postPhoto,
+  SMALL_JPEG,
 } from '../../support/contentFactories';
 import { createTestServer } from '../../support/testServer';
 
@@ -124,6 +127,17 @@ describe('the photo store', () => {
     expect((await member.send('GET', url)).statusCode).toBe(200);
   });
 
+  test('loses the files of an abandoned upload after an hour', async () => {
+    await new Promise(signalStored => {
+      const abandonUpload = () => new Promise(() => signalStored());
+      createImageStorage(server).storeUpload(SMALL_JPEG, {}, abandonUpload);
+    });
+    expect(await listStoredFiles(server)).toHaveLength(1);
+    advanceClock(HOUR_MS);
+    await deleteExpiredData();
+    expect(await listStoredFiles(server)).toEqual([]);
+  });
+
   test('keeps a published photo during a later cleanup', async () => {
     const { url } = await postPhoto(member, target);
     advanceClock(DAY_MS);
@@ -142,4 +156,13 @@ describe('the photo store', () => {
     pendingWrites.forEach(resolve => resolve());
     await replies;
   });
+});
+
+test('an upload is refused while 100 MB wait to be decoded', async () => {
+  const { storeUpload } = createImageStorage(server);
+  const file = Buffer.concat([SMALL_JPEG], MAX_PHOTO_BYTES);
+  const storeFile = () => storeUpload(file, {}, async image => image);
+  const queuedUploads = runInParallel(10, storeFile);
+  await expect(storeFile()).rejects.toMatchObject({ code: 'unavailable' });
+  await queuedUploads;
 });

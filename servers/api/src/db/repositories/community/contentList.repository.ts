@@ -21,7 +21,7 @@ export interface ListRequest extends RowRange {
 interface ListQuery {
   name: string;
   columns: string;
-  /** `values` are its parameters from $4 on. */
+  /** `values` are its parameters from $5 on. */
   condition: string;
   values: string[];
   direction: 'asc' | 'desc';
@@ -38,12 +38,11 @@ async function listRows<Row extends QueryResultRow>(
 ): Promise<Row[]> {
   const [operator, firstTimestamp] = direction === 'asc' ? ['>', '-infinity'] : ['<', 'infinity'];
   const { rows } = await pool.query<Row>({
-    // With a literal limit, PostgreSQL can reuse one plan for all parameter values.
-    name: `${name}_${limit}`,
+    name,
     text: `select ${columns} from ${CONTENT_TABLES}
            where ${condition} and (item.created_at, item.id) ${operator} ($2, $3)
-           order by item.created_at ${direction}, item.id ${direction} limit ${limit}`,
-    values: [viewerId, after?.timestamp ?? firstTimestamp, after?.id ?? 0, ...values],
+           order by item.created_at ${direction}, item.id ${direction} limit $4`,
+    values: [viewerId, after?.timestamp ?? firstTimestamp, after?.id ?? 0, limit, ...values],
   });
   return rows;
 }
@@ -52,7 +51,7 @@ function createTargetQuery(itemType: 'review' | 'photo', target: Target): ListQu
   return {
     name: `list_target_${itemType}s`,
     columns: CONTENT_COLUMNS,
-    condition: `item.item_type = '${itemType}' and item.target_type = $4 and item.target_id = $5
+    condition: `item.item_type = '${itemType}' and item.target_type = $5 and item.target_id = $6
                 and ${IS_VISIBLE}`,
     values: [target.targetType, target.targetId],
     direction: 'desc',
@@ -83,8 +82,8 @@ export function listCommentRows(
   return listRows(pool, request, {
     name: 'list_comments',
     columns: CONTENT_COLUMNS,
-    condition: `item.review_id = $4 and ${IS_VISIBLE} and
-      (select status = 'published' or author_id = $1 from content_items where id = $4)`,
+    condition: `item.review_id = $5 and ${IS_VISIBLE} and
+      (select status = 'published' or author_id = $1 from content_items where id = $5)`,
     values: [reviewId],
     direction: 'asc',
   });
@@ -108,7 +107,7 @@ export function listCityContentRows(
   return listRows(pool, request, {
     name: 'list_city_content',
     columns: NAMED_CONTENT_COLUMNS,
-    condition: `item.city_id = $4 and ${IS_VISIBLE} and (item.review_id is null or
+    condition: `item.city_id = $5 and ${IS_VISIBLE} and (item.review_id is null or
       (select status = 'published' from content_items where id = item.review_id))`,
     values: [cityId],
     direction: 'desc',

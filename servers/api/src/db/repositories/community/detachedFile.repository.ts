@@ -8,8 +8,16 @@ export async function detachFiles(db: Database, fileIds: string[], expiresAt: Da
     .execute();
 }
 
-/** Call it in the transaction that stores a reference to the file, or once the file is deleted. */
-export async function clearDetachedFile(db: Database, fileId: string): Promise<void> {
+/** Call it in the transaction that stores a reference to the file. Rejects if the file was deleted. */
+export async function attachFile(db: Database, fileId: string): Promise<void> {
+  await db
+    .deleteFrom('detachedFiles')
+    .where('fileId', '=', fileId)
+    .returning('fileId')
+    .executeTakeFirstOrThrow();
+}
+
+export async function deleteDetachedFileRow(db: Database, fileId: string): Promise<void> {
   await db.deleteFrom('detachedFiles').where('fileId', '=', fileId).execute();
 }
 

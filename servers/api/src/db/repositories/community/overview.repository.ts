@@ -17,7 +17,7 @@ interface OverviewRow {
   ownReviews: ReviewRow[];
 }
 
-function selectNewestItems(condition: string, limit: number): string {
+function selectNewestItems(condition: string, limit: string): string {
   return `to_json(array(
     select content from (
       select ${CONTENT_COLUMNS} from ${CONTENT_TABLES}
@@ -36,13 +36,13 @@ const OWN_REVIEW_ID = `(
 export async function getOverviewRow(pool: Pool, request: OverviewRequest): Promise<OverviewRow> {
   const { viewerId, targetType, targetId, reviewLimit, photoLimit } = request;
   const { rows } = await pool.query<OverviewRow>({
-    name: `get_overview_${reviewLimit}_${photoLimit}`,
+    name: 'get_overview',
     text: `select
       (select breakdown from rating_summaries where target_type = $2 and target_id = $3),
-      ${selectNewestItems(`item.item_type = 'review'`, reviewLimit)} as reviews,
-      ${selectNewestItems(`item.item_type = 'photo'`, photoLimit)} as photos,
-      ${selectNewestItems(`item.id = ${OWN_REVIEW_ID}`, 1)} as "ownReviews"`,
-    values: [viewerId, targetType, targetId],
+      ${selectNewestItems(`item.item_type = 'review'`, '$4')} as reviews,
+      ${selectNewestItems(`item.item_type = 'photo'`, '$5')} as photos,
+      ${selectNewestItems(`item.id = ${OWN_REVIEW_ID}`, '1')} as "ownReviews"`,
+    values: [viewerId, targetType, targetId, reviewLimit, photoLimit],
   });
   assert(rows[0], 'A select without a from clause returns one row');
   return rows[0];

@@ -43,7 +43,7 @@ export async function listReportedItemRows(
   { after, limit }: RowRange,
 ): Promise<ReportedItemRow[]> {
   const { rows } = await pool.query<ReportedItemRow>({
-    name: `list_reported_items_${limit}`,
+    name: 'list_reported_items',
     text: `select ${NAMED_CONTENT_COLUMNS},
              item.first_reported_at as "firstReportedAt",
              author.suspended_at is not null as "authorSuspended",
@@ -53,8 +53,8 @@ export async function listReportedItemRows(
            from ${CONTENT_TABLES}
            where item.first_reported_at is not null and item.status <> 'deleted'
              and (item.first_reported_at, item.id) > ($1, $2)
-           order by item.first_reported_at, item.id limit ${limit}`,
-    values: [after?.timestamp ?? '-infinity', after?.id ?? 0],
+           order by item.first_reported_at, item.id limit $3`,
+    values: [after?.timestamp ?? '-infinity', after?.id ?? 0, limit],
   });
   return rows;
 }
