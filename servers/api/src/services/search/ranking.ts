@@ -14,12 +14,13 @@ const COMPLETE_NAME_BONUS = 1.5;
 const COMPLETE_ALTERNATE_NAME_BONUS = 0.8;
 const ACCENT_BONUS = 0.7;
 const PARTIAL_ALTERNATE_NAME_PENALTY = 2;
+const CORRECTED_ALTERNATE_NAME_PENALTY = 1.5;
 const PARTIAL_AREA_NAME_PENALTY = 1;
 const VENUE_SCORES = { hotel: 1.5, place: 3.5 };
 const VENUE_CITY_WEIGHT = 0.03;
 const PHRASE_BONUS = 0.2;
 const NAMED_AREA_WEIGHT = 0.025;
-const TYPO_PENALTY = 2.5;
+const GUESSED_AREA_PENALTY = 1;
 const MIN_STRONG_SCORE = 4;
 const MAX_PROXIMITY_BONUS = 0.4;
 const HALF_PROXIMITY_METRES = 100_000;
@@ -48,17 +49,25 @@ export function scoreVenue(venue: Venue, words: string[]): Candidate {
   const coverage = Math.min(1, text.length / venue.searchName.length);
   const phraseBonus = venue.searchName.includes(text) ? PHRASE_BONUS : 0;
   const cityBonus = venue.cityProminence * VENUE_CITY_WEIGHT;
-  return { target: venue, score: VENUE_SCORES[venue.kind] + coverage + phraseBonus + cityBonus };
+  const kindScore = VENUE_SCORES[words.includes('hotel') ? 'hotel' : venue.kind];
+  return { target: venue, score: kindScore + coverage + phraseBonus + cityBonus };
 }
 
 /** Scores a venue that lies in an area that the query names besides `words`. */
-export function scoreVenueInArea(venue: Venue, words: string[], area: Destination): Candidate {
+export function scoreVenueInArea(venue: Venue, words: string[], area: DestinationMatch): Candidate {
   const { score } = scoreVenue(venue, words);
-  return { target: venue, score: score + getPopularity(area) * NAMED_AREA_WEIGHT - PHRASE_BONUS };
+  const areaScore =
+    getPopularity(area) * NAMED_AREA_WEIGHT - (area.isComplete ? 0 : GUESSED_AREA_PENALTY);
+  return { target: venue, score: score - PHRASE_BONUS + areaScore };
 }
 
-export function applyTypoPenalty({ target, score }: Candidate): Candidate {
-  return { target, score: score - TYPO_PENALTY };
+/** Big cities have so many foreign names that one of them is close to most typos. */
+export function scoreCorrectedDestination(match: DestinationMatch): Candidate {
+  const { score } = scoreDestination(match);
+  return {
+    target: match,
+    score: match.isAlternate ? score - CORRECTED_ALTERNATE_NAME_PENALTY : score,
+  };
 }
 
 /** A sight, or a town of ten thousand, is so likely to be meant that no further hotel is sought. */

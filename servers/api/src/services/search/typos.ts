@@ -1,26 +1,16 @@
 import type pg from 'pg';
 import { listDestinationsByAnyPrefix } from '../../db/repositories/search/destinations.repository';
+import { listVenuesByAnyPrefix } from '../../db/repositories/search/venues.repository';
 import { getWordFrequencies } from '../../db/repositories/search/vocabulary.repository';
 import { listSingleEdits } from './edits';
 import { matchText } from './matching';
-import { applyTypoPenalty, scoreDestination } from './ranking';
+import { scoreCorrectedDestination, scoreVenue } from './ranking';
 import type { Candidate, Query } from './search.types';
 
 const MIN_CORRECTED_LENGTH = 4;
-const MAX_DESTINATION_NAME_LENGTH = 30;
-const MAX_TRIED_CORRECTIONS = 3;
-
-/** "barcelna", "newyork". */
-async function matchMisspeltDestination(
-  pool: pg.Pool,
-  { words, kind }: Query,
-): Promise<Candidate[]> {
-  const text = words.join(' ');
-  if (text.length > MAX_DESTINATION_NAME_LENGTH) return [];
-  return (await listDestinationsByAnyPrefix(pool, listSingleEdits(text), kind)).map(
-    scoreDestination,
-  );
-}
+/** A longer text has too many edits to look up. */
+const MAX_EDITED_LENGTH = 40;
+const MAX_TRIED_CORRECTIONS = 5;
 
 async function findRarestWordIndex(pool: pg.Pool, words: string[]): Promise<number> {
   const knownFrequencies = await getWordFrequencies(pool, words);
@@ -34,7 +24,9 @@ async function listCorrections(pool: pg.Pool, words: string[]): Promise<string[]
   // The neighbours are edited too, because the mistake may be a misplaced space.
   const start = Math.max(0, index - 1);
   const phrase = words.slice(start, index + 2);
-  const edits = listSingleEdits(phrase.join(' '))
+  const text = phrase.join(' ');
+  if (text.length > MAX_EDITED_LENGTH) return [];
+  const edits = listSingleEdits(text)
     .map(edit => edit.split(' '))
     .filter(editedWords => editedWords.every(word => word !== words[index]));
   const frequencies = await getWordFrequencies(pool, [...new Set(edits.flat())]);
@@ -63,10 +55,19 @@ async function matchMisspeltWord(pool: pg.Pool, query: Query): Promise<Candidate
 
 /** Finds what the query matches once one typing mistake is corrected. */
 export async function matchWithTypo(pool: pg.Pool, query: Query): Promise<Candidate[]> {
-  if (query.words.join(' ').length < MIN_CORRECTED_LENGTH) return [];
-  const candidates = await Promise.all([
-    matchMisspeltDestination(pool, query),
-    matchMisspeltWord(pool, query),
+  const { words, kind } = query;
+  const text = words.join(' ');
+  if (text.length < MIN_CORRECTED_LENGTH) return [];
+  if (text.length > MAX_EDITED_LENGTH) return matchMisspeltWord(pool, query);
+  const edits = listSingleEdits(text);
+  const [destinations, venues] = await Promise.all([
+    listDestinationsByAnyPrefix(pool, edits, kind),
+    listVenuesByAnyPrefix(pool, edits, kind),
   ]);
-  return candidates.flat().map(applyTypoPenalty);
+  const isVenueName = venues.length > 0 && words.length > 2;
+  return [
+    ...destinations.map(scoreCorrectedDestination),
+    ...venues.map(venue => scoreVenue(venue, words)),
+    ...(isVenueName ? [] : await matchMisspeltWord(pool, query)),
+  ];
 }

@@ -22,6 +22,7 @@ interface AreaQuery extends Query {
 const NEARBY_RADIUS_METRES = 30_000;
 const SUBURB_METRES = 5_000;
 const MAX_AREA_QUERIES = 3;
+const MAX_CITY_WORDS = 3;
 
 function getSurroundings(area: Destination): BBox {
   return area.bbox ?? createBBoxAround(area, getCityRadiusMetres(area) + SUBURB_METRES);
@@ -56,17 +57,16 @@ async function matchInNamedArea(pool: pg.Pool, { words, kind }: Query): Promise<
   );
 }
 
-/** "ritz lond". */
-async function matchInPartlyTypedCity(pool: pg.Pool, { words, kind }: Query): Promise<Candidate[]> {
-  if (words.length < 2) return [];
-  const matches = await findDirectMatches(pool, words.slice(-1).join(), 'city');
-  return matchInAreas(
-    pool,
-    (matches?.destinations ?? [])
-      .filter(city => !city.isComplete)
+/** "ritz lond", "Ritz, Paris, France": the last words are a search for a city. */
+async function matchInTrailingCity(pool: pg.Pool, { words, kind }: Query): Promise<Candidate[]> {
+  for (let split = Math.max(1, words.length - MAX_CITY_WORDS); split < words.length; split++) {
+    const matches = await findDirectMatches(pool, words.slice(split).join(' '), 'city');
+    const queries = (matches?.destinations ?? [])
       .sort((a, b) => scoreDestination(b).score - scoreDestination(a).score)
-      .map(area => ({ area, kind, words: words.slice(0, -1) })),
-  );
+      .map(area => ({ area, kind, words: words.slice(0, split) }));
+    if (queries.length > 0) return matchInAreas(pool, queries);
+  }
+  return [];
 }
 
 /** Finds the venues whose name has the query's words in any order, with or without a destination. */
@@ -80,7 +80,7 @@ export async function matchVenueWords(pool: pg.Pool, query: Query): Promise<Cand
     matchInNamedArea(pool, query),
   ]);
   candidates.push(...hotels.map(hotel => scoreVenue(hotel, words)));
-  return candidates.length > 0 ? candidates : matchInPartlyTypedCity(pool, query);
+  return candidates.length > 0 ? candidates : matchInTrailingCity(pool, query);
 }
 
 /** A chain has more hotels than the other lookups read, so the nearby ones need their own. */

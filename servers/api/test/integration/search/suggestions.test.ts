@@ -37,6 +37,7 @@ beforeAll(async () => {
     await insertHotel(db, { name: 'Ibis Budget', ...locateIn(city) });
   }
   await insertPlace(db, { name: 'Musée du Louvre', ...locateIn(cities.paris) });
+  await insertPlace(db, { name: 'Hôtel de Ville', ...locateIn(cities.paris) });
   await insertHotel(db, { name: 'Louvre Suites', ...locateIn(cities.paris) });
   await insertPlace(db, { name: 'Bastille', retired: true, ...locateIn(cities.paris) });
   await server.publishCatalogue();
@@ -51,6 +52,7 @@ describe('hotels and places', () => {
     ['ritz hotel', 'Hôtel Ritz'],
     ['ritz paris', 'Hôtel Ritz'],
     ['Ritz, London', 'The Ritz'],
+    ['Ritz, Paris, France', 'Hôtel Ritz'],
     ['ritz lond', 'The Ritz'],
     ['london rit', 'The Ritz'],
     ['ritz england', 'The Ritz'],
@@ -59,6 +61,7 @@ describe('hotels and places', () => {
     ['saint johns inn', "St. John's Inn"],
     ['louvre paris', 'Musée du Louvre'],
     ['musee du luovre', 'Musée du Louvre'],
+    ['deser tcamp', 'Desert Camp'],
     ['coral lodge waiyevo', 'Coral Lodge'],
   ])('finds "%s" as %s', async (query, name) => {
     expect(await getTopSuggestion(server, query)).toMatchObject({ name });
@@ -67,6 +70,10 @@ describe('hotels and places', () => {
   it('puts a sight before the hotels named after it', async () => {
     const suggestions = await listSuggestions(server, 'louvre');
     expect(suggestions.map(({ kind }) => kind)).toEqual(['place', 'hotel']);
+  });
+
+  it('does not favour sights when the query says hotel', async () => {
+    expect(await getTopSuggestion(server, 'hotel paris')).toMatchObject({ kind: 'hotel' });
   });
 
   it('puts cities before a hotel of the same name', async () => {

@@ -127,6 +127,13 @@ describe('with hotels in proportion to the population', () => {
     await updateSearchIndex(server.db, 'hotels');
   }, LOAD_TIMEOUT_MS);
 
+  it.each(['New York', 'São Paulo', 'Madrid'])(
+    'puts the city of %s before its region',
+    async query => {
+      expect(await getTopSuggestion(server, query)).toMatchObject({ kind: 'city' });
+    },
+  );
+
   it.each(HOLIDAY_DESTINATIONS)(
     'puts %s before towns of that name',
     async (query, kind, country) => {

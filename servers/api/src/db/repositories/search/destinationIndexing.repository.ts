@@ -103,10 +103,10 @@ export function synchronizeNames(db: Database, areas: Area[]): Promise<void> {
       ),
       names as (
         select normalize_search_text(spelling) collate "C" as name, id, kind, prominence,
-          min(position) > 1 as is_alternate
+          not bool_or(name in (spelling, spelling || ' City')) as is_alternate
         from sources
         join search_destinations using (id),
-          unnest(name || array_remove(alternate_names, name)) with ordinality as spellings (spelling, position)
+          unnest(name || array_remove(alternate_names, name)) spelling
         group by 1, id, kind, prominence
       )
       select name,

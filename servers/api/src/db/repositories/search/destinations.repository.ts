@@ -17,7 +17,7 @@ export interface DestinationMatch extends Destination {
   isAlternate: boolean;
 }
 
-interface NamedDestination extends Destination {
+interface NamedDestination extends DestinationMatch {
   matchedName: string;
 }
 
@@ -62,17 +62,19 @@ function selectProminentNames(prefix: string): string {
 function selectQualifiedNames(words: string): string {
   const lastWord = `${words}[cardinality(${words})]`;
   return `
-    select names.*, strpos(areas.text, ' ' || ${lastWord} || ' ') > 0 as is_complete
+    select names.*, ${lastWord} = any(areas.words) as is_complete
     from generate_series(1, cardinality(${words}) - 1) split,
       lateral (${SELECT_NAMES} and name = array_to_string(${words}[:split], ' ') order by tier) names,
       lateral (
-        select ' ' || string_agg(area.qualifier_words, ' ') || ' ' as text
+        select string_to_array(string_agg(area.qualifier_words, ' '), ' ') as words,
+          string_agg(area.name, ' ') as names
         from search_destinations destination
         join search_destinations area on area.id = any(destination.area_ids)
         where destination.id = destination_id
       ) areas
-    where string_to_array(areas.text, ' ') @> trim_array(${words}[split + 1:], 1)
-      and strpos(areas.text, ' ' || ${lastWord}) > 0`;
+    where areas.words @> trim_array(${words}[split + 1:], 1)
+      and (${lastWord} = any(areas.words)
+        or strpos(' ' || normalize_search_text(areas.names), ' ' || ${lastWord}) > 0)`;
 }
 
 /** Keeps the best of each destination's `names`, and reads the best destinations. */
@@ -112,7 +114,7 @@ const selectByAnyPrefix = prepareLookup<DestinationMatch>(
 
 const selectByName = prepareLookup<NamedDestination>(
   'destinations_by_name',
-  `select destination.*, query as "matchedName"
+  `select destination.*, query as "matchedName", true as "isComplete", is_alternate as "isAlternate"
   from unnest((select $1::text[])) query,
     lateral (${SELECT_NAMES} and name = query order by tier limit ${MAX_NAMESAKES}) match,
     lateral (${selectDestination('match.destination_id')}) destination`,

@@ -17,8 +17,7 @@ export interface Venue extends Position {
 
 const MAX_VENUES = 8;
 const MAX_SCANNED_VENUES = 200;
-/** What travellers leave out at the beginning of a hotel's name. */
-const OMITTED_BEGINNINGS = `array['', 'hotel ', 'the ']`;
+const VENUE_KINDS = ['hotel', 'place'] as const;
 
 const TERMS = 'list_search_terms(search_name, lat, lng)';
 const WORDS = '(select $1::text[])';
@@ -35,6 +34,14 @@ function selectActiveVenues(kind: VenueKind): string {
   return `
     select '${kind}' as kind, id, name, search_name, lat, lng, city_id
     from ${kind}s where not retired and ${isRequestedKind(`'${kind}'`)}`;
+}
+
+function selectWithPrefix(kind: VenueKind, prefixes: string): string {
+  return `
+    select venues.* from unnest(${prefixes}) prefix, lateral (
+      ${selectActiveVenues(kind)} and ${startsWith('search_name', 'prefix')}
+      order by search_name limit ${MAX_VENUES}
+    ) venues`;
 }
 
 /** Names that have all of `words`, in any order. The last word may be incomplete. */
@@ -66,13 +73,20 @@ function selectWithCity(...venues: string[]): string {
 
 /** SQL for `Venue` rows: the hotels that begin with `text`, and the places that have its `words`. */
 export function selectVenueMatches(text: string, words: string): string {
-  const hotels = `
-    select hotels.* from unnest(${OMITTED_BEGINNINGS}) beginning, lateral (
-      ${selectActiveVenues('hotel')} and ${startsWith('search_name', `beginning || ${text}`)}
-      order by search_name limit ${MAX_VENUES}
-    ) hotels`;
+  // Travellers leave out the first word of Hotel Adlon and The Savoy.
+  const hotels = selectWithPrefix(
+    'hotel',
+    `array[${text}, 'hotel ' || ${text}, 'the ' || ${text}]`,
+  );
   return selectWithCity(selectShortest(hotels), selectShortest(selectWithWords('place', words)));
 }
+
+const selectByAnyPrefix = prepareLookup<Venue>(
+  'venues_by_any_prefix',
+  selectWithCity(
+    ...VENUE_KINDS.map(kind => selectShortest(selectWithPrefix(kind, '(select $1::text[])'))),
+  ),
+);
 
 const selectByNameAndCity = prepareLookup<Venue>(
   'hotels_by_name_and_city',
@@ -94,7 +108,7 @@ const selectByWords = prepareLookup<Venue>(
 const selectInArea = prepareLookup<Venue>(
   'venues_in_area',
   selectWithCity(
-    ...(['hotel', 'place'] as const).map(kind =>
+    ...VENUE_KINDS.map(kind =>
       selectShortest(
         selectWithWords(kind, WORDS, IS_IN_AREA),
         `point(lng, lat) <-> center(${AREA})`,
@@ -102,6 +116,14 @@ const selectInArea = prepareLookup<Venue>(
     ),
   ),
 );
+
+export function listVenuesByAnyPrefix(
+  pool: pg.Pool,
+  prefixes: string[],
+  kind?: SuggestionKind,
+): Promise<Venue[]> {
+  return selectByAnyPrefix(pool, [prefixes, kind]);
+}
 
 /** Reads `words` as a hotel's whole name, of two words or more, and the beginning of its city's. */
 export function listHotelsByNameAndCity(
