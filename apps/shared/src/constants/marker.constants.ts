@@ -41,7 +41,7 @@ export function getMarkerSize({
     case 'cluster':
       return { width: Math.max(width, 40), height: 40 };
     case 'dot':
-      return { width: 10, height: 10 };
+      return { width: 9, height: 9 };
     case 'origin':
     case 'user':
       return { width: 20, height: 20 };
@@ -60,6 +60,6 @@ export function getMarkerColors(
   if (tone === 'favourite') return { ...solid, fill: colors.errorFill };
   if (tone === 'deal' || kind === 'origin') return { ...solid, fill: colors.successFill };
   if (kind === 'price') return { fill: colors.card, border: colors.border, text: colors.text };
-  if (kind === 'dot') return { fill: colors.card, border: colors.muted, text: colors.text };
+  if (kind === 'dot') return { fill: colors.accentMuted, border: colors.card, text: colors.text };
   return { ...solid, fill: colors.accentFill };
 }

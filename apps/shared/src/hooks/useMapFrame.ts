@@ -6,9 +6,10 @@ import { PANE_WIDTH, TAB_BAR_HEIGHT, TOP_BAR_HEIGHT } from '../constants/layout.
 import type { MapInsets } from '../platform/map.types';
 import { useIsWideLayout } from './useIsWideLayout';
 
-const EDGE_INSET = 12;
-const SEARCH_BAR_INSET = 72;
-const FILTER_CARD_INSET = 150;
+// Half a price label, so that a pin at the edge of the searched area is whole.
+const EDGE_INSET = 28;
+const SEARCH_BAR_INSET = 80;
+const FILTER_CARD_INSET = 176;
 // In a lower window the controls would leave no room, so the searched area reaches under them.
 const MIN_HEIGHT_FOR_INSETS = 480;
 

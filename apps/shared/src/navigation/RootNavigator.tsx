@@ -2,7 +2,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { IconButton } from '../components/IconButton';
 import { BlockedMembersScreen } from '../screens/Account/BlockedMembersScreen';
 import { MyContentScreen } from '../screens/Account/MyContentScreen';
 import { AddPhotoScreen } from '../screens/AddPhoto/AddPhotoScreen';
@@ -14,6 +13,7 @@ import { PlaceDetailScreen } from '../screens/PlaceDetail/PlaceDetailScreen';
 import { SearchScreen } from '../screens/SearchScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { WriteReviewScreen } from '../screens/WriteReview/WriteReviewScreen';
+import { BrowserHeader } from './BrowserHeader';
 import type { RootStackParamList } from './navigation.types';
 import { TabNavigator } from './TabNavigator';
 
@@ -23,15 +23,10 @@ export const RootNavigator = memo(function RootNavigator() {
   const { t } = useTranslation();
   return (
     <Stack.Navigator
-      screenOptions={({ navigation }) => ({
+      screenOptions={{
         headerBackButtonDisplayMode: 'minimal',
-        // The browser's default back arrow is smaller than a touch target.
-        headerLeft: Platform.select({
-          web: () => (
-            <IconButton icon="back" label={t('common.back')} onPress={navigation.goBack} />
-          ),
-        }),
-      })}
+        header: Platform.OS === 'web' ? props => <BrowserHeader {...props} /> : undefined,
+      }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} options={{ headerShown: false }} />
       <Stack.Screen name="Search" component={SearchScreen} options={{ title: t('search.title') }} />

@@ -12,7 +12,7 @@ export function projectLatitude(lat: number): number {
   );
 }
 
-function unprojectLatitude(y: number): number {
+export function unprojectLatitude(y: number): number {
   return Math.atan(Math.sinh(y * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 }
 

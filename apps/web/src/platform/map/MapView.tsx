@@ -44,7 +44,7 @@ export function MapView(props: MapViewProps): ReactNode {
     '--card': colors.card,
     '--text': colors.text,
     '--muted': colors.muted,
-    '--credit-offset': `${camera.insets.bottom}px`,
+    '--bottom-inset': `${camera.insets.bottom}px`,
   } as CSSProperties;
 
   return (

@@ -108,11 +108,11 @@ div.marker {
 
 .map .ol-attribution {
   right: auto;
-  bottom: var(--credit-offset);
+  bottom: calc(var(--bottom-inset) - 24px);
   left: 12px;
   max-width: calc(100% - 80px);
   border-radius: 4px;
-  font-size: 10px;
+  font-size: 9px;
 }
 
 .map .ol-attribution ul {
@@ -120,6 +120,10 @@ div.marker {
   font-size: inherit;
   text-align: left;
   text-shadow: none;
+}
+
+.map .ol-attribution li:not(:last-child)::after {
+  content: ' · ';
 }
 
 .map .ol-attribution a {

@@ -39,7 +39,7 @@ export function PriceHistogram({ range }: { range: IndexRange }): ReactNode {
       aria-hidden
     >
       <Path d={bars.join('')} fill={colors.border} />
-      <Path d={bars.slice(range.low, range.high).join('')} fill={colors.accent} opacity={0.55} />
+      <Path d={bars.slice(range.low, range.high).join('')} fill={colors.accentMuted} />
     </Svg>
   );
 }

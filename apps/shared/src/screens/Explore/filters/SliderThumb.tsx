@@ -48,7 +48,8 @@ export function SliderThumb({
     <View
       accessible
       tabIndex={0}
-      role="slider"
+      // iOS maps only this spelling of the slider role to its adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={lastIndex}
