@@ -20,10 +20,10 @@ describe('readCountries', () => {
 });
 
 describe('readPlaceLabels', () => {
-  it('orders a country before its capital, and that before a smaller city', async () => {
+  it('orders a country before its capital, and that before a smaller city', () => {
     const expectedNames = ['France', 'Paris', 'Avignon'];
 
-    const names = (await readPlaceLabels()).map(([, name]) => name);
+    const names = readPlaceLabels().map(([, name]) => name);
 
     expect(names.filter(name => expectedNames.includes(name))).toEqual(expectedNames);
   });
