@@ -7,7 +7,7 @@ import { findSampleRoute } from './routing/findSampleRoute';
 import { LAND_TILE_ZOOM } from './terrain/land';
 import { renderTile } from './tiles/renderTile';
 
-const SAMPLE_CREDIT = 'Sample streets, not real ones';
+const SAMPLE_CREDIT = 'Sample streets';
 const MAX_ZOOM = 15;
 
 const getStreetPlan = memoize(loadStreetPlan);
@@ -30,9 +30,7 @@ export function createSampleRouter(realRouter: Router): Router {
 export function createSampleBasemap(realBasemap: Basemap | null): Basemap {
   return {
     maxZoom: realBasemap?.maxZoom ?? MAX_ZOOM,
-    attribution: realBasemap
-      ? `${realBasemap.attribution}, with sample streets elsewhere`
-      : SAMPLE_CREDIT,
+    attribution: realBasemap ? `${realBasemap.attribution} ${SAMPLE_CREDIT}` : SAMPLE_CREDIT,
     // The generator may have been edited since the last start.
     version: `sample-${Date.now()}`,
     async readTile(z, x, y) {

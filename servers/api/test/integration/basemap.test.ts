@@ -68,7 +68,7 @@ describe('/basemap with an archive', () => {
     expect(response.json()).toMatchObject({
       tiles: [expect.stringContaining('/basemap/{z}/{x}/{y}.mvt?version=')],
       maxzoom: 12,
-      attribution: expect.stringContaining('© OpenStreetMap contributors'),
+      attribution: expect.stringContaining('© OpenStreetMap'),
     });
   });
 

@@ -5,7 +5,7 @@ import { OperatorError } from '../../operatorError';
 import type { Basemap } from './basemap.types';
 
 const ATTRIBUTION =
-  '<a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noreferrer">© OpenStreetMap contributors</a>';
+  '<a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noreferrer">© OpenStreetMap</a>';
 
 const readBytes = promisify(read);
 

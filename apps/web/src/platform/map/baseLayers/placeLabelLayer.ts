@@ -42,7 +42,7 @@ export function createPlaceLabelLayer(palette: Palette): VectorLayer {
   }
 
   return new VectorLayer({
-    source: createJsonSource(placeLabelsUrl, 'GeoNames (CC BY 4.0)', readLabelFeatures),
+    source: createJsonSource(placeLabelsUrl, '© GeoNames', readLabelFeatures),
     declutter: 'placeLabels',
     renderOrder: (first, second) => first.get('rank') - second.get('rank'),
     style: getStyle,
