@@ -24,7 +24,6 @@ import { faChildren } from '@fortawesome/free-solid-svg-icons/faChildren';
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleDot } from '@fortawesome/free-solid-svg-icons/faCircleDot';
 import { faCity } from '@fortawesome/free-solid-svg-icons/faCity';
-import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
 import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
 import { faDumbbell } from '@fortawesome/free-solid-svg-icons/faDumbbell';
@@ -46,7 +45,6 @@ import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyin
 import { faMagnifyingGlassPlus } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlassPlus';
 import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 import { faMartiniGlass } from '@fortawesome/free-solid-svg-icons/faMartiniGlass';
-import { faMoon } from '@fortawesome/free-solid-svg-icons/faMoon';
 import { faMountainSun } from '@fortawesome/free-solid-svg-icons/faMountainSun';
 import { faMugSaucer } from '@fortawesome/free-solid-svg-icons/faMugSaucer';
 import { faPaw } from '@fortawesome/free-solid-svg-icons/faPaw';
@@ -64,7 +62,7 @@ import { faSquareParking } from '@fortawesome/free-solid-svg-icons/faSquareParki
 import { faStairs } from '@fortawesome/free-solid-svg-icons/faStairs';
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { faStarHalfStroke } from '@fortawesome/free-solid-svg-icons/faStarHalfStroke';
-import { faSun } from '@fortawesome/free-solid-svg-icons/faSun';
+import { faCircleHalfStroke } from '@fortawesome/free-solid-svg-icons/faCircleHalfStroke';
 import { faTag } from '@fortawesome/free-solid-svg-icons/faTag';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
@@ -100,7 +98,6 @@ export const ICONS = {
   converted: faRightLeft,
   copy: faCopyRegular,
   country: faEarthEurope,
-  darkTheme: faMoon,
   deal: faTag,
   delete: faTrash,
   depart: faCircleDot,
@@ -120,7 +117,7 @@ export const ICONS = {
   kitchen: faKitchenSet,
   laundry: faShirt,
   library: faImages,
-  lightTheme: faSun,
+  theme: faCircleHalfStroke,
   list: faListUl,
   locate: faLocationArrow,
   map: faMap,
@@ -131,7 +128,6 @@ export const ICONS = {
   pets: faPaw,
   pin: faLocationDot,
   pool: faWaterLadder,
-  recent: faClockRotateLeft,
   refresh: faRotateRight,
   region: faMountainSun,
   report: faFlag,

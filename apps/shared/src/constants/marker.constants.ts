@@ -1,5 +1,5 @@
 import type { MapMarker } from '../platform/map.types';
-import type { ThemeColors } from './theme.constants';
+import type { ColorName, ThemeColors } from './theme.constants';
 
 export const MARKER_LABEL_FONT_SIZE = 13;
 export const MARKER_CAPTION_FONT_SIZE = 10;
@@ -50,16 +50,21 @@ export function getMarkerSize({
   }
 }
 
+function getMarkerFill({ kind, tone }: Pick<MapMarker, 'kind' | 'tone'>): ColorName {
+  if (tone === 'selected') return 'inverse';
+  if (tone === 'favourite') return 'errorFill';
+  if (tone === 'deal' || kind === 'origin') return 'successFill';
+  if (kind === 'price') return 'pin';
+  return kind === 'dot' ? 'accentMuted' : 'accentFill';
+}
+
 export function getMarkerColors(
-  { kind, tone }: Pick<MapMarker, 'kind' | 'tone'>,
+  marker: Pick<MapMarker, 'kind' | 'tone'>,
   colors: ThemeColors,
 ): MarkerColors {
-  const solid = { border: colors.onFill, text: colors.onFill };
-  if (tone === 'selected')
-    return { fill: colors.inverse, border: colors.onInverse, text: colors.onInverse };
-  if (tone === 'favourite') return { ...solid, fill: colors.errorFill };
-  if (tone === 'deal' || kind === 'origin') return { ...solid, fill: colors.successFill };
-  if (kind === 'price') return { fill: colors.card, border: colors.border, text: colors.text };
-  if (kind === 'dot') return { fill: colors.accentMuted, border: colors.card, text: colors.text };
-  return { ...solid, fill: colors.accentFill };
+  const fillName = getMarkerFill(marker);
+  const fill = colors[fillName];
+  if (fillName === 'inverse') return { fill, border: colors.onInverse, text: colors.onInverse };
+  if (fillName === 'pin') return { fill, border: colors.pinBorder, text: colors.text };
+  return { fill, border: marker.kind === 'dot' ? colors.card : colors.onFill, text: colors.onFill };
 }

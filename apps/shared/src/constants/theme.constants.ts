@@ -26,6 +26,8 @@ const LIGHT_COLORS = {
   warningTint: '#FFF4E0',
   star: '#F2A900',
   favourite: '#D6204B',
+  pin: '#FFFFFF',
+  pinBorder: '#D6D6D6',
   inverse: '#1C1C1E',
   onInverse: '#FFFFFF',
   scrim: 'rgba(0, 0, 0, 0.55)',
@@ -57,6 +59,8 @@ const DARK_COLORS: ThemeColors = {
   warningTint: '#30220A',
   star: '#FFC107',
   favourite: '#FF5C7F',
+  pin: '#46464B',
+  pinBorder: '#74747A',
   inverse: '#F2F2F7',
   onInverse: '#000000',
 };

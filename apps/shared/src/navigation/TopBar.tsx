@@ -49,7 +49,7 @@ export function TopBar({ currentTabName }: { currentTabName: string }): ReactNod
         })}
       </Row>
       <IconButton
-        icon={`${otherScheme}Theme`}
+        icon="theme"
         color="muted"
         label={t(`settings.switchTheme.${otherScheme}`)}
         onPress={() => dispatch(settingsChanged({ theme: otherScheme }))}

@@ -2,7 +2,7 @@ import { createBBoxAround, createEnclosingBBox, type Position, WORLD_BBOX } from
 import type { MapCamera } from '../../platform/map.types';
 
 // The top leaves room for a destination marker and its label.
-const CAMERA_INSETS = { top: 72, right: 48, bottom: 36, left: 48 };
+const CAMERA_INSETS = { top: 72, right: 48, bottom: 32, left: 48 };
 
 /** Shows all of `positions`, and at least `minRadiusMetres` around the first. */
 export function createCameraFor(positions: Position[], minRadiusMetres: number): MapCamera {

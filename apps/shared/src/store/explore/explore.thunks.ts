@@ -1,4 +1,4 @@
-import { type BBox, type Position, type Suggestion, WORLD_BBOX } from '@nightpin/core';
+import { type BBox, type Position, type Suggestion } from '@nightpin/core';
 import type { LocationResult } from '../../platform/platform.types';
 import { callApi } from '../callApi';
 import { locateUser, selectUserPosition } from '../location.slice';
@@ -7,6 +7,9 @@ import type { AppThunk } from '../store.types';
 import { filterChanged, type FilterState, selectHotelFilter } from './filter.slice';
 import { cameraMoved, type MapSearch, searchFailed, searchStarted } from './map.slice';
 import { searchSucceeded } from './results.slice';
+
+/** Without the poles, which a Mercator map stretches over most of the screen. */
+const INHABITED_WORLD: BBox = [-180, -58, 180, 79];
 
 function runSearch(search: MapSearch): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
@@ -103,7 +106,9 @@ export function openInitialArea(
     const { map, filter, results } = getState();
     if (map.cameraTarget !== null || map.latestSearch !== null) return;
     dispatch(filterChanged(linkedFilter));
-    dispatch(cameraMoved(linkedFilter.bbox ?? results.result?.bbox ?? filter.bbox ?? WORLD_BBOX));
+    dispatch(
+      cameraMoved(linkedFilter.bbox ?? results.result?.bbox ?? filter.bbox ?? INHABITED_WORLD),
+    );
 
     if (linkedFilter.bbox) {
       const isSavedArea = String(linkedFilter.bbox) === String(results.result?.bbox);
@@ -114,7 +119,8 @@ export function openInitialArea(
       return search;
     }
 
-    const searchFallbackArea = (): Promise<void> => dispatch(searchArea(filter.bbox ?? WORLD_BBOX));
+    const searchFallbackArea = (): Promise<void> =>
+      dispatch(searchArea(filter.bbox ?? INHABITED_WORLD));
     // A permission prompt can stay open for long, so the map is filled behind it.
     if (!(await platform.location.hasPermission()) && getState().map.latestSearch === null)
       void searchFallbackArea();
