@@ -7,8 +7,9 @@ export async function registerCompression(app: App): Promise<void> {
     encodings: ['br', 'gzip'],
     // A smaller reply, such as a list of suggestions, arrives in one round trip anyway.
     threshold: 4096,
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
-    zlibOptions: { level: 4 },
+    // The default levels cost over twice the CPU time for a map reply that is a tenth smaller.
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+    zlibOptions: { level: 3 },
     globalDecompression: false,
   });
 }

@@ -1,9 +1,9 @@
 import underPressure from '@fastify/under-pressure';
-import { ApiError } from '@nightpin/core';
 import type { Dependencies } from '../dependencies';
 import { MAX_QUEUED_QUERIES } from '../limits';
 import type { App } from '../routes/routes.types';
 import { LIVENESS_PATH } from '../routes/service.routes';
+import { OVERLOADED } from './errors/errorReply';
 
 const RETRY_AFTER_SECONDS = 2;
 
@@ -22,7 +22,7 @@ export async function registerLoadShedding(
     const isOverloaded = app.isUnderPressure() || pool.waitingCount >= MAX_QUEUED_QUERIES;
     // A failed liveness probe would make the supervisor restart a process that is merely busy.
     if (!isOverloaded || request.routeOptions.url === LIVENESS_PATH) return;
-    reply.header('retry-after', RETRY_AFTER_SECONDS);
-    throw new ApiError('unavailable', 'Nightpin is very busy. Please try again in a moment.');
+    // Sent rather than thrown, because logging a stack for each rejection would add to the load.
+    return reply.status(503).header('retry-after', RETRY_AFTER_SECONDS).send(OVERLOADED);
   });
 }

@@ -17,6 +17,10 @@ export const MALFORMED: ErrorReply = {
   code: 'invalid_input',
   message: 'The request could not be read. Check its address, content type and body.',
 };
+export const OVERLOADED: ErrorReply = {
+  code: 'unavailable',
+  message: 'Nightpin is very busy. Please try again in a moment.',
+};
 const UNAVAILABLE: ErrorReply = {
   code: 'unavailable',
   message: 'Nightpin is unavailable right now. Please try again in a moment.',
