@@ -9,32 +9,30 @@ export interface StoredRates {
   maxRate: number | null;
 }
 
-function getPerUsd(currency: string, rates: ExchangeRates): number | undefined {
+export function getPerUsd(currency: string, rates: ExchangeRates): number | undefined {
   return currency === 'USD' ? 1 : rates.get(currency);
 }
 
 function roundToCents(amount: number): number {
-  return Math.round(amount * 100) / 100;
+  return Math.floor(amount * 100 + 0.5) / 100;
 }
 
-export type Converter = (amount: number) => number;
-
-/** Converts between two currencies, rounded to cents. Returns null without both exchange rates. */
-export function createConverter(from: string, to: string, rates: ExchangeRates): Converter | null {
-  if (from === to) return amount => amount;
-  const fromPerUsd = getPerUsd(from, rates);
-  const toPerUsd = getPerUsd(to, rates);
-  if (fromPerUsd === undefined || toPerUsd === undefined) return null;
-  return amount => roundToCents((amount / fromPerUsd) * toPerUsd);
+export function applyExchangeRates(amount: number, fromPerUsd: number, toPerUsd: number): number {
+  return roundToCents((amount / fromPerUsd) * toPerUsd);
 }
 
+/** Converts to a display currency, rounded to cents. Returns null without both exchange rates. */
 export function convertAmount(
   amount: number,
   from: string,
   to: string,
   rates: ExchangeRates,
 ): number | null {
-  return createConverter(from, to, rates)?.(amount) ?? null;
+  if (from === to) return amount;
+  const fromPerUsd = getPerUsd(from, rates);
+  const toPerUsd = getPerUsd(to, rates);
+  if (fromPerUsd === undefined || toPerUsd === undefined) return null;
+  return applyExchangeRates(amount, fromPerUsd, toPerUsd);
 }
 
 export function convertMoney(money: Money, currency: string, rates: ExchangeRates): Money | null {

@@ -12,7 +12,9 @@ function parseFilter(query: { priceMin?: number; priceMax?: number; stars?: stri
 }
 
 export function registerMapSearchRoutes(app: App, mapSearch: MapSearchService): void {
-  app.get('/hotels', { schema: searchHotelsSchema }, ({ query }) =>
+  // For replies this large, JSON.stringify is faster than the serializer compiled from the schema.
+  const options = { schema: searchHotelsSchema, serializerCompiler: () => JSON.stringify };
+  app.get('/hotels', options, ({ query }) =>
     mapSearch.searchHotels({
       query: query.q?.trim(),
       around: query.around ? parsePosition('around', query.around) : undefined,

@@ -49,7 +49,7 @@ export function createHotelService({
     const rates = resolveRates(row, row.rooms, context.snapshot.exchangeRates);
     const rating = summarizeRatings(row.ratingBreakdown ?? []);
     const record = toHotelRecord({ ...row, ...rates }, rating, cataloguePhotoFetcher);
-    return toHotelSummary(record, context);
+    return toHotelSummary(record, context.snapshot.table.findRow(Number(record.id)), context);
   }
 
   return {

@@ -39,9 +39,14 @@ export function toDeal(deal: IndexedDeal, { snapshot, currency }: ReplyContext):
   };
 }
 
-export function toHotelSummary(record: HotelRecord, context: ReplyContext): HotelSummary {
+/** `row` is the hotel's row in the snapshot's table. A retired hotel has none, and so no deal. */
+export function toHotelSummary(
+  record: HotelRecord,
+  row: number | undefined,
+  context: ReplyContext,
+): HotelSummary {
   const { snapshot, currency, now } = context;
-  const deal = snapshot.deals.findBestDeal(Number(record.id), now.getTime());
+  const deal = row === undefined ? undefined : snapshot.deals.findBestDeal(row, now.getTime());
   return {
     id: record.id,
     name: record.name,
@@ -62,7 +67,6 @@ export function toHotelSummary(record: HotelRecord, context: ReplyContext): Hote
   };
 }
 
-/** The summary of the hotel in `row` of the snapshot's table. */
 export function readHotelSummary(row: number, context: ReplyContext): HotelSummary {
-  return toHotelSummary(context.snapshot.table.readRecord(row), context);
+  return toHotelSummary(context.snapshot.table.readRecord(row), row, context);
 }

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import type { ExchangeRates, Interest, RateRange } from '@nightpin/core';
 import type { Pool, PoolClient, QueryResultRow } from 'pg';
 import {
@@ -65,18 +66,20 @@ const SELECT_DEALS = `
   order by discount_pct desc, id`;
 
 function createReader(client: PoolClient, signal: AbortSignal | undefined): CatalogueReader {
-  async function* streamRows<Row extends QueryResultRow>(
-    query: string,
-    values: string[] = [],
-  ): Batches<Row> {
+  async function* fetchBatches(query: string, values: string[]): Batches<QueryResultRow> {
     await client.query(`declare catalogue_rows no scroll cursor for ${query}`, values);
     for (;;) {
       signal?.throwIfAborted();
-      const { rows } = await client.query<Row>(`fetch ${BATCH_SIZE} from catalogue_rows`);
+      const { rows } = await client.query(`fetch ${BATCH_SIZE} from catalogue_rows`);
       if (rows.length === 0) break;
       yield rows;
     }
     await client.query('close catalogue_rows');
+  }
+
+  // The stream reads ahead, so PostgreSQL prepares the next batch while this one is indexed.
+  function streamRows<Row>(query: string, values: string[] = []): Batches<Row> {
+    return Readable.from(fetchBatches(query, values), { highWaterMark: 2 });
   }
 
   return {

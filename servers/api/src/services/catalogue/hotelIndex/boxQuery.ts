@@ -18,7 +18,7 @@ export function intersectsNode(bbox: BBox, { positions }: TreeNode): boolean {
   return bbox[0] <= bbox[2] ? reachesWest && reachesEast : reachesWest || reachesEast;
 }
 
-function containsNode(bbox: BBox, { positions }: TreeNode): boolean {
+export function containsNode(bbox: BBox, { positions }: TreeNode): boolean {
   if (positions.south < bbox[1] || positions.north > bbox[3]) return false;
   const isWithinWest = positions.west >= bbox[0];
   const isWithinEast = positions.east <= bbox[2];

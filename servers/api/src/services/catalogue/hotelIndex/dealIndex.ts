@@ -10,6 +10,7 @@ import {
 import KDBush from 'kdbush';
 import type { DealRow } from '../../../db/repositories/catalogue/catalogueReader.repository';
 import { findFirstIndex } from './binarySearch';
+import { groupIndexes } from './groupIndexes';
 import type { HotelTable } from './hotelTable';
 
 /** An active deal, which may not have started yet or may have ended. */
@@ -29,7 +30,7 @@ interface DealRange {
 }
 
 export interface DealIndex {
-  findBestDeal: (hotelId: number, nowMs: number) => IndexedDeal | undefined;
+  findBestDeal: (row: number, nowMs: number) => IndexedDeal | undefined;
   listNear: (position: Position, range: DealRange) => IndexedDeal[];
   listByInterests: (interests: Interest[], range: DealRange) => IndexedDeal[];
 }
@@ -45,26 +46,34 @@ function isRankedAfter(deal: DealRank | undefined, rank: DealRank | null): boole
     : deal.discountPct < rank.discountPct;
 }
 
+async function loadDeals(
+  batches: AsyncIterable<DealRow[]>,
+  table: HotelTable,
+): Promise<IndexedDeal[]> {
+  const deals: IndexedDeal[] = [];
+  for await (const batch of batches) {
+    for (const deal of batch) {
+      const row = table.findRow(Number(deal.hotelId));
+      if (row === undefined) continue;
+      const { title, discountPct, dealRate, interests, startsAtMs, endsAtMs } = deal;
+      const id = Number(deal.id);
+      deals.push({ id, row, title, discountPct, dealRate, interests, startsAtMs, endsAtMs });
+    }
+  }
+  return deals;
+}
+
 /** `batches` must be in the order of `DealRank`. Deals of hotels not in `table` are left out. */
 export async function buildDealIndex(
   batches: AsyncIterable<DealRow[]>,
   table: HotelTable,
 ): Promise<DealIndex> {
-  const deals: IndexedDeal[] = [];
-  const dealsByHotelId = new Map<number, IndexedDeal[]>();
-  for await (const batch of batches) {
-    for (const dealRow of batch) {
-      const hotelId = Number(dealRow.hotelId);
-      const row = table.findRow(hotelId);
-      if (row === undefined) continue;
-      const { title, discountPct, dealRate, interests, startsAtMs, endsAtMs } = dealRow;
-      const id = Number(dealRow.id);
-      const deal = { id, row, title, discountPct, dealRate, interests, startsAtMs, endsAtMs };
-      deals.push(deal);
-      dealsByHotelId.set(hotelId, dealsByHotelId.get(hotelId)?.concat(deal) ?? [deal]);
-    }
-  }
-
+  const deals = await loadDeals(batches, table);
+  const listIndexesOfRow = await groupIndexes(
+    deals.length,
+    table.rowCount,
+    index => deals[index]?.row ?? 0,
+  );
   const positions = new KDBush(deals.length);
   for (const { row } of deals) positions.add(table.getLng(row), table.getLat(row));
   positions.finish();
@@ -92,8 +101,10 @@ export async function buildDealIndex(
   }
 
   return {
-    findBestDeal: (hotelId, nowMs) =>
-      dealsByHotelId.get(hotelId)?.find(deal => isCurrent(deal, nowMs)),
+    findBestDeal: (row, nowMs) =>
+      listIndexesOfRow(row)
+        .map(index => deals[index])
+        .find(deal => deal && isCurrent(deal, nowMs)),
 
     listNear(position, range) {
       const startIndex = findStartIndex(range.after);

@@ -1,8 +1,10 @@
 import {
-  type Converter,
-  createConverter,
+  applyExchangeRates,
   type DisplayCurrency,
   type ExchangeRates,
+  getPerUsd,
+  type HotelFilter,
+  overlapsPriceRange,
   PriceAggregate,
 } from '@nightpin/core';
 import type { HotelTable } from './hotelTable';
@@ -12,33 +14,37 @@ import { forEachInSlices } from './timeSlicing';
 // Smaller nodes are too many to keep histograms for, and are quick to scan.
 const MIN_AGGREGATED_NODE_SIZE = 512;
 
+interface PriceSources {
+  table: HotelTable;
+  tree: Quadtree;
+  exchangeRates: ExchangeRates;
+}
+
 /** The prices of hotels and tree nodes in one display currency. */
 export class PriceIndex {
   private readonly table: HotelTable;
-  /** By the table's currency code. */
-  private readonly converters: (Converter | null)[];
+  private readonly displayCurrencyCode: number;
+  private readonly displayPerUsd: number;
+  /** By the table's currency code; NaN without an exchange rate. */
+  private readonly perUsdByCode: Float64Array;
   private readonly lowestPrices: Float64Array;
   private readonly highestPrices: Float64Array;
   private readonly aggregates = new Map<TreeNode, PriceAggregate>();
 
-  private constructor(table: HotelTable, converters: (Converter | null)[], nodeCount: number) {
+  private constructor({ table, tree, exchangeRates }: PriceSources, currency: DisplayCurrency) {
     this.table = table;
-    this.converters = converters;
-    this.lowestPrices = new Float64Array(nodeCount);
-    this.highestPrices = new Float64Array(nodeCount);
+    this.displayCurrencyCode = table.currencies.findCode(currency) ?? -1;
+    this.displayPerUsd = getPerUsd(currency, exchangeRates) ?? NaN;
+    this.perUsdByCode = Float64Array.from(table.currencies.values, from =>
+      from === null ? NaN : (getPerUsd(from, exchangeRates) ?? NaN),
+    );
+    this.lowestPrices = new Float64Array(tree.nodes.length);
+    this.highestPrices = new Float64Array(tree.nodes.length);
   }
 
-  static async build(
-    table: HotelTable,
-    tree: Quadtree,
-    currency: DisplayCurrency,
-    exchangeRates: ExchangeRates,
-  ): Promise<PriceIndex> {
-    const converters = table.currencies.values.map(from =>
-      from === null ? null : createConverter(from, currency, exchangeRates),
-    );
-    const index = new PriceIndex(table, converters, tree.nodes.length);
-    await forEachInSlices(tree.nodes.toReversed(), node => {
+  static async build(sources: PriceSources, currency: DisplayCurrency): Promise<PriceIndex> {
+    const index = new PriceIndex(sources, currency);
+    await forEachInSlices(sources.tree.nodes.toReversed(), node => {
       index.storeBounds(node);
       if (node.positions.count >= MIN_AGGREGATED_NODE_SIZE) index.storeAggregate(node);
     });
@@ -47,12 +53,7 @@ export class PriceIndex {
 
   /** NaN without a comparable price. */
   getMinPrice(row: number): number {
-    return this.converters[this.table.getCurrencyCode(row)]?.(this.table.getMinRate(row)) ?? NaN;
-  }
-
-  /** NaN without a comparable price. */
-  getMaxPrice(row: number): number {
-    return this.converters[this.table.getCurrencyCode(row)]?.(this.table.getMaxRate(row)) ?? NaN;
+    return this.convertRate(row, this.table.getMinRate(row));
   }
 
   /** Infinity when no hotel of the node has a comparable price. */
@@ -60,9 +61,14 @@ export class PriceIndex {
     return this.lowestPrices[node.index] ?? Infinity;
   }
 
-  /** -Infinity when no hotel of the node has a comparable price. */
-  getHighestPrice(node: TreeNode): number {
-    return this.highestPrices[node.index] ?? -Infinity;
+  /** False without a comparable price. */
+  isRowInRange(row: number, filter: HotelFilter): boolean {
+    return overlapsPriceRange(this.getMinPrice(row), this.getMaxPrice(row), filter);
+  }
+
+  /** False only if no hotel of the node is in the filter's price range. */
+  isNodeInRange(node: TreeNode, filter: HotelFilter): boolean {
+    return overlapsPriceRange(this.getLowestPrice(node), this.getHighestPrice(node), filter);
   }
 
   addRowTo(aggregate: PriceAggregate, row: number): void {
@@ -74,6 +80,21 @@ export class PriceIndex {
     const stored = this.aggregates.get(node);
     if (stored) aggregate.addAggregate(stored);
     else for (let row = node.start; row < node.end; row++) this.addRowTo(aggregate, row);
+  }
+
+  private getMaxPrice(row: number): number {
+    return this.convertRate(row, this.table.getMaxRate(row));
+  }
+
+  private getHighestPrice(node: TreeNode): number {
+    return this.highestPrices[node.index] ?? -Infinity;
+  }
+
+  /** Core's `convertAmount`, without its lookups by currency name. */
+  private convertRate(row: number, rate: number): number {
+    const code = this.table.getCurrencyCode(row);
+    if (code === this.displayCurrencyCode) return rate;
+    return applyExchangeRates(rate, this.perUsdByCode[code] ?? NaN, this.displayPerUsd);
   }
 
   private storeBounds(node: TreeNode): void {

@@ -72,7 +72,7 @@ export async function loadSnapshot(
   const deals = await buildDealIndex(reader.streamDeals(rateDate), table);
   const prices = {} as Record<DisplayCurrency, PriceIndex>;
   for (const currency of DISPLAY_CURRENCIES) {
-    prices[currency] = await PriceIndex.build(table, tree, currency, exchangeRates);
+    prices[currency] = await PriceIndex.build({ table, tree, exchangeRates }, currency);
   }
   const cities = await buildCityIndex(table, prices);
   return { state, rateDate, exchangeRates, table, tree, prices, cities, deals };

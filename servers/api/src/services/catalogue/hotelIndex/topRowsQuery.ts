@@ -5,12 +5,11 @@ import {
   type HotelFilter,
   isFullPriceRange,
   matchesStars,
-  overlapsPriceRange,
   type Position,
   type SortOrder,
 } from '@nightpin/core';
 import FlatQueue from 'flatqueue';
-import { intersectsNode } from './boxQuery';
+import { containsNode, intersectsNode } from './boxQuery';
 import { isLeaf, type TreeNode } from './quadtree';
 import { createRanking } from './ranking';
 import type { CatalogueSnapshot } from './snapshot';
@@ -41,25 +40,20 @@ export function listTopRows(
   const queue = new FlatQueue<TreeNode>();
 
   function enqueueNode(node: TreeNode): void {
-    const mayMatch =
-      intersectsNode(bbox, node) &&
-      (acceptsAnyPrice ||
-        overlapsPriceRange(prices.getLowestPrice(node), prices.getHighestPrice(node), filter));
-    if (!mayMatch) return;
+    if (!intersectsNode(bbox, node)) return;
+    if (!acceptsAnyPrice && !prices.isNodeInRange(node, filter)) return;
     const lowerBound = ranking.getLowerBound(node);
     if (topRows.canAccept(lowerBound, node.positions.lowestId)) queue.push(node, lowerBound);
   }
 
   function scanLeaf(node: TreeNode): void {
+    const isInBox = containsNode(bbox, node);
     for (let row = node.start; row < node.end; row++) {
-      if (!containsPosition(bbox, table.getPosition(row))) continue;
+      if (!acceptsAnyPrice && !prices.isRowInRange(row, filter)) continue;
+      if (!isInBox && !containsPosition(bbox, table.getPosition(row))) continue;
       const key = ranking.getKey(row);
       const id = table.getId(row);
-      const isAccepted =
-        topRows.canAccept(key, id) &&
-        (acceptsAnyPrice ||
-          overlapsPriceRange(prices.getMinPrice(row), prices.getMaxPrice(row), filter));
-      if (isAccepted) topRows.addRow(key, id, row);
+      if (topRows.canAccept(key, id)) topRows.addRow(key, id, row);
     }
   }
 
