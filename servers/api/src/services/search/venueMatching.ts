@@ -2,6 +2,7 @@ import { type BBox, createBBoxAround } from '@nightpin/core';
 import type pg from 'pg';
 import {
   type Destination,
+  type DestinationMatch,
   listDestinationsByName,
 } from '../../db/repositories/search/destinations.repository';
 import { findDirectMatches } from '../../db/repositories/search/directMatches.repository';
@@ -16,7 +17,7 @@ import { getCityRadiusMetres } from './suggestionAreas';
 
 /** One way to read a query: as a destination, and words in the name of a venue there. */
 interface AreaQuery extends Query {
-  area: Destination;
+  area: DestinationMatch;
 }
 
 const NEARBY_RADIUS_METRES = 30_000;
