@@ -10,6 +10,7 @@ export interface CityColumns {
   lngs: number[];
   populations: number[];
   nameHashes: number[];
+  /** 0 for a city whose region is unknown. */
   regionHashes: number[];
   capitalIndexes: Set<number>;
 }
@@ -41,7 +42,7 @@ export async function loadCityColumns(db: Database): Promise<CityColumns> {
       columns.lngs.push(city.lng);
       columns.populations.push(city.population);
       columns.nameHashes.push(hashCityName(city.name));
-      columns.regionHashes.push(crc32(`${city.country}.${city.regionCode}`));
+      columns.regionHashes.push(city.regionCode ? crc32(`${city.country}.${city.regionCode}`) : 0);
     }
   }
   return columns;

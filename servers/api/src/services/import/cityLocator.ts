@@ -62,7 +62,7 @@ function flagDistricts(cities: CityColumns, visitCities: VisitCities): boolean[]
     visitCities(centre, getRadiusMetres(population), otherIndex => {
       isDistrict[otherIndex] ||=
         (populations[otherIndex] ?? 0) * MIN_CITY_TO_DISTRICT_RATIO < population &&
-        regionHashes[otherIndex] === regionHashes[index] &&
+        (regionHashes[otherIndex] === regionHashes[index] || regionHashes[otherIndex] === 0) &&
         !capitalIndexes.has(otherIndex);
     });
   });

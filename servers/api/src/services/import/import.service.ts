@@ -46,7 +46,7 @@ export async function importFile(
     const staging = await stageFile(transaction, file, plan, options);
     const { skipped, warnings, sampleRows } = staging;
     await plan.resolveReferences?.(rejectedRows => addIssues(skipped, rejectedRows));
-    addIssues(skipped, await rejectDuplicateRows(db, plan.target));
+    addIssues(skipped, await rejectDuplicateRows(db, plan.target, file.table.numberingUnit));
 
     const merge = { db, source, target: plan.target, staging };
     const counts = await previewMerge(merge, options);

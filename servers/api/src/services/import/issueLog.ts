@@ -14,7 +14,7 @@ export interface IssueLog {
   warnings: IssueList;
 }
 
-export const MAX_LISTED_ISSUES = 1_000;
+const MAX_LISTED_ISSUES = 1_000;
 
 export function createIssueLog(): IssueLog {
   return { skipped: { count: 0, items: [] }, warnings: { count: 0, items: [] } };

@@ -11,7 +11,7 @@ export function refuseAnotherSource(comparison: RowComparison, source: string): 
   const { sharedCount, renamedAndMovedCount } = comparison;
   if (renamedAndMovedCount * 2 <= sharedCount) return;
   throw new OperatorError(
-    `The file would rename and move ${renamedAndMovedCount} of the ${sharedCount} rows whose ids it shares with source "${source}", so it seems to come from another source. Name that source with --source NAME.`,
+    `The file would rename and move ${renamedAndMovedCount} of the ${sharedCount} rows whose ids it shares with source "${source}", so it seems to come from another source. Name that source with --source NAME, or pass --force if it is the same one.`,
   );
 }
 

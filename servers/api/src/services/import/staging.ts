@@ -45,10 +45,12 @@ export async function stageFile(
 
   function convertRecord(record: SourceRecord): CopyRow | null {
     const recordNumber = record.number;
-    const warn = (problem: string): void => logIssue('warnings', record, problem);
+    const warnings: string[] = [];
+    const warn = (problem: string): void => void warnings.push(problem);
     try {
       const values = parseRecord(record, warn);
       const row = plan.buildRow(values, warn);
+      for (const problem of warnings) logIssue('warnings', record, problem);
       if (result.sampleRows.length < SAMPLE_ROW_COUNT)
         result.sampleRows.push({ recordNumber, values });
       return Object.assign(row, { recordNumber });

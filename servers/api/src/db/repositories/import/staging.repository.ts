@@ -53,13 +53,15 @@ export async function rejectStagedRows(db: Database, query: Fragment): Promise<R
 export function rejectDuplicateRows(
   db: Database,
   { keyColumns }: MergeTarget,
+  numberingUnit: string,
 ): Promise<RejectedRows> {
   const key = listColumns(keyColumns);
   return rejectStagedRows(
     db,
     sql`
-      select record_number,
-        format('duplicate of "%s", first seen at %s', ${sql.ref(keyColumns[0])}, first_number) as reason
+      select record_number, format(
+        'duplicate of %s %s (id "%s")', ${numberingUnit}::text, first_number, ${sql.ref(keyColumns[0])}
+      ) as reason
       from staged join (
         select ${key}, min(record_number) as first_number
         from staged group by ${key} having count(*) > 1

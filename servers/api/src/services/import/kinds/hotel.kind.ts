@@ -21,7 +21,7 @@ const FIELD_COLUMNS: Record<string, string[]> = {
   minRate: ['currency', ...RATE_FIELDS],
   maxRate: ['currency', ...RATE_FIELDS],
   avgRating: ['externalRating', 'externalRatingScale', 'externalRatingSource'],
-  ratingCount: ['externalRatingCount'],
+  ratingCount: [],
   ratingScale: [],
   ratingSource: [],
 };
@@ -30,6 +30,7 @@ function listWrittenColumns({ sources }: ColumnMapping): string[] {
   const columns = [...sources.keys()].flatMap(field => FIELD_COLUMNS[field] ?? field);
   // `--currency` describes the file's own rates. It must not relabel the stored ones.
   if (sources.get('currency')?.columns.length) columns.push('currency');
+  if (sources.has('avgRating') && sources.has('ratingCount')) columns.push('externalRatingCount');
   return [...new Set(columns), 'cityId'];
 }
 

@@ -58,7 +58,7 @@ const COMMON_FIELDS = {
 
 const COMMON_PROPERTIES = {
   name: 'openstreetmap',
-  signature: ['@id'],
+  signature: ['@id', GEOMETRY_COLUMNS.lat],
   credit: '© OpenStreetMap contributors (ODbL)',
 };
 

@@ -21,11 +21,12 @@ function countLines(text: string, start: number, end: number): number {
 export function createRowParser(delimiter: string): RowParser {
   // Papa sees an opening quote only directly after the delimiter. `""` may be an escaped quote.
   const paddedDelimiter = new RegExp(`[${delimiter}] +(?="(?!")|""[${delimiter}\\n])`, 'g');
+  const rows: SourceRecord[] = [];
   let pendingText = '';
   let lineNumber = 1;
 
   /** Consumes `pendingText` up to the first row with a quoting error, and returns that error. */
-  function consumeQuotedRows(rows: SourceRecord[]): Papa.ParseError | undefined {
+  function consumeQuotedRows(): Papa.ParseError | undefined {
     let quotingError: Papa.ParseError | undefined;
     let offset = 0;
     Papa.parse<string[]>(pendingText, {
@@ -54,12 +55,12 @@ export function createRowParser(delimiter: string): RowParser {
   }
 
   function consumeRows(hasMoreText: boolean): SourceRecord[] {
-    const rows: SourceRecord[] = [];
-    for (let error = consumeQuotedRows(rows); error; error = consumeQuotedRows(rows)) {
+    for (let error = consumeQuotedRows(); error; error = consumeQuotedRows()) {
       if (hasMoreText && error.code === 'MissingQuotes' && !exceedsRowLimit(pendingText)) break;
       rows.push(consumeUnquotedLine());
     }
-    return rows;
+    // Emptied rather than replaced, because Papa keeps `step` reachable until a full collection.
+    return rows.splice(0);
   }
 
   return {

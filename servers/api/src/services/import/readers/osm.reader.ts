@@ -80,6 +80,7 @@ export async function readOsmExtract(
     readBlocks(file, true),
     ({ tags }) => !!tags && selectedTags.some(([key, values]) => values.includes(tags[key] ?? '')),
   );
+  if (objects.length === 0) throw new OperatorError('The extract has no objects of this kind.');
   const listWays = await loadMembers(file, objects, 'way');
   const listNodes = await loadMembers(file, [...objects, ...objects.flatMap(listWays)], 'node');
 

@@ -67,7 +67,7 @@ export function parseList(cell: FilledCell): string[] {
     : parseText(cell)
         .split('|')
         .map(item => item.trim());
-  return items.filter((item, index) => item !== '' && items.indexOf(item) === index);
+  return [...new Set(items)].filter(Boolean);
 }
 
 /** Reduces a name to its letters and digits, so that case, accents and spacing do not matter. */
