@@ -70,6 +70,8 @@ export interface Platform {
   applyThemePreference: (preference: ThemePreference) => void;
   triggerHapticTap: () => void;
   openSystemMaps: (destination: Position, mode: TravelMode) => Promise<void>;
+  /** Reports each storage key that another browser tab changes. A phone runs the app only once. */
+  subscribeToStorage?: (listener: (key: string) => void) => void;
   /** Null where an app cannot open the settings, as in a browser. */
   openSystemSettings: (() => Promise<void>) | null;
 }

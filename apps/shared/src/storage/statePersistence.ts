@@ -1,4 +1,4 @@
-import type { Store } from '@reduxjs/toolkit';
+import { createAction, type Store } from '@reduxjs/toolkit';
 import { createSerialQueue } from '../utils/createSerialQueue';
 import {
   STORED_SLICE_SCHEMAS,
@@ -13,10 +13,19 @@ function getSliceKey(name: StoredSliceName): string {
   return `nightpin/${name}`;
 }
 
+/** Each browser tab keeps its own search. */
+const TAB_LOCAL_SLICE_NAMES: StoredSliceName[] = ['filter', 'results'];
+
+/** Replaces slices with what another browser tab has stored. */
+export const storedSlicesReloaded = createAction<Partial<StoredState>>('storage/slicesReloaded');
+
 /** Leaves out slices that are missing or damaged, so that they start from their defaults. */
-export async function readStoredState(storage: KeyValueStorage): Promise<Partial<StoredState>> {
+export async function readStoredState(
+  storage: KeyValueStorage,
+  names = SLICE_NAMES,
+): Promise<Partial<StoredState>> {
   const entries = await Promise.all(
-    SLICE_NAMES.map(async name => [
+    names.map(async name => [
       name,
       await readStoredValue(storage, getSliceKey(name), STORED_SLICE_SCHEMAS[name]),
     ]),
@@ -24,12 +33,17 @@ export async function readStoredState(storage: KeyValueStorage): Promise<Partial
   return Object.fromEntries(entries.filter(([, value]) => value !== null));
 }
 
+export interface StatePersistence {
+  /** Takes over the value that another tab has written at `key`, which this tab would otherwise overwrite. */
+  reloadKey: (key: string) => Promise<void>;
+}
+
 /** Writes each stored slice when it changes. Changes made during a write are saved together after it. */
 export function persistState(
-  store: Pick<Store<StoredState>, 'getState' | 'subscribe'>,
+  store: Pick<Store<StoredState>, 'getState' | 'subscribe' | 'dispatch'>,
   storage: KeyValueStorage,
   reportError: (error: unknown) => void,
-): void {
+): StatePersistence {
   const enqueueWrite = createSerialQueue();
   let writtenState = store.getState();
 
@@ -45,4 +59,15 @@ export function persistState(
   }
 
   store.subscribe(() => void enqueueWrite(writeChangedSlices));
+
+  return {
+    async reloadKey(key) {
+      const names = SLICE_NAMES.filter(
+        name => getSliceKey(name) === key && !TAB_LOCAL_SLICE_NAMES.includes(name),
+      );
+      const slices = await readStoredState(storage, names);
+      writtenState = { ...writtenState, ...slices };
+      store.dispatch(storedSlicesReloaded(slices));
+    },
+  };
 }

@@ -6,11 +6,12 @@ import {
   type Store,
 } from '@reduxjs/toolkit';
 import { createHotelCache } from '../storage/hotelCache';
-import { persistState, readStoredState } from '../storage/statePersistence';
+import { persistState, readStoredState, storedSlicesReloaded } from '../storage/statePersistence';
 import type { KeyValueStorage } from '../storage/versionedStorage';
 import { createSerialQueue } from '../utils/createSerialQueue';
 import { baseQueries } from './queries/baseQueries';
-import { sessionExpired } from './session/session.slice';
+import { selectUserId } from './session/session.slice';
+import { restoreToken } from './session/session.thunks';
 import { sliceReducers } from './sliceReducers';
 import type { AppDispatch, AppState, StoreDependencies } from './store.types';
 
@@ -21,6 +22,17 @@ interface AppStoreOptions extends Pick<StoreDependencies, 'api' | 'platform'> {
   deviceCurrency: string | null;
 }
 
+const reduceSlices = combineReducers({
+  ...sliceReducers,
+  [baseQueries.reducerPath]: baseQueries.reducer,
+});
+
+const reduceState: typeof reduceSlices = (state, action) =>
+  reduceSlices(
+    storedSlicesReloaded.match(action) ? { ...state, ...action.payload } : state,
+    action,
+  );
+
 /** Restores the stored state and the session, and keeps the storage current from then on. */
 export async function createAppStore({
   api,
@@ -28,10 +40,6 @@ export async function createAppStore({
   storage,
   deviceCurrency,
 }: AppStoreOptions): Promise<AppStore> {
-  const [storedState, token] = await Promise.all([
-    readStoredState(storage),
-    platform.tokenStorage.readToken(),
-  ]);
   const currency = DISPLAY_CURRENCIES.find(code => code === deviceCurrency) ?? DEFAULT_CURRENCY;
   const dependencies: StoreDependencies = {
     api,
@@ -41,8 +49,11 @@ export async function createAppStore({
   };
 
   const store = configureStore({
-    reducer: combineReducers({ ...sliceReducers, [baseQueries.reducerPath]: baseQueries.reducer }),
-    preloadedState: { settings: { theme: 'system' as const, currency }, ...storedState },
+    reducer: reduceState,
+    preloadedState: {
+      settings: { theme: 'system' as const, currency },
+      ...(await readStoredState(storage)),
+    },
     // The two deep checks would walk 500 hotels on every slider step in development builds.
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
@@ -53,12 +64,14 @@ export async function createAppStore({
         .prepend(createListenerMiddleware().middleware)
         .concat(baseQueries.middleware),
   });
-  persistState(store, storage, platform.crashReporter.reportError);
+  const persistence = persistState(store, storage, platform.crashReporter.reportError);
 
-  // The iOS Keychain outlives an uninstall, so a token counts only beside its stored user.
-  if (storedState.session?.user) {
-    api.setToken(token);
-    if (token === null) store.dispatch(sessionExpired());
-  }
+  platform.subscribeToStorage?.(async key => {
+    const previousUserId = selectUserId(store.getState());
+    await persistence.reloadKey(key);
+    if (selectUserId(store.getState()) !== previousUserId) await store.dispatch(restoreToken());
+  });
+
+  await store.dispatch(restoreToken());
   return store;
 }

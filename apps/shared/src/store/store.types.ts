@@ -14,7 +14,7 @@ import type { sliceReducers } from './sliceReducers';
 /** What thunks receive as their extra argument. */
 export interface StoreDependencies {
   api: Api;
-  platform: Pick<Platform, 'location' | 'tokenStorage' | 'crashReporter'>;
+  platform: Pick<Platform, 'location' | 'tokenStorage' | 'crashReporter' | 'subscribeToStorage'>;
   hotelCache: HotelCache;
   enqueueFavouriteSync: SerialQueue;
 }

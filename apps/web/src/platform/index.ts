@@ -18,6 +18,9 @@ export const webPlatform: Platform = {
   shareContent,
   openSystemMaps,
   openSystemSettings: null,
+  subscribeToStorage(listener) {
+    window.addEventListener('storage', ({ key }) => key !== null && listener(key));
+  },
   triggerHapticTap() {
     if ('vibrate' in navigator) navigator.vibrate(HAPTIC_TAP_MS);
   },

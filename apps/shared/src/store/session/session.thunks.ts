@@ -5,7 +5,18 @@ import { favouriteQueueDiscarded } from '../favourites/favourites.slice';
 import { baseQueries, QUERY_TAGS } from '../queries/baseQueries';
 import { changeContent } from '../queries/changeContent';
 import type { AppThunk } from '../store.types';
-import { profileLoaded, signedIn, signedOut } from './session.slice';
+import { profileLoaded, selectUserId, sessionExpired, signedIn, signedOut } from './session.slice';
+
+/** Gives the `Api` the stored user's token. The iOS Keychain outlives an uninstall, so a token alone is no session. */
+export function restoreToken(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { api, platform }) => {
+    api.setToken(null);
+    if (selectUserId(getState()) === null) return;
+    const token = await platform.tokenStorage.readToken();
+    api.setToken(token);
+    if (token === null) dispatch(sessionExpired());
+  };
+}
 
 export function signIn(address: SignInAddress, code: string): AppThunk<Promise<ApiResult<User>>> {
   return async (dispatch, _getState, { api, platform }) => {
