@@ -1,0 +1,52 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { shrinkCoveredLabels } from '../../src/components/map/labelLayout';
+import { getMarkerSize } from '../../src/constants/marker.constants';
+import { projectLatitude } from '../../src/utils/mercator.utils';
+
+function createPin(lat, lng) {
+  return { id: `${lat},${lng}`, kind: 'price', lat, lng, label: '$120', caption: '' };
+}
+
+function listKinds(pins, scale) {
+  return shrinkCoveredLabels(pins, scale).map(marker => marker.kind);
+}
+
+test('no two price labels overlap', () => {
+  const degrees = fc.integer({ min: 0, max: 1000 }).map(value => value / 1000);
+  fc.assert(
+    fc.property(
+      fc.array(fc.tuple(degrees, degrees), { size: 'medium' }),
+      fc.integer({ min: 50, max: 2000 }),
+      (positions, scale) => {
+        const pins = positions.map(([lat, lng]) => createPin(lat, lng));
+        const labels = shrinkCoveredLabels(pins, scale).filter(marker => marker.kind === 'price');
+        const { width, height } = getMarkerSize(createPin(0, 0));
+        const overlapping = labels.filter(first =>
+          labels.some(
+            second =>
+              first !== second &&
+              Math.abs(first.lng - second.lng) * scale < width &&
+              Math.abs(projectLatitude(first.lat) - projectLatitude(second.lat)) * scale < height,
+          ),
+        );
+        expect(overlapping).toEqual([]);
+      },
+    ),
+  );
+});
+
+test('the later of two close pins becomes a dot', () => {
+  expect(listKinds([createPin(0, 0), createPin(0, 0.01)], 1000)).toEqual(['price', 'dot']);
+});
+
+test('a dot regains its price on zooming in', () => {
+  expect(listKinds([createPin(0, 0), createPin(0, 0.01)], 10_000)).toEqual(['price', 'price']);
+});
+
+test('labels collide across the antimeridian', () => {
+  expect(listKinds([createPin(0, 179.999), createPin(0, -179.999)], 1000)).toEqual([
+    'price',
+    'dot',
+  ]);
+});
