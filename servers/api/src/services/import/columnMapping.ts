@@ -12,6 +12,8 @@ export interface FieldSource {
   /** Empty when the value comes from an option or from the layout. */
   columns: string[];
   readCell: (cells: Cell[]) => Cell;
+  /** Why a record is skipped when `readCell` finds nothing, if not just an empty cell. */
+  missingReason?: string;
 }
 
 /** A layout and the operator's options, applied to the columns of one file. */
@@ -93,7 +95,11 @@ function addDefault(source: FieldSource | undefined, defaultCell: Cell): FieldSo
 }
 
 function selectAxis(position: FieldSource, axis: (typeof AXES)[number]): FieldSource {
-  return { ...position, readCell: cells => splitPosition(position.readCell(cells))?.[axis] };
+  return {
+    ...position,
+    readCell: cells => splitPosition(position.readCell(cells))?.[axis],
+    missingReason: 'position is not a latitude and a longitude',
+  };
 }
 
 export function mapColumns(

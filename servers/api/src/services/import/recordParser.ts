@@ -76,7 +76,8 @@ export function createRecordParser(options: RecordParserOptions): RecordParser {
     for (const { name, field, source } of mappedFields) {
       const value =
         parseCell(name, field, source.readCell(cells), values, warn) ?? field.emptyValue;
-      if (value === undefined) throw new InvalidValueError(`${name} is missing`);
+      if (value === undefined)
+        throw new InvalidValueError(source.missingReason ?? `${name} is missing`);
       values[name] = value;
     }
     return values;

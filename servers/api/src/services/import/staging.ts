@@ -40,7 +40,9 @@ export async function stageFile(
     const id = String(mapping.sources.get('id')?.readCell(record.cells) ?? '').trim();
     const reason = id ? `${problem} (id ${quoteCell(id)})` : problem;
     addIssue(result[type], { recordNumber: record.number, reason });
-    if (replace && type === 'skipped') result.skippedIds.push(id.replaceAll('\0', ''));
+    if (!replace || type !== 'skipped' || id.includes('\0')) return;
+    // A substring would keep its whole block of the file in memory.
+    result.skippedIds.push(structuredClone(id));
   }
 
   function convertRecord(record: SourceRecord): CopyRow | null {

@@ -68,6 +68,8 @@ describe('a reload', () => {
     ['keeps', { currency: 'EUR', minRate: 100 }, 150],
     ['drops', { currency: 'EUR', minRate: 200 }, null],
     ['drops', { currency: 'GBP', minRate: 100 }, null],
+    ['keeps', { currency: 'EUR' }, 150],
+    ['drops', { currency: 'GBP' }, null],
   ])('%s a stored maxRate of EUR 150 for %j', async (_, values, maxRate) => {
     await importInn({ currency: 'EUR', minRate: 90, maxRate: 150 });
     expect(await importInn(values)).toMatchObject({ ...values, maxRate });

@@ -9,6 +9,11 @@ export interface CatalogueTransaction {
   client: pg.ClientBase;
 }
 
+const BULK_SETTINGS = `
+  set local work_mem = '64MB';
+  set local gin_pending_list_limit = '64MB';
+  set local jit = off`;
+
 function bindDatabase(client: pg.PoolClient): Database {
   const connection = { query: client.query.bind(client), release(): void {} };
   const pool = { connect: () => Promise.resolve(connection), async end(): Promise<void> {} };
@@ -27,7 +32,7 @@ export async function runCatalogueTransaction<Result>(
   try {
     await client.query('begin');
     await client.query("select pg_advisory_xact_lock(hashtext('catalogue import'))");
-    await client.query("set local work_mem = '64MB'; set local gin_pending_list_limit = '64MB'");
+    await client.query(BULK_SETTINGS);
     const result = await change({ db: bindDatabase(client), client });
     await client.query('commit');
     return result;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database';
 import { SOURCE_KEY } from './mergeTarget';
-import { DISTANCE_METRES, matchColumns } from './sqlFragments';
+import { DISTANCE_METRES, executeWithoutNestedLoops, matchColumns } from './sqlFragments';
 
 const MAX_CORRECTION_METRES = 200;
 
@@ -11,7 +11,7 @@ const MAX_CORRECTION_METRES = 200;
  */
 export async function adoptStoredIds(db: Database, table: 'hotels' | 'places'): Promise<void> {
   const stored = sql`${sql.table(table)} as stored`;
-  await sql`
+  const statement = sql`
     with missing_rows as materialized (
       select source, source_id, lower(name) as name, lat, lng from ${stored}
       where source = (select source from staged limit 1)
@@ -27,7 +27,8 @@ export async function adoptStoredIds(db: Database, table: 'hotels' | 'places'): 
     )
     update staged set source_id = matches.source_id
     from matches where staged.record_number = matches.record_number
-  `.execute(db);
+  `;
+  await executeWithoutNestedLoops(db, statement);
 }
 
 /** A `cityId` from the same source's city file overrides the city found from the position. */

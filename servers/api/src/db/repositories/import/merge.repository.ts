@@ -2,7 +2,13 @@ import { sql } from 'kysely';
 import type { Database } from '../../database';
 import type { CopyRow } from './copy.repository';
 import { isLocatedTable, type MergeTarget } from './mergeTarget';
-import { DISTANCE_METRES, type Fragment, listColumns, matchColumns } from './sqlFragments';
+import {
+  DISTANCE_METRES,
+  executeWithoutNestedLoops,
+  type Fragment,
+  listColumns,
+  matchColumns,
+} from './sqlFragments';
 
 export interface RowComparison {
   /** Staged rows whose key is stored already. The other counts are among these. */
@@ -85,11 +91,12 @@ export async function updateChangedRows(db: Database, target: MergeTarget): Prom
 
 export async function insertNewRows(db: Database, target: MergeTarget): Promise<void> {
   const columns = listColumns([...target.keyColumns, ...target.columns]);
-  await sql`
+  const statement = sql`
     insert into ${sql.table(target.table)} (${columns})
     select ${columns} from staged
     where not exists (select from ${getStoredTable(target)} where ${matchColumns(target.keyColumns)})
-  `.execute(db);
+  `;
+  await executeWithoutNestedLoops(db, statement);
 }
 
 export async function removeMissingRows(

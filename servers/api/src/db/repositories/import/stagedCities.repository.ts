@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database';
 import { SOURCE_KEY } from './mergeTarget';
-import { DISTANCE_METRES, matchColumns } from './sqlFragments';
+import { DISTANCE_METRES, executeWithoutNestedLoops, matchColumns } from './sqlFragments';
 import { type RejectedRows, rejectStagedRows } from './staging.repository';
 
 const MAX_MATCH_METRES = 30_000;
@@ -23,7 +23,7 @@ export async function linkCitiesByName(
   db: Database,
   { excludedSource }: { excludedSource: string | null },
 ): Promise<void> {
-  await sql`
+  const statement = sql`
     with known_names as materialized (
       select id, lower(unnest(name || alternate_names)) as name from cities
       where source is distinct from ${excludedSource}
@@ -46,7 +46,8 @@ export async function linkCitiesByName(
     )
     update staged set source = candidates.source, source_id = candidates.source_id from candidates
     where staged.record_number = candidates.record_number and rank = 1 and is_ambiguous is not true
-  `.execute(db);
+  `;
+  await executeWithoutNestedLoops(db, statement);
 }
 
 /** Makes linked rows agree with their city, so that a guide neither renames nor moves it. */

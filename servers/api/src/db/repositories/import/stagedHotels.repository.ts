@@ -5,7 +5,7 @@ import { matchColumns } from './sqlFragments';
 
 const MAX_PHOTO_ORIGINS = 100;
 
-/** Copies the end of the rate range that the file lacks, unless the file's end contradicts it. */
+/** Copies a rate that the file lacks, unless the file's currency or other rate contradicts it. */
 export async function keepStoredRate(db: Database, column: 'minRate' | 'maxRate'): Promise<void> {
   const storedRate = sql.ref(`stored.${column}`);
   await sql`

@@ -1,7 +1,7 @@
 import { createRetiringTarget } from '../../../db/repositories/import/mergeTarget';
 import { keepStoredRate } from '../../../db/repositories/import/stagedHotels.repository';
 import { loadCityLocator } from '../cityLocator';
-import { type ColumnMapping, filterMappedFields, requireFields } from '../columnMapping';
+import { type ColumnMapping, requireFields } from '../columnMapping';
 import { OSM_HOTEL_LAYOUT } from '../layouts/openStreetMap.layouts';
 import { AGODA_LAYOUT, BOOKING_LAYOUT, EXPEDIA_LAYOUT } from '../layouts/vendor.layouts';
 import { HOTEL_SCHEMA } from './hotel.schema';
@@ -10,7 +10,9 @@ import { buildHotelRow } from './hotelRow';
 import type { ImportKind } from './kind.types';
 import { listCityAdvice, resolveLocatedRows } from './locatedRows';
 
-const RATE_FIELDS = ['minRate', 'maxRate'];
+const RATE_FIELDS = ['minRate', 'maxRate'] as const;
+/** Written together, so that a rate is never stored under another rate's currency. */
+const PRICE_COLUMNS = ['currency', ...RATE_FIELDS];
 
 /** The columns that a field writes, where they are not just the one with its name. */
 const FIELD_COLUMNS: Record<string, string[]> = {
@@ -18,8 +20,8 @@ const FIELD_COLUMNS: Record<string, string[]> = {
   city: [],
   cityId: [],
   currency: [],
-  minRate: ['currency', ...RATE_FIELDS],
-  maxRate: ['currency', ...RATE_FIELDS],
+  minRate: PRICE_COLUMNS,
+  maxRate: PRICE_COLUMNS,
   avgRating: ['externalRating', 'externalRatingScale', 'externalRatingSource'],
   ratingCount: [],
   ratingScale: [],
@@ -28,8 +30,8 @@ const FIELD_COLUMNS: Record<string, string[]> = {
 
 function listWrittenColumns({ sources }: ColumnMapping): string[] {
   const columns = [...sources.keys()].flatMap(field => FIELD_COLUMNS[field] ?? field);
-  // `--currency` describes the file's own rates. It must not relabel the stored ones.
-  if (sources.get('currency')?.columns.length) columns.push('currency');
+  // `--currency` describes the file's own rates. Alone, it leaves the stored ones as they are.
+  if (sources.get('currency')?.columns.length) columns.push(...PRICE_COLUMNS);
   if (sources.has('avgRating') && sources.has('ratingCount')) columns.push('externalRatingCount');
   return [...new Set(columns), 'cityId'];
 }
@@ -51,8 +53,7 @@ export const HOTEL_KIND: ImportKind<typeof HOTEL_SCHEMA> = {
 
   async createPlan(context) {
     const { db, source, mapping } = context;
-    const rateFields = filterMappedFields(mapping, RATE_FIELDS);
-    if (rateFields.length > 0) requireFields(mapping, ['currency']);
+    if (RATE_FIELDS.some(field => mapping.sources.has(field))) requireFields(mapping, ['currency']);
     const columns = listWrittenColumns(mapping);
     const cityLocator = await loadCityLocator(db);
 
@@ -61,8 +62,9 @@ export const HOTEL_KIND: ImportKind<typeof HOTEL_SCHEMA> = {
       buildRow: (hotel, warn) => buildHotelRow(hotel, { source, cityLocator, warn }),
       async resolveReferences() {
         await resolveLocatedRows(context, 'hotels');
-        if (rateFields.length === 1) {
-          await keepStoredRate(db, rateFields.includes('minRate') ? 'maxRate' : 'minRate');
+        for (const field of RATE_FIELDS) {
+          if (columns.includes(field) && !mapping.sources.has(field))
+            await keepStoredRate(db, field);
         }
       },
       listAdvice: async () => [

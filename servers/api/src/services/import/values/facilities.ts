@@ -1,5 +1,4 @@
 import { FACILITIES, type Facility } from '@nightpin/core';
-import { LRUCache } from 'lru-cache';
 import { foldName, parseList } from './text';
 import type { FilledCell } from './value.types';
 
@@ -30,13 +29,12 @@ const FACILITIES_BY_NAME = new Map(
   ),
 );
 
-// A feed repeats a few hundred names millions of times.
-const normalizedNames = new LRUCache<string, string>({
-  max: 1_000,
-  memoMethod: name => FACILITIES_BY_NAME.get(foldName(name).replace(/^free/, '')) ?? name,
-});
+function normalizeFacility(name: string): string {
+  if (Object.hasOwn(SYNONYMS, name)) return name;
+  return FACILITIES_BY_NAME.get(foldName(name).replace(/^free/, '')) ?? name;
+}
 
 /** Names that mean one of `FACILITIES` become its key. The others stay as written. */
 export function parseFacilities(cell: FilledCell): string[] {
-  return [...new Set(parseList(cell).map(name => normalizedNames.memo(name)))];
+  return [...new Set(parseList(cell).map(normalizeFacility))];
 }
