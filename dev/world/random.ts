@@ -1,4 +1,4 @@
-export type NonEmptyArray<Item> = readonly [Item, ...Item[]];
+type NonEmptyArray<Item> = readonly [Item, ...Item[]];
 
 /** FNV-1a. */
 function hashText(text: string): number {

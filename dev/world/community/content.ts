@@ -8,7 +8,7 @@ import type { CommentRecord, CommonItemFields, PhotoRecord, ReviewRecord } from 
 import { COMMENTS, PHRASES, type Topic } from './phrases';
 import type { ReviewTarget } from './reviewTargets';
 
-export interface ContentGenerator {
+interface ContentGenerator {
   generateReview: (target: ReviewTarget, authorId: string) => ReviewRecord;
   generatePhoto: (target: ReviewTarget, authorId: string) => PhotoRecord;
   generateComment: (target: ReviewTarget, authorId: string, review: ReviewRecord) => CommentRecord;

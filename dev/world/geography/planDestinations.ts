@@ -3,6 +3,7 @@ import type { Destination, LandTest, Landscape, Town } from '../world.types';
 import { getCountryProfile } from './countries';
 import { FEATURED_DESTINATIONS } from './featuredDestinations';
 import { offsetPosition } from './positions';
+import { isTouristTown } from './touristTowns';
 
 export const FULL_HOTEL_COUNT = 860_000;
 
@@ -10,7 +11,7 @@ export interface PopulatedTown extends Town {
   population: number;
 }
 
-export interface DestinationPlan {
+interface DestinationPlan {
   featured: Destination[];
   others: Destination[];
 }
@@ -41,12 +42,14 @@ function classifyLandscape(town: PopulatedTown, isOnLand: LandTest): Landscape {
   return Math.abs(town.lat) < 12 ? 'jungle' : 'countryside';
 }
 
-function getTownWeight({ country, population }: PopulatedTown): number {
-  return getCountryProfile(country).hotelDensity * Math.max(population, MIN_POPULATION) ** 0.75;
+function getTownWeight(town: PopulatedTown): number {
+  const density = getCountryProfile(town.country).hotelDensity * (isTouristTown(town) ? 5 : 1);
+  return density * Math.max(town.population, MIN_POPULATION) ** 0.75;
 }
 
-function getTownPriceFactor({ population }: PopulatedTown): number {
-  return clampNumber(0.4 + 0.125 * Math.log10(population + 1), 0.85, 1.25);
+function getTownPriceFactor(town: PopulatedTown): number {
+  if (isTouristTown(town)) return 1.4;
+  return clampNumber(0.4 + 0.125 * Math.log10(town.population + 1), 0.85, 1.25);
 }
 
 /** Splits `total` into integers in proportion to the weights, and leaves out items that get 0. */
