@@ -1,5 +1,5 @@
 # Applies when NODE_ENV is `development`.
 PUBLIC_URL: http://localhost:3000
 LOG_LEVEL: warn
-# A breakpoint or a sleeping laptop would look like overload.
+# A breakpoint would look like overload.
 MAX_EVENT_LOOP_DELAY_MS: 0

@@ -1,10 +1,14 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { expect, onTestFinished, test } from 'vitest';
 import { MAX_QUEUED_QUERIES } from '../../../src/limits';
 import { createTestServer } from '../../support/testServer';
 
 async function startServer(variables = {}) {
   const server = await createTestServer({ variables });
   onTestFinished(server.close);
+  server.app.get('/test/slow', () => blockEventLoop(100));
   await server.app.ready();
   return server;
 }
@@ -23,8 +27,18 @@ async function withSaturatedPool(pool, action) {
   }
 }
 
+async function openConnections(httpServer, connectionCount) {
+  const sockets = [];
+  while (sockets.length < connectionCount) {
+    const socket = connect(httpServer.address().port, '127.0.0.1');
+    await Promise.all([once(socket, 'connect'), once(httpServer, 'connection')]);
+    sockets.push(socket);
+  }
+  return sockets;
+}
+
 function blockEventLoop(milliseconds) {
-  Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, milliseconds);
+  return Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, milliseconds);
 }
 
 test('requests are 503 until the saturated database pool has drained', async () => {
@@ -40,10 +54,15 @@ test('the liveness probe succeeds during overload', async () => {
   expect(reply.statusCode).toBe(200);
 });
 
-test('requests are 503 while the event loop is delayed', async () => {
-  const { app } = await startServer({ MAX_EVENT_LOOP_DELAY_MS: '20' });
-  const timer = setInterval(() => blockEventLoop(100), 1);
-  onTestFinished(() => clearInterval(timer));
-  await vi.waitUntil(() => app.isUnderPressure(), { timeout: 30_000 });
-  expect((await app.inject('/about')).statusCode).toBe(503);
+test('a request that waited too long behind another is 503, and later ones succeed', async () => {
+  const { app } = await startServer({ MAX_EVENT_LOOP_DELAY_MS: '50' });
+  await app.listen({ host: '127.0.0.1', port: 0 });
+  const sockets = await openConnections(app.server, 2);
+
+  for (const socket of sockets) socket.write('GET /test/slow HTTP/1.0\r\n\r\n');
+  const replies = await Promise.all(sockets.map(socket => text(socket)));
+
+  expect(replies.map(reply => reply.split(' ')[1]).sort()).toEqual(['200', '503']);
+  const getStatus = async () => (await app.inject('/about')).statusCode;
+  await expect.poll(getStatus, { timeout: 30_000 }).toBe(200);
 });
