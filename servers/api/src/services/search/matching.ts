@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import { listDestinationsByName } from '../../db/repositories/search/destinations.repository';
-import { findDirectMatches } from '../../db/repositories/search/directMatches.repository';
+import type { DirectMatches } from '../../db/repositories/search/directMatches.repository';
 import {
   getPopularity,
   isStrongMatch,
@@ -14,14 +14,12 @@ import { matchNearbyVenues, matchVenueWords } from './venueMatching';
 const MIN_LEADING_NAME_LENGTH = 4;
 const MIN_LEADING_POPULARITY = 5;
 
-/** Finds what `text` matches as it stands. The costlier lookups run only where they can help. */
-export async function matchText(
+/** Scores `matches`, and adds the results of the costlier lookups where they can help. */
+export async function extendMatches(
   pool: pg.Pool,
-  text: string,
+  matches: DirectMatches,
   options: SearchOptions,
-): Promise<{ words: string[]; candidates: Candidate[] }> {
-  const matches = await findDirectMatches(pool, text, options.kind);
-  if (!matches) return { words: [], candidates: [] };
+): Promise<Candidate[]> {
   const { words } = matches;
   const query = { ...options, words };
   const destinations = matches.destinations.map(scoreDestination);
@@ -34,7 +32,7 @@ export async function matchText(
   if (strongCount < MAX_SUGGESTIONS && venues.length >= MAX_SUGGESTIONS) {
     venues.push(...(await matchNearbyVenues(pool, query)));
   }
-  return { words, candidates: [...destinations, ...venues] };
+  return [...destinations, ...venues];
 }
 
 /** "Barcelona old town": a well-known destination that the query begins with. */

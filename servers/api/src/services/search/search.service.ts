@@ -1,7 +1,13 @@
 import type { Suggestion } from '@nightpin/core';
+import { LRUCache } from 'lru-cache';
 import { findDestination } from '../../db/repositories/search/destinations.repository';
+import {
+  type DirectMatches,
+  findDirectMatches,
+} from '../../db/repositories/search/directMatches.repository';
 import type { Dependencies } from '../../dependencies';
-import { matchLeadingDestination, matchText } from './matching';
+import type { HotelIndex } from '../catalogue/hotelIndex';
+import { extendMatches, matchLeadingDestination } from './matching';
 import { isPlausibleMatch, rankCandidates } from './ranking';
 import type { Candidate, SearchOptions, Target } from './search.types';
 import { getSuggestionAreas, type HotelCounter } from './suggestionAreas';
@@ -13,44 +19,62 @@ export interface SearchService {
   describeCity: (cityId: string) => Promise<Suggestion | null>;
 }
 
+interface SearchDependencies extends Pick<Dependencies, 'pool'> {
+  hotelIndex: HotelCounter & Pick<HotelIndex, 'getVersion'>;
+}
+
+const MAX_CACHED_QUERIES = 3_000;
+const MAX_CACHED_SUGGESTIONS = 15_000;
 /** "Hotels in Rome" and "Rome hotels" ask for Rome. */
 const LODGING_PHRASE = /^\s*hotels? (in|near) +(?=\S)|(?<=\S) +hotels\s*$/i;
 
-export function createSearchService({
-  pool,
-  hotelIndex,
-}: Pick<Dependencies, 'pool'> & { hotelIndex: HotelCounter }): SearchService {
-  async function findCandidates(text: string, options: SearchOptions): Promise<Candidate[]> {
-    const { words, candidates } = await matchText(pool, text, options);
-    if (words.length === 0 || candidates.some(isPlausibleMatch)) return candidates;
-    const query = { ...options, words };
+function createSuggestion(hotelIndex: HotelCounter, target: Target): Suggestion {
+  const { kind, id, name, country, context, lat, lng } = target;
+  return { kind, id, name, country, context, lat, lng, ...getSuggestionAreas(hotelIndex, target) };
+}
+
+export function createSearchService({ pool, hotelIndex }: SearchDependencies): SearchService {
+  // Keys hold the catalogue version from before the read, so no entry outlives an import.
+  const matchCache = new LRUCache<string, DirectMatches>({ max: MAX_CACHED_QUERIES });
+  const suggestionCache = new LRUCache<string, Suggestion>({ max: MAX_CACHED_SUGGESTIONS });
+
+  function getSuggestion(version: number, target: Target): Suggestion {
+    const key = `${version} ${target.kind} ${target.id}`;
+    const suggestion = suggestionCache.get(key) ?? createSuggestion(hotelIndex, target);
+    suggestionCache.set(key, suggestion);
+    return suggestion;
+  }
+
+  async function findCandidates(
+    version: number,
+    text: string,
+    options: SearchOptions,
+  ): Promise<Candidate[]> {
+    const key = `${version} ${options.kind} ${text.trim()}`;
+    const matches = matchCache.get(key) ?? (await findDirectMatches(pool, text, options.kind));
+    matchCache.set(key, matches);
+    if (matches.words.length === 0) return [];
+
+    const candidates = await extendMatches(pool, matches, options);
+    if (candidates.some(isPlausibleMatch)) return candidates;
+    const query = { ...options, words: matches.words };
     candidates.push(...(await matchWithTypo(pool, query)));
     return candidates.length > 0 ? candidates : matchLeadingDestination(pool, query);
   }
 
-  function createSuggestion(target: Target): Suggestion {
-    const { kind, id, name, country, context, lat, lng } = target;
-    return {
-      kind,
-      id,
-      name,
-      country,
-      context,
-      lat,
-      lng,
-      ...getSuggestionAreas(hotelIndex, target),
-    };
-  }
-
   return {
-    async listSuggestions({ query: typedText, ...options }) {
-      const candidates = await findCandidates(typedText.replace(LODGING_PHRASE, ''), options);
-      return rankCandidates(candidates, typedText, options.near).map(createSuggestion);
+    async listSuggestions({ query, ...options }) {
+      const version = hotelIndex.getVersion();
+      const candidates = await findCandidates(version, query.replace(LODGING_PHRASE, ''), options);
+      return rankCandidates(candidates, query, options.near).map(target =>
+        getSuggestion(version, target),
+      );
     },
 
     async describeCity(cityId) {
+      const version = hotelIndex.getVersion();
       const city = await findDestination(pool, cityId);
-      return city ? createSuggestion(city) : null;
+      return city ? getSuggestion(version, city) : null;
     },
   };
 }

@@ -1,9 +1,10 @@
 import type pg from 'pg';
 import { listDestinationsByAnyPrefix } from '../../db/repositories/search/destinations.repository';
+import { findDirectMatches } from '../../db/repositories/search/directMatches.repository';
 import { listVenuesByAnyPrefix } from '../../db/repositories/search/venues.repository';
 import { getWordFrequencies } from '../../db/repositories/search/vocabulary.repository';
 import { listSingleEdits } from './edits';
-import { matchText } from './matching';
+import { extendMatches } from './matching';
 import { scoreCorrectedDestination, scoreVenue } from './ranking';
 import type { Candidate, Query } from './search.types';
 
@@ -47,7 +48,8 @@ async function listCorrections(pool: pg.Pool, words: string[]): Promise<string[]
 async function matchMisspeltWord(pool: pg.Pool, query: Query): Promise<Candidate[]> {
   const corrections = await listCorrections(pool, query.words);
   for (const text of corrections.slice(0, MAX_TRIED_CORRECTIONS)) {
-    const { candidates } = await matchText(pool, text, query);
+    const matches = await findDirectMatches(pool, text, query.kind);
+    const candidates = await extendMatches(pool, matches, query);
     if (candidates.length > 0) return candidates;
   }
   return [];

@@ -62,7 +62,7 @@ async function matchInNamedArea(pool: pg.Pool, { words, kind }: Query): Promise<
 async function matchInTrailingCity(pool: pg.Pool, { words, kind }: Query): Promise<Candidate[]> {
   for (let split = Math.max(1, words.length - MAX_CITY_WORDS); split < words.length; split++) {
     const matches = await findDirectMatches(pool, words.slice(split).join(' '), 'city');
-    const queries = (matches?.destinations ?? [])
+    const queries = matches.destinations
       .sort((a, b) => scoreDestination(b).score - scoreDestination(a).score)
       .map(area => ({ area, kind, words: words.slice(0, split) }));
     if (queries.length > 0) return matchInAreas(pool, queries);

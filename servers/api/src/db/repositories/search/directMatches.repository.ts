@@ -4,7 +4,7 @@ import { type DestinationMatch, selectDestinationMatches } from './destinations.
 import { prepareLookup } from './lookupSql';
 import { selectVenueMatches, type Venue } from './venues.repository';
 
-interface DirectMatches {
+export interface DirectMatches {
   /** The query's words, in the form in which names are indexed. */
   words: string[];
   destinations: DestinationMatch[];
@@ -28,12 +28,12 @@ const selectDirectMatches = prepareLookup<DirectMatches>(
   ) query`,
 );
 
-/** Answers most keystrokes in one round trip. Returns undefined if `typedText` has no word. */
+/** Answers most keystrokes in one round trip. */
 export async function findDirectMatches(
   pool: pg.Pool,
   typedText: string,
   kind?: SuggestionKind,
-): Promise<DirectMatches | undefined> {
+): Promise<DirectMatches> {
   const [matches] = await selectDirectMatches(pool, [typedText, kind]);
-  return matches;
+  return matches ?? { words: [], destinations: [], venues: [] };
 }
