@@ -4,8 +4,9 @@ import { clampNumber } from './geometry';
 /** Level `n` divides the Web Mercator square into 2^n by 2^n cells. The finest are 2.4 m wide. */
 export const FINEST_GRID_LEVEL = 24;
 
-// With one lone hotel in every cell and three orders of 100 rows, a reply has 500 entries.
-const MAX_CELLS = 100;
+// Three orders of 100 rows and a lone hotel in every cell would allow 100 cells within the limit
+// of 500 entries, but the histograms of that many would take a reply past 45 kB compressed.
+const MAX_CELLS = 80;
 const FINEST_GRID_SIZE = 2 ** FINEST_GRID_LEVEL;
 
 /** The cells of one level that a box touches. */
@@ -46,7 +47,7 @@ function createGrid([west, south, east, north]: BBox, level: number): Grid {
   };
 }
 
-/** The finest grid that covers `bbox` with at most 100 cells. */
+/** The finest grid that covers `bbox` with at most 80 cells. */
 export function chooseGrid(bbox: BBox): Grid {
   let grid = createGrid(bbox, FINEST_GRID_LEVEL);
   while (grid.columnCount * grid.rowCount > MAX_CELLS) grid = createGrid(bbox, grid.level - 1);

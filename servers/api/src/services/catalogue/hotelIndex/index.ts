@@ -21,8 +21,6 @@ export interface HotelIndex {
   fitAreaAround: (centre: Position, maxRadiusMetres: number, aspect?: number) => BBox;
   /** The catalogue version that is loaded. */
   getVersion: () => number;
-  /** Registers a listener that `refresh` awaits after it has loaded a new catalogue version. */
-  onReload: (listener: () => Promise<void>) => void;
   /** Applies catalogue, date and rating changes now. A timer also calls it. */
   refresh: () => Promise<void>;
   close: () => Promise<void>;
@@ -40,9 +38,7 @@ export async function createHotelIndex({
     );
   }
 
-  const reloadListeners: (() => Promise<void>)[] = [];
   let snapshot = await loadCurrentSnapshot();
-  let notifiedVersion = snapshot.state.version;
 
   async function applyChanges(signal: AbortSignal): Promise<void> {
     const state = await readCatalogueState(pool);
@@ -57,11 +53,6 @@ export async function createHotelIndex({
       const { version } = snapshot.state;
       logger.info({ version, hotelCount: snapshot.table.rowCount }, 'catalogue reloaded');
     }
-    // Tracked apart from the snapshot, so that a listener that failed is called again.
-    if (notifiedVersion !== snapshot.state.version) {
-      for (const listener of reloadListeners) await listener();
-      notifiedVersion = snapshot.state.version;
-    }
   }
 
   const poller = startPolling(applyChanges, REFRESH_INTERVAL_MS, error =>
@@ -75,7 +66,6 @@ export async function createHotelIndex({
     fitAreaAround: (centre, maxRadiusMetres, aspect) =>
       fitAreaAround(countHotels, centre, maxRadiusMetres, aspect),
     getVersion: () => snapshot.state.version,
-    onReload: listener => reloadListeners.push(listener),
     refresh: poller.runNow,
     close: poller.stop,
   };
