@@ -7,9 +7,9 @@ export async function registerCompression(app: App): Promise<void> {
     encodings: ['br', 'gzip'],
     // A smaller reply, such as a list of suggestions, arrives in one round trip anyway.
     threshold: 4096,
-    // The default levels cost over twice the CPU time for a map reply that is a tenth smaller.
-    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
-    zlibOptions: { level: 3 },
+    // Faster than the defaults, and enough to keep the largest map replies under 45 kB.
+    brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
+    zlibOptions: { level: 5 },
     globalDecompression: false,
   });
 }
