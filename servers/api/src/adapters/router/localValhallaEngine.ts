@@ -24,7 +24,7 @@ export function createLocalValhallaEngine(
   }
 
   async function getCurrentActor(): Promise<Actor> {
-    const graphDirectory = await graphStore.findCurrentGraph();
+    const graphDirectory = graphStore.findCurrentGraph();
     if (graphDirectory === null) throw createRouteError('route_no_coverage');
     const actor = actorsByGraph.get(graphDirectory) ?? createActor(graphDirectory);
     actorsByGraph.set(graphDirectory, actor);

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, readlink, rename, rm, symlink } from 'node:fs/promises';
+import { existsSync, readlinkSync } from 'node:fs';
+import { mkdir, readdir, rename, rm, symlink } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
 import { lock } from 'proper-lockfile';
 import { OperatorError } from '../../operatorError';
 
 export interface RoadGraphStore {
   /** The directory of the graph in service, or null before the first import. */
-  findCurrentGraph: () => Promise<string | null>;
+  findCurrentGraph: () => string | null;
   /** Has `writeGraph` fill a new directory, and puts that in service only if it succeeds. */
   replaceGraph: (writeGraph: (graphDirectory: string) => Promise<void>) => Promise<void>;
 }
@@ -20,11 +21,9 @@ export function createRoadGraphStore(dataDirectory: string): RoadGraphStore {
   const roadsDirectory = resolve(dataDirectory, 'roads');
   const currentLink = join(roadsDirectory, 'current');
 
-  function findCurrentGraph(): Promise<string | null> {
-    return readlink(currentLink).then(
-      graphName => join(roadsDirectory, graphName),
-      (error: NodeJS.ErrnoException) => (error.code === 'ENOENT' ? null : Promise.reject(error)),
-    );
+  // Synchronous, because it runs for every route and costs less than a thread pool round trip.
+  function findCurrentGraph(): string | null {
+    return existsSync(currentLink) ? join(roadsDirectory, readlinkSync(currentLink)) : null;
   }
 
   async function acquireLock(): Promise<() => Promise<void>> {
@@ -52,7 +51,7 @@ export function createRoadGraphStore(dataDirectory: string): RoadGraphStore {
     findCurrentGraph,
     async replaceGraph(writeGraph) {
       const releaseLock = await acquireLock();
-      const previousGraph = await findCurrentGraph();
+      const previousGraph = findCurrentGraph();
       try {
         const graphDirectory = join(roadsDirectory, GRAPH_PREFIX + randomUUID());
         await mkdir(graphDirectory);
@@ -60,7 +59,7 @@ export function createRoadGraphStore(dataDirectory: string): RoadGraphStore {
         await activateGraph(graphDirectory);
       } finally {
         // Requests in flight may still read the previous graph, so it stays until the next import.
-        await deleteGraphsExcept([previousGraph, await findCurrentGraph()]);
+        await deleteGraphsExcept([previousGraph, findCurrentGraph()]);
         await releaseLock();
       }
     },

@@ -61,7 +61,7 @@ export async function importRoads(
   const coverage = await measureCoverage(extractPath);
   const graphStore = createRoadGraphStore(dataDirectory);
   await graphStore.replaceGraph(async graphDirectory => {
-    const currentGraph = await graphStore.findCurrentGraph();
+    const currentGraph = graphStore.findCurrentGraph();
     if (currentGraph !== null && !replace) await assertNoAreaDropped(currentGraph, coverage);
     await buildValhallaGraph(extractPath, graphDirectory, reportProgress);
     await writeFile(join(graphDirectory, COVERAGE_FILE_NAME), JSON.stringify([...coverage]));
