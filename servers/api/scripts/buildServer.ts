@@ -1,7 +1,7 @@
 import { cp, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { build } from 'esbuild';
-import packageJson from '../package.json';
+import packageJson from '../package.json' with { type: 'json' };
 
 const WORKSPACE_DIRECTORY = join(import.meta.dirname, '..');
 const NON_PRODUCTION_PATH = /(^|\/)(dev|test|bench)\//;

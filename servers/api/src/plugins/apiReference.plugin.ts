@@ -3,7 +3,7 @@ import swaggerUi from '@fastify/swagger-ui';
 import { ERROR_STATUSES } from '@nightpin/core';
 import { ErrorReplySchema } from '@nightpin/core/schemas';
 import type { TObject } from 'typebox';
-import packageJson from '../../package.json';
+import packageJson from '../../package.json' with { type: 'json' };
 import type { App } from '../routes/routes.types';
 
 const ERROR_CODES = Object.entries(ERROR_STATUSES).map(([code, status]) => `\`${code}\` ${status}`);

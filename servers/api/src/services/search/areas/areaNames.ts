@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { iso31661Alpha2ToAlpha3, iso31662 } from 'iso-3166';
 import type { Area } from '../../../db/repositories/search/destinationIndexing.repository';
-import areaAliases from './areaAliases.json';
+import areaAliases from './areaAliases.json' with { type: 'json' };
 
 export type AreaNames = Pick<Area, 'name' | 'alternateNames' | 'codes'>;
 
