@@ -3,11 +3,9 @@ import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 import { rnw } from 'vite-plugin-rnw';
 import { PAGE_PATHS } from '../../packages/core/src/pages.ts';
+import { buildChecksPlugin } from './plugins/buildChecks.plugin.ts';
 import { placeLabelsPlugin } from './plugins/placeLabels.plugin.ts';
-import {
-  prebundledWorkletsPlugin,
-  WORKLETS_BABEL_OPTIONS,
-} from './plugins/prebundledWorklets.plugin.ts';
+import { workletsPlugin } from './plugins/worklets.plugin.ts';
 
 const PAGE_PATTERNS = Object.values(PAGE_PATHS).map(
   path => new RegExp(`^${path.replace(/:\w+/g, '[^/?]+')}(\\?|$)`),
@@ -16,11 +14,15 @@ const PAGE_PATTERNS = Object.values(PAGE_PATHS).map(
 export default defineConfig({
   root: import.meta.dirname,
   envPrefix: 'SENTRY_DSN',
+  // Drops Expo's server-side branches. Their `eval` calls would stop the minifier from renaming.
+  define: { 'typeof window': JSON.stringify('object') },
   plugins: [
-    rnw({ babel: WORKLETS_BABEL_OPTIONS }),
+    rnw(),
+    workletsPlugin(),
+    buildChecksPlugin(),
     placeLabelsPlugin(),
     VitePWA({
-      injectRegister: 'script-defer',
+      injectRegister: false,
       manifest: {
         name: 'Nightpin',
         short_name: 'Nightpin',
@@ -46,9 +48,15 @@ export default defineConfig({
         ],
       },
     }),
-    compression(),
+    compression({ logLevel: 'silent' }),
   ],
-  optimizeDeps: { rolldownOptions: { plugins: [prebundledWorkletsPlugin()] } },
-  // The server's content policy allows no inlined fonts.
-  build: { assetsInlineLimit: 0, chunkSizeWarningLimit: 1600 },
+  optimizeDeps: { rolldownOptions: { plugins: [workletsPlugin()] } },
+  build: {
+    // The server's content policy allows no inlined fonts.
+    assetsInlineLimit: 0,
+    // About 450 kB with gzip, the budget for the script that the first pins need.
+    chunkSizeWarningLimit: 1450,
+    reportCompressedSize: false,
+    rolldownOptions: { checks: { bundlerTimings: false } },
+  },
 });

@@ -1,6 +1,6 @@
 import type { DisplayCurrency, HotelDetail } from '@nightpin/core';
 import { HotelDetailSchema } from '@nightpin/core/schemas';
-import Type, { type Static } from 'typebox';
+import { Type, type Static } from 'typebox';
 import { createSerialQueue } from '../utils/createSerialQueue';
 import { type KeyValueStorage, readStoredValue, writeStoredValue } from './versionedStorage';
 

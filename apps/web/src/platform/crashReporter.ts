@@ -10,12 +10,14 @@ async function loadSentry(dsn: string): Promise<CrashReporter> {
   };
 }
 
-/** Downloads Sentry only if `dsn` is set. Calls made during the download wait for it, in order. */
-export function createCrashReporter(dsn: string | null): CrashReporter {
-  // Content blockers and lost connections fail the download; the app runs on without reports.
-  const reporter = dsn ? loadSentry(dsn).catch(() => null) : Promise.resolve(null);
-  return {
-    setUserId: userId => void reporter.then(sentry => sentry?.setUserId(userId)),
-    reportError: error => void reporter.then(sentry => sentry?.reportError(error)),
-  };
-}
+// A build without SENTRY_DSN contains no Sentry. Content blockers and lost connections fail its
+// download, and the app runs on without reports.
+const reporter = import.meta.env.SENTRY_DSN
+  ? loadSentry(import.meta.env.SENTRY_DSN).catch(() => null)
+  : Promise.resolve(null);
+
+/** Calls made while Sentry downloads wait for it, in order. */
+export const crashReporter: CrashReporter = {
+  setUserId: userId => void reporter.then(sentry => sentry?.setUserId(userId)),
+  reportError: error => void reporter.then(sentry => sentry?.reportError(error)),
+};

@@ -1,5 +1,5 @@
 import type { Platform } from '@nightpin/shared';
-import { createCrashReporter } from './crashReporter';
+import { crashReporter } from './crashReporter';
 import { location } from './location';
 import { MapView } from './map/MapView';
 import { photoPicker } from './photoPicker';
@@ -14,7 +14,7 @@ export const webPlatform: Platform = {
   location,
   photoPicker,
   tokenStorage,
-  crashReporter: createCrashReporter(import.meta.env.SENTRY_DSN ?? null),
+  crashReporter,
   shareContent,
   openSystemMaps,
   openSystemSettings: null,

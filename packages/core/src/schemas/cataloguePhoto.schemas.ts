@@ -1,4 +1,4 @@
-import Type from 'typebox';
+import { Type } from 'typebox';
 import { IdSchema, ImageWidthQuerySchema } from './common.schemas';
 
 export const getCataloguePhotoSchema = {

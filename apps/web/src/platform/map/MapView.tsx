@@ -35,7 +35,7 @@ export function MapView(props: MapViewProps): ReactNode {
   useLayoutEffect(() => controller.current?.setCamera(camera), [camera]);
   useLayoutEffect(() => controller.current?.setMarkers(markers, colors), [markers, colors]);
   useEffect(
-    () => controller.current?.setRoute(routeLine, highlightedLine, colors),
+    () => void controller.current?.setRoute(routeLine, highlightedLine, colors),
     [routeLine, highlightedLine, colors],
   );
   useEffect(() => void controller.current?.setColorScheme(colorScheme), [colorScheme]);

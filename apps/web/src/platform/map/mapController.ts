@@ -1,5 +1,7 @@
+import type { LngLat } from '@nightpin/core';
 import type { MapCamera, MapViewProps } from '@nightpin/shared';
-import type { ColorScheme } from '@nightpin/shared/constants/theme.constants';
+import type { ColorScheme, ThemeColors } from '@nightpin/shared/constants/theme.constants';
+import Collection from 'ol/Collection';
 import Attribution from 'ol/control/Attribution';
 import Zoom, { type Options as ZoomOptions } from 'ol/control/Zoom';
 import { defaults as createDefaultInteractions } from 'ol/interaction/defaults';
@@ -8,12 +10,15 @@ import OlMap from 'ol/Map';
 import View from 'ol/View';
 import { fitCamera, getViewport } from './mapViewport';
 import { createMarkerLayer, findMarkerId, type MarkerLayer } from './markerLayer';
-import { createRouteLayer, type RouteLayer } from './routeLayer';
 
 const MAX_ZOOM = 20;
 
-export interface MapController
-  extends Pick<MarkerLayer, 'setMarkers'>, Pick<RouteLayer, 'setRoute'> {
+export interface MapController extends Pick<MarkerLayer, 'setMarkers'> {
+  setRoute: (
+    line: LngLat[] | undefined,
+    highlightedLine: LngLat[] | undefined,
+    colors: ThemeColors,
+  ) => Promise<void>;
   setCamera: (camera: MapCamera) => void;
   setColorScheme: (colorScheme: ColorScheme) => Promise<void>;
   dispose: () => void;
@@ -45,12 +50,12 @@ export function createMapController(
 ): MapController {
   const baseLayers = new LayerGroup();
   const markerLayer = createMarkerLayer();
-  const routeLayer = createRouteLayer();
+  const routeLayers = new LayerGroup();
   const view = new View({ enableRotation: false, maxZoom: MAX_ZOOM, multiWorld: true });
   const map = new OlMap({
     target,
     view,
-    layers: [baseLayers, routeLayer.layer, markerLayer.layer],
+    layers: [baseLayers, routeLayers, markerLayer.layer],
     controls: [new Zoom(zoomLabels), new Attribution({ collapsible: false })],
     interactions: createDefaultInteractions({
       onFocusOnly: false,
@@ -83,16 +88,19 @@ export function createMapController(
 
   return {
     setMarkers: markerLayer.setMarkers,
-    setRoute: routeLayer.setRoute,
     setCamera(camera) {
       pendingCamera = camera;
       map.updateSize();
       applyPendingCamera();
     },
+    // Pins do not wait for OpenLayers' vector renderer, which these two load.
     async setColorScheme(colorScheme) {
       const { createBaseLayers } = await import('./baseLayers');
-      baseLayers.getLayers().clear();
-      baseLayers.getLayers().push(createBaseLayers(colorScheme));
+      baseLayers.setLayers(new Collection([createBaseLayers(colorScheme)]));
+    },
+    async setRoute(...route) {
+      const { createRouteLayer } = await import('./routeLayer');
+      routeLayers.setLayers(new Collection([createRouteLayer(...route)]));
     },
     dispose: () => map.dispose(),
   };

@@ -10,34 +10,24 @@ import Style from 'ol/style/Style';
 
 const CASING_WIDTH = ROUTE_LINE_WIDTH + 4;
 
-export interface RouteLayer {
-  layer: VectorLayer;
-  setRoute: (
-    line: LngLat[] | undefined,
-    highlightedLine: LngLat[] | undefined,
-    colors: ThemeColors,
-  ) => void;
-}
-
-export function createRouteLayer(): RouteLayer {
+export function createRouteLayer(
+  line: LngLat[] | undefined,
+  highlightedLine: LngLat[] | undefined,
+  colors: ThemeColors,
+): VectorLayer {
   const source = new VectorSource();
 
-  function addLine(line: LngLat[] | undefined, color: string, width: number): void {
-    if (line === undefined) return;
-    const feature = new Feature(new LineString(line).transform('EPSG:4326', 'EPSG:3857'));
+  function addLine(coordinates: LngLat[] | undefined, color: string, width: number): void {
+    if (coordinates === undefined) return;
+    const feature = new Feature(new LineString(coordinates).transform('EPSG:4326', 'EPSG:3857'));
     feature.setStyle(
       new Style({ stroke: new Stroke({ color, width }), zIndex: source.getFeatures().length }),
     );
     source.addFeature(feature);
   }
 
-  return {
-    layer: new VectorLayer({ source, zIndex: 10, className: 'map-route' }),
-    setRoute(line, highlightedLine, colors) {
-      source.clear();
-      addLine(line, colors.onFill, CASING_WIDTH);
-      addLine(line, colors.accentFill, ROUTE_LINE_WIDTH);
-      addLine(highlightedLine, colors.star, ROUTE_LINE_WIDTH);
-    },
-  };
+  addLine(line, colors.onFill, CASING_WIDTH);
+  addLine(line, colors.accentFill, ROUTE_LINE_WIDTH);
+  addLine(highlightedLine, colors.star, ROUTE_LINE_WIDTH);
+  return new VectorLayer({ source, zIndex: 10, className: 'map-route' });
 }
