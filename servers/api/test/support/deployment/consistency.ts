@@ -32,9 +32,9 @@ async function expectRatingsMatchReviews(server, hotelId, items) {
 }
 
 async function expectPhotosComplete(server, items) {
-  for (const { fileId } of items.filter(item => item.itemType === 'photo')) {
+  for (const { fileId, width } of items.filter(item => item.itemType === 'photo')) {
     const { data } = await callApi(server, `GET /media/photos/${fileId}?width=320`);
-    expect((await sharp(data).metadata()).width).toBe(320);
+    expect((await sharp(data).metadata()).width).toBe(Math.min(width, 320));
   }
 }
 
