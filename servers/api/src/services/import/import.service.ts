@@ -4,13 +4,12 @@ import {
   runCatalogueTransaction,
   saveSource,
 } from '../../db/repositories/import/catalogueTransaction.repository';
-import { rejectDuplicateRows } from '../../db/repositories/import/staging.repository';
+import { isLocatedTable } from '../../db/repositories/import/mergeTarget';
+import { updateSearchIndex } from '../search/searchIndexing.service';
 import type { ImportOptions, ImportReport } from './import.types';
-import { addIssues } from './issueLog';
 import { IMPORT_KINDS, type ImportKindName } from './kinds';
-import { applyMerge, previewMerge } from './merge';
+import { loadFile } from './loading';
 import { openSourceFile, type SourceFile } from './sourceFile';
-import { stageFile } from './staging';
 
 type FileDescription = Pick<
   ImportReport,
@@ -43,21 +42,26 @@ export async function importFile(
   return runCatalogueTransaction(pool, async transaction => {
     const { db } = transaction;
     const plan = await kind.createPlan({ db, source, mapping: file.mapping, options });
-    const staging = await stageFile(transaction, file, plan, options);
-    const { skipped, warnings, sampleRows } = staging;
-    await plan.resolveReferences?.(rejectedRows => addIssues(skipped, rejectedRows));
-    addIssues(skipped, await rejectDuplicateRows(db, plan.target, file.table.numberingUnit));
+    const { conversion, counts, usableRows } = await loadFile({
+      transaction,
+      source,
+      file,
+      plan,
+      options,
+    });
+    const { recordCount, sampleRows, skipped, warnings } = conversion;
 
-    const merge = { db, source, target: plan.target, staging };
-    const counts = await previewMerge(merge, options);
-    if (!options.dryRun && skipped.count < staging.recordCount) {
-      options.onProgress?.('Writing to the catalogue');
-      await applyMerge(merge, counts);
+    if (!options.dryRun && recordCount > skipped.count) {
+      const { table } = plan.target;
+      if (isLocatedTable(table) && counts.added + counts.changed + counts.removed > 0) {
+        options.onProgress?.('Updating the search index');
+        await updateSearchIndex(db, table);
+      }
       await saveSource(db, source, options.credit ?? file.layout.credit ?? null);
       await incrementCatalogueVersion(db);
     }
 
-    const advice = (await plan.listAdvice?.()) ?? [];
+    const advice = (await plan.listAdvice?.(usableRows)) ?? [];
     return { ...describeFile(file), ...counts, source, sampleRows, skipped, warnings, advice };
   });
 }

@@ -2,7 +2,7 @@ import type { Database } from '../../db/database';
 import { countOwnedRows, type RowComparison } from '../../db/repositories/import/merge.repository';
 import type { MergeTarget } from '../../db/repositories/import/mergeTarget';
 import { OperatorError } from '../../operatorError';
-import type { StagingResult } from './staging';
+import type { ConversionResult } from './conversion';
 
 const SMALL_LOSS_ROW_COUNT = 100;
 
@@ -23,7 +23,7 @@ function getMaxLoss(storedCount: number): number {
 export async function refuseTruncatedFile(
   db: Database,
   target: MergeTarget,
-  { recordCount, skipped, endsWithDefect }: StagingResult,
+  { recordCount, skipped, endsWithDefect }: ConversionResult,
 ): Promise<void> {
   const advice = 'so it looks truncated. If it is complete, pass --force with --replace.';
   if (endsWithDefect) throw new OperatorError(`The file's last row is incomplete, ${advice}`);

@@ -148,6 +148,12 @@ describe('the report', () => {
     ]);
   });
 
+  it('finds a duplicate id early in a long first load', async () => {
+    const rows = Array.from({ length: 8000 }, (_, index) => `${index},Inn by the river,1,2`);
+    const { report, hotels } = await importHotels(['id,name,lat,lng', '0,Lodge,3,4', ...rows]);
+    expect([report.added, report.skipped.count, hotels.length]).toEqual([8000, 1, 8000]);
+  });
+
   it('counts every skipped row but lists a thousand', async () => {
     const { report } = await importHotels(['name,lat,lng', ...Array(1500).fill('Inn,0,0')]);
     expect([report.skipped.count, report.skipped.items.length]).toEqual([1500, 1000]);

@@ -1,7 +1,12 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database';
 import { SOURCE_KEY } from './mergeTarget';
-import { DISTANCE_METRES, executeWithoutNestedLoops, matchColumns } from './sqlFragments';
+import {
+  DISTANCE_METRES,
+  executeWithoutNestedLoops,
+  matchColumns,
+  type RowSet,
+} from './sqlFragments';
 
 const MAX_CORRECTION_METRES = 200;
 
@@ -40,9 +45,9 @@ export async function linkNamedCities(db: Database): Promise<void> {
   `.execute(db);
 }
 
-export async function countRowsWithoutCity(db: Database): Promise<number> {
+export async function countRowsWithoutCity(db: Database, locatedRows: RowSet): Promise<number> {
   const { rows } = await sql<{ count: string }>`
-    select count(*) from staged where city_id is null
+    select count(*) from ${locatedRows} where city_id is null
   `.execute(db);
   return Number(rows[0]?.count);
 }

@@ -8,6 +8,7 @@ import {
   type Fragment,
   listColumns,
   matchColumns,
+  type RowSet,
 } from './sqlFragments';
 
 export interface RowComparison {
@@ -50,6 +51,10 @@ async function countStoredRows(
     select count(*) from ${getStoredTable(target)} where ${filter}
   `.execute(db);
   return Number(rows[0]?.count);
+}
+
+export function selectOwnedRows(target: MergeTarget): RowSet {
+  return sql`(select * from ${getStoredTable(target)} where ${matchOwned(target)}) as owned`;
 }
 
 export function countOwnedRows(db: Database, target: MergeTarget): Promise<number> {

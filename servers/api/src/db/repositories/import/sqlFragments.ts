@@ -5,6 +5,10 @@ import type { Database } from '../../database';
 
 export type Fragment = RawBuilder<unknown>;
 
+/** A table or a named subquery, for a `from` clause. */
+export type RowSet = Fragment;
+export const STAGED_ROWS: RowSet = sql`staged`;
+
 /** In a flat projection, which is accurate over tens of kilometres. */
 export const DISTANCE_METRES = sql`111195 * sqrt(
   (stored.lat - staged.lat) ^ 2 + ((stored.lng - staged.lng) * cosd(staged.lat)) ^ 2)`;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database';
 import { SOURCE_KEY } from './mergeTarget';
-import { matchColumns } from './sqlFragments';
+import { matchColumns, type RowSet } from './sqlFragments';
 
 const MAX_PHOTO_ORIGINS = 100;
 
@@ -16,18 +16,21 @@ export async function keepStoredRate(db: Database, column: 'minRate' | 'maxRate'
 }
 
 /** The most used origins first. */
-export async function listStagedPhotoOrigins(db: Database): Promise<string[]> {
+export async function listPhotoOrigins(db: Database, hotels: RowSet): Promise<string[]> {
   const { rows } = await sql<{ origin: string }>`
     select split_part(url, '/', 1) || '//' || split_part(url, '/', 3) as origin
-    from staged, unnest(photo_urls) as url
+    from ${hotels}, unnest(photo_urls) as url
     group by origin order by count(*) desc, origin limit ${MAX_PHOTO_ORIGINS}
   `.execute(db);
   return rows.map(row => row.origin);
 }
 
-export async function listUnconvertibleCurrencies(db: Database): Promise<string[]> {
+export async function listUnconvertibleCurrencies(
+  db: Database,
+  pricedRows: RowSet,
+): Promise<string[]> {
   const { rows } = await sql<{ currency: string }>`
-    select distinct currency from staged
+    select distinct currency from ${pricedRows}
     where currency <> 'USD' and currency not in (select currency from exchange_rates)
   `.execute(db);
   return rows.map(row => row.currency).sort();

@@ -1,3 +1,4 @@
+import { hasSourceRows } from '../../../db/repositories/import/directCopy.repository';
 import { createRetiringTarget } from '../../../db/repositories/import/mergeTarget';
 import { keepStoredRate } from '../../../db/repositories/import/stagedHotels.repository';
 import { loadCityLocator } from '../cityLocator';
@@ -56,9 +57,13 @@ export const HOTEL_KIND: ImportKind<typeof HOTEL_SCHEMA> = {
     if (RATE_FIELDS.some(field => mapping.sources.has(field))) requireFields(mapping, ['currency']);
     const columns = listWrittenColumns(mapping);
     const cityLocator = await loadCityLocator(db);
+    const isKnownSource =
+      (await hasSourceRows(db, 'hotels', source)) || (await hasSourceRows(db, 'cities', source));
 
     return {
       target: createRetiringTarget('hotels', source, columns),
+      // Derived ids are too likely to repeat, which would waste the attempt.
+      isDirectlyCopyable: !isKnownSource && mapping.sources.has('id'),
       buildRow: (hotel, warn) => buildHotelRow(hotel, { source, cityLocator, warn }),
       async resolveReferences() {
         await resolveLocatedRows(context, 'hotels');
@@ -67,10 +72,10 @@ export const HOTEL_KIND: ImportKind<typeof HOTEL_SCHEMA> = {
             await keepStoredRate(db, field);
         }
       },
-      listAdvice: async () => [
-        ...(await listCityAdvice(context)),
-        ...(columns.includes('currency') ? await listCurrencyAdvice(context) : []),
-        ...(columns.includes('photoUrls') ? await listPhotoHostAdvice(context) : []),
+      listAdvice: async rows => [
+        ...(await listCityAdvice(context, rows)),
+        ...(columns.includes('currency') ? await listCurrencyAdvice(context, rows) : []),
+        ...(columns.includes('photoUrls') ? await listPhotoHostAdvice(context, rows) : []),
       ],
     };
   },

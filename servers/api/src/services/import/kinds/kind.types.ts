@@ -1,6 +1,7 @@
 import type { Database } from '../../../db/database';
 import type { CopyRow } from '../../../db/repositories/import/copy.repository';
 import type { MergeTarget } from '../../../db/repositories/import/mergeTarget';
+import type { RowSet } from '../../../db/repositories/import/sqlFragments';
 import type { ColumnMapping } from '../columnMapping';
 import type { FieldSchema, FieldValues } from '../fieldSchema';
 import type { ImportOptions } from '../import.types';
@@ -19,11 +20,13 @@ export interface ImportContext {
 /** How the records of one file become rows of a table. */
 export interface ImportPlan<Schema extends FieldSchema = FieldSchema> {
   target: MergeTarget;
+  /** There are no stored rows to compare with and no references to resolve. */
+  isDirectlyCopyable?: boolean;
   /** Applies the rules that span several fields. Throws `InvalidValueError` to skip the record. */
   buildRow(values: FieldValues<Schema>, warn: Warn): CopyRow;
   /** Links the staged rows to stored ones, and reports those that it had to reject. */
   resolveReferences?(reportSkipped: (issues: IssueList) => void): Promise<void>;
-  listAdvice?(): Promise<string[]>;
+  listAdvice?(usableRows: RowSet): Promise<string[]>;
 }
 
 /** Everything that differs between `import hotels`, `import rates` and the other kinds. */

@@ -4,6 +4,7 @@ import {
   countRowsWithoutCity,
   linkNamedCities,
 } from '../../../db/repositories/import/locatedRows.repository';
+import type { RowSet } from '../../../db/repositories/import/sqlFragments';
 import { Field } from '../fieldSchema';
 import { parseLatitude, parseLongitude } from '../values/position';
 import { parseId, parseLabel } from '../values/text';
@@ -35,8 +36,8 @@ export async function resolveLocatedRows(
   if (mapping.sources.has('cityId')) await linkNamedCities(db);
 }
 
-export async function listCityAdvice({ db }: ImportContext): Promise<string[]> {
-  const rowCount = await countRowsWithoutCity(db);
+export async function listCityAdvice({ db }: ImportContext, rows: RowSet): Promise<string[]> {
+  const rowCount = await countRowsWithoutCity(db, rows);
   if (rowCount === 0) return [];
   return [
     `No city is within 100 km of ${rowCount} of the rows. Unless they are remote, run "init" or check for swapped lat and lng, then import again.`,

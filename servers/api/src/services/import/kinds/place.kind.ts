@@ -45,7 +45,7 @@ export const PLACE_KIND: ImportKind<typeof PLACE_SCHEMA> = {
         };
       },
       resolveReferences: () => resolveLocatedRows(context, 'places'),
-      listAdvice: () => listCityAdvice(context),
+      listAdvice: rows => listCityAdvice(context, rows),
     };
   },
 };

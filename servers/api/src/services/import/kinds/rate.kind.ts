@@ -41,6 +41,6 @@ export const RATE_KIND: ImportKind<typeof RATE_SCHEMA> = {
       };
     },
     resolveReferences: async reportSkipped => reportSkipped(await linkHotels(context.db)),
-    listAdvice: () => listCurrencyAdvice(context),
+    listAdvice: rows => listCurrencyAdvice(context, rows),
   }),
 };

@@ -1,6 +1,4 @@
-import type { CatalogueTransaction } from '../../db/repositories/import/catalogueTransaction.repository';
 import type { CopyRow } from '../../db/repositories/import/copy.repository';
-import { loadStagingTable } from '../../db/repositories/import/staging.repository';
 import { createColumnsError } from './columnLookup';
 import type { ImportOptions, SampleRow } from './import.types';
 import { addIssue, createIssueLog, type IssueLog } from './issueLog';
@@ -10,7 +8,7 @@ import { quoteCell } from './recordParser';
 import type { SourceFile } from './sourceFile';
 import { AmbiguousValueError, InvalidValueError } from './values/valueErrors';
 
-export interface StagingResult extends IssueLog {
+export interface ConversionResult extends IssueLog {
   recordCount: number;
   sampleRows: SampleRow[];
   /** These rows are faulty rather than missing, so `replace` leaves them alone. */
@@ -21,14 +19,13 @@ export interface StagingResult extends IssueLog {
 const SAMPLE_ROW_COUNT = 5;
 const PROGRESS_INTERVAL_ROWS = 25_000;
 
-/** Streams the file's valid records into the staging table. */
-export async function stageFile(
-  transaction: CatalogueTransaction,
+/** Turns the file's valid records into rows. `result` is complete once `batches` is exhausted. */
+export function convertFile(
   { table, mapping, parseRecord }: SourceFile,
   plan: ImportPlan,
   { replace, onProgress }: ImportOptions,
-): Promise<StagingResult> {
-  const result: StagingResult = {
+): { batches: AsyncIterable<CopyRow[]>; result: ConversionResult } {
+  const result: ConversionResult = {
     ...createIssueLog(),
     recordCount: 0,
     sampleRows: [],
@@ -80,6 +77,5 @@ export async function stageFile(
     }
   }
 
-  await loadStagingTable(transaction, plan.target, convertBatches());
-  return result;
+  return { batches: convertBatches(), result };
 }
