@@ -40,6 +40,11 @@ test('the later of two close pins becomes a dot', () => {
   expect(listKinds([createPin(0, 0), createPin(0, 0.01)], 1000)).toEqual(['price', 'dot']);
 });
 
+test('a pin beside the user keeps its price', () => {
+  const user = { ...createPin(0, 0), kind: 'user', label: '' };
+  expect(listKinds([user, createPin(0, 0.01)], 1000)).toEqual(['user', 'price']);
+});
+
 test('a dot regains its price on zooming in', () => {
   expect(listKinds([createPin(0, 0), createPin(0, 0.01)], 10_000)).toEqual(['price', 'price']);
 });

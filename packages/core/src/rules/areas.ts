@@ -1,6 +1,6 @@
 import { MAX_PINS } from '../constants';
 import type { BBox, Position } from '../schemas';
-import { createBBoxAround } from './geometry';
+import { clampNumber, createBBoxAround } from './geometry';
 
 export type CountHotels = (bbox: BBox) => number;
 
@@ -32,10 +32,11 @@ export function fitAreaAround(
   return createBBoxAround(centre, low, aspect);
 }
 
-/** The box that opens at a position: a neighbourhood in a city, and up to 25 km around a village. */
+/** The box that opens at a position. It widens until it holds 20 hotels, or all those within 25 km. */
 export function chooseAreaAround(countHotels: CountHotels, centre: Position, aspect = 1): BBox {
-  const radiusMetres = OPENING_RADII_METRES.find(
-    radius => countHotels(createBBoxAround(centre, radius, aspect)) >= MIN_OPENING_HOTELS,
-  );
+  const countWithin = (radius: number): number =>
+    countHotels(createBBoxAround(centre, radius, aspect));
+  const targetCount = clampNumber(countWithin(MAX_OPENING_RADIUS_METRES), 1, MIN_OPENING_HOTELS);
+  const radiusMetres = OPENING_RADII_METRES.find(radius => countWithin(radius) >= targetCount);
   return fitAreaAround(countHotels, centre, radiusMetres ?? MAX_OPENING_RADIUS_METRES, aspect);
 }

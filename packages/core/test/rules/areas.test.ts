@@ -29,6 +29,10 @@ test('501 hotels at the centre stop the narrowing at 25 m', () => {
   expect(fitAreaAround(() => 501, CENTRE, 10_000)).toEqual(createBBoxAround(CENTRE, 25));
 });
 
+test('a village with no other hotels around it opens at 1.5 km', () => {
+  expect(chooseAreaAround(() => 3, CENTRE)).toEqual(createBBoxAround(CENTRE, 1_500));
+});
+
 test.each([
   ['a town opens at 1.5 km', 10, 1_500],
   ['a village widens until it shows 20 hotels', 0.2, 6_000],

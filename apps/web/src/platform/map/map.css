@@ -70,7 +70,8 @@ div.marker {
   border-width: 3px;
 }
 
-.marker-user {
+.marker.marker-user {
+  z-index: 1;
   box-shadow: 0 0 0 8px color-mix(in srgb, var(--fill) 22%, transparent);
 }
 
