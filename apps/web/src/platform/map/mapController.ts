@@ -2,12 +2,11 @@ import type { LngLat } from '@nightpin/core';
 import type { MapCamera, MapViewProps } from '@nightpin/shared';
 import type { ColorScheme, ThemeColors } from '@nightpin/shared/constants/theme.constants';
 import Collection from 'ol/Collection';
-import Attribution from 'ol/control/Attribution';
-import Zoom, { type Options as ZoomOptions } from 'ol/control/Zoom';
-import { defaults as createDefaultInteractions } from 'ol/interaction/defaults';
+import type { Options as ZoomOptions } from 'ol/control/Zoom';
 import LayerGroup from 'ol/layer/Group';
 import OlMap from 'ol/Map';
 import View from 'ol/View';
+import { createMapInputs } from './mapInputs';
 import { fitCamera, getViewport } from './mapViewport';
 import { createMarkerLayer, findMarkerId, type MarkerLayer } from './markerLayer';
 
@@ -56,16 +55,14 @@ export function createMapController(
     target,
     view,
     layers: [baseLayers, routeLayers, markerLayer.layer],
-    controls: [new Zoom(zoomLabels), new Attribution({ collapsible: false })],
-    interactions: createDefaultInteractions({
-      onFocusOnly: false,
-      altShiftDragRotate: false,
-      pinchRotate: false,
-    }),
+    ...createMapInputs(zoomLabels),
   });
+  const describeView = (): string => `${view.getCenter()}/${view.getResolution()}`;
+  let reportedView = describeView();
   let pendingCamera: MapCamera | null = null;
 
   function reportViewport(): void {
+    reportedView = describeView();
     const viewport = getViewport(map);
     if (viewport) getCallbacks().onViewportChange?.(viewport);
   }
@@ -80,9 +77,9 @@ export function createMapController(
 
   map.on('change:size', () => queueMicrotask(applyPendingCamera));
   map.on('moveend', reportViewport);
-  // The camera jumps, so every gesture and every animation is the user's.
+  // A new camera is reported at once and a resize keeps the view, so any other change is the user's.
   map.on('movestart', () => {
-    if (view.getInteracting() || view.getAnimating()) getCallbacks().onUserMove?.();
+    if (describeView() !== reportedView) getCallbacks().onUserMove?.();
   });
   listenForPresses(map, getCallbacks);
 
