@@ -1,11 +1,6 @@
-import {
-  clampNumber,
-  getLongitudeSpan,
-  normalizeBBox,
-  wrapLongitude,
-  type BBox,
-} from '@nightpin/core';
+import { getLongitudeSpan, normalizeBBox, wrapLongitude, type BBox } from '@nightpin/core';
 import type { MapCamera, MapInsets } from '@nightpin/shared/platform/map.types';
+import { projectLatitude, unprojectLatitude } from '@nightpin/shared/utils/mercator.utils';
 import { Platform } from 'react-native';
 import type { Region } from 'react-native-maps';
 
@@ -14,25 +9,12 @@ export interface MapSize {
   height: number;
 }
 
-const MAX_LATITUDE = 85;
 /** Google Maps wraps both edges of a 360° span onto the same meridian. */
 const MAX_LONGITUDE_DELTA = 359;
 /** Street level; it gives a box without extent a finite zoom. */
 const MIN_DEGREES_PER_POINT = 0.000_005;
 /** The share of the map that a box keeps when the insets exceed the map's size. */
 const MIN_VISIBLE_FRACTION = 0.25;
-const RADIANS_PER_DEGREE = Math.PI / 180;
-
-/** The Web Mercator ordinate, scaled like degrees of longitude. */
-function projectLatitude(latitude: number): number {
-  const radians = clampNumber(latitude, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE;
-  return Math.asinh(Math.tan(radians)) / RADIANS_PER_DEGREE;
-}
-
-function unprojectLatitude(y: number): number {
-  const latitude = Math.atan(Math.sinh(y * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
-  return clampNumber(latitude, -MAX_LATITUDE, MAX_LATITUDE);
-}
 
 /** Android lifts the Google logo by padding the map, and its regions then exclude that padding. */
 export function getBottomPadding(insets: MapInsets, { height }: MapSize): number {

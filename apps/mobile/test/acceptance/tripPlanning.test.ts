@@ -1,0 +1,104 @@
+import { expect, test } from '@jest/globals';
+import { buildDeal, buildReview } from '@nightpin/dev/fake/factories';
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { denyLocation } from '../support/deviceLocation';
+import { launchApp, PUBLIC_URL, quitApp } from '../support/launchApp';
+import { listMarkerIds, startMap } from '../support/nativeMap';
+import { nativeModules } from '../support/nativeModules';
+import { createTestBackend, HOTEL_LINK } from '../support/testBackend';
+import { openHotel, openTab, pressButton } from '../support/userActions';
+
+test("check 4: a guest's favourite is in Favourites after a restart", async () => {
+  const backend = createTestBackend();
+  await launchApp(backend.createApi(), { link: HOTEL_LINK });
+
+  await pressButton('Save Le Marais to favourites');
+  await quitApp();
+  await launchApp(backend.createApi());
+  await openTab('Favourites');
+
+  expect(screen.getByTestId('hotel-row')).toHaveTextContent(/Le Marais/);
+});
+
+test('saving a favourite gives a haptic tap', async () => {
+  await launchApp(createTestBackend().createApi(), { link: HOTEL_LINK });
+
+  await pressButton('Save Le Marais to favourites');
+
+  expect(nativeModules.RNHapticFeedback.trigger).toHaveBeenCalledTimes(1);
+});
+
+test('check 7: walking directions show a route line, a duration and a distance', async () => {
+  await launchApp(createTestBackend().createApi(), { link: HOTEL_LINK });
+
+  await pressButton('Directions');
+  await pressButton('Walking');
+  await startMap();
+
+  expect(screen.getByRole('button', { name: 'Walking' })).toBeSelected();
+  expect(screen.getByTestId('route-line').props.coordinates.length).toBeGreaterThan(1);
+  expect(screen.getByTestId('route-summary')).toHaveTextContent(/^\d+ min[\d.,]+ (m|km|ft|mi)$/);
+});
+
+test('a routing failure offers the system maps app', async () => {
+  const backend = createTestBackend();
+  backend.setModes({
+    error: { code: 'unavailable', message: 'No route.', callNames: ['getRoute'] },
+  });
+  await launchApp(backend.createApi(), { link: HOTEL_LINK });
+
+  await pressButton('Directions');
+  await pressButton('Open in maps app');
+
+  expect(screen.getByText('Directions unavailable')).toBeOnTheScreen();
+  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('daddr=48.853,2.3522'));
+});
+
+test('check 8: an offline start shows the saved results and disables Write review', async () => {
+  const backend = createTestBackend();
+  await launchApp(backend.createApi());
+  await openHotel('Le Marais');
+  await quitApp();
+
+  backend.setModes({ isOffline: true });
+  await launchApp(backend.createApi());
+  await startMap();
+
+  expect(screen.getByText('Offline — showing saved results')).toBeOnTheScreen();
+  expect(listMarkerIds()).toEqual(expect.arrayContaining(['1', '2', '3', '4', '5']));
+  await openHotel('Le Marais');
+  expect(screen.getByRole('button', { name: 'Write review' })).toBeDisabled();
+});
+
+test('check 9: with location denied, Deals shows a city picker', async () => {
+  denyLocation();
+  await launchApp(createTestBackend({ deals: [buildDeal({ id: '1' })] }).createApi());
+
+  await openTab('Deals');
+
+  expect(screen.getByText('Pick a city')).toBeOnTheScreen();
+  expect(screen.queryByTestId('deal-card')).toBeNull();
+});
+
+test('check 12: a deal that has ended is not listed', async () => {
+  const endedDeal = buildDeal({ id: '1', hotelId: '1', endsAt: new Date(Date.now() - 1) });
+  const currentDeal = buildDeal({ id: '2', hotelId: '4' });
+  await launchApp(createTestBackend({ deals: [endedDeal, currentDeal] }).createApi());
+
+  await openTab('Deals');
+
+  expect(screen.getAllByTestId('deal-card')).toHaveLength(1);
+  expect(screen.getByTestId('deal-card')).toHaveTextContent(/Villa Seine/);
+});
+
+test('a hotel opened by a universal link shares its name, its rating and that link', async () => {
+  const link = `${PUBLIC_URL}/hotel/1`;
+  await launchApp(createTestBackend({ items: [buildReview({ id: '1' })] }).createApi(), { link });
+
+  await pressButton('Share');
+
+  expect(nativeModules.RNShare.open).toHaveBeenCalledWith(
+    expect.objectContaining({ message: expect.stringMatching(/Le Marais.*4\.0/), urls: [link] }),
+  );
+});
