@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { type ReactNode, type Ref, useState } from 'react';
 import { Freeze } from 'react-freeze';
 import { Platform } from 'react-native';
+import { useEnvironment } from '../contexts/EnvironmentContext';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { Column } from './Column';
 import { Divider } from './Divider';
@@ -18,6 +19,7 @@ export interface RowListProps<Item> extends Omit<FlashListProps<Item>, 'onRefres
 /** A recycling list of divided rows, with pull to refresh, that ends above the tab bar. */
 export function RowList<Item>({ onRefresh, ...listProps }: RowListProps<Item>): ReactNode {
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const { ListCell } = useEnvironment().platform;
   const paddingBottom = useBottomInset();
   const isFocused = useIsFocused();
 
@@ -32,6 +34,7 @@ export function RowList<Item>({ onRefresh, ...listProps }: RowListProps<Item>): 
       {/* In a browser the rows of a covered screen measure 0, and FlashList would mount them all. */}
       <Freeze freeze={Platform.OS === 'web' && !isFocused}>
         <FlashList
+          CellRendererComponent={ListCell}
           ItemSeparatorComponent={Divider}
           contentContainerStyle={{ paddingBottom }}
           maintainVisibleContentPosition={FREE_SCROLL_POSITION}

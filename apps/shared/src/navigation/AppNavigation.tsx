@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { addListener } from '@reduxjs/toolkit';
 import { memo, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FocusScope } from '../components/FocusScope';
 import { useEnvironment } from '../contexts/EnvironmentContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { useAppDispatch } from '../store/hooks';
@@ -24,6 +25,7 @@ export const AppNavigation = memo(function AppNavigation({
   const theme = useTheme();
   const navigation = useNavigationContainerRef();
   const [currentTabName, setCurrentTabName] = useState('Explore');
+  const [currentRouteKey, setCurrentRouteKey] = useState<string>();
   const linking = useMemo(() => createLinking(publicUrl), [publicUrl]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
@@ -35,7 +37,8 @@ export const AppNavigation = memo(function AppNavigation({
     [dispatch, navigation],
   );
 
-  function updateCurrentTab(): void {
+  function updateCurrentRoute(): void {
+    setCurrentRouteKey(navigation.getCurrentRoute()?.key);
     const tabs = navigation.getRootState()?.routes[0]?.state;
     setCurrentTabName(tabs?.routes[tabs.index ?? 0]?.name ?? 'Explore');
   }
@@ -50,11 +53,13 @@ export const AppNavigation = memo(function AppNavigation({
         formatter: options =>
           options?.title ? t('app.pageTitle', { title: options.title }) : t('app.name'),
       }}
-      onReady={updateCurrentTab}
-      onStateChange={updateCurrentTab}
+      onReady={updateCurrentRoute}
+      onStateChange={updateCurrentRoute}
     >
       <AppFrame currentTabName={currentTabName}>
-        <RootNavigator />
+        <FocusScope contentKey={currentRouteKey}>
+          <RootNavigator />
+        </FocusScope>
       </AppFrame>
     </NavigationContainer>
   );

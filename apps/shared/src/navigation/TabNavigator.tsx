@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
 import { useMapFrame } from '../hooks/useMapFrame';
 import { AccountScreen } from '../screens/Account/AccountScreen';
@@ -57,6 +58,8 @@ export function TabNavigator(): ReactNode {
 
   return (
     <Tab.Navigator
+      // A browser's Back retraces the tabs; Android's returns to the first one.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
       tabBar={props => !isWide && <TabBar {...props} />}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{ headerShown: false }}

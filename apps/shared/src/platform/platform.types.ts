@@ -1,5 +1,6 @@
 import type { Position, TravelMode } from '@nightpin/core';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode, RefObject } from 'react';
+import type { View, ViewProps } from 'react-native';
 import type { ThemePreference } from '../constants/theme.constants';
 import type { UploadFile } from '../services/api.types';
 import type { MapViewProps } from './map.types';
@@ -58,9 +59,25 @@ export interface CrashReporter {
   reportError: (error: unknown) => void;
 }
 
+export interface FocusScopeProps {
+  /** Identifies the current content, such as a screen or a dialog's step. */
+  contentKey?: string;
+  /** Handlers by `KeyboardEvent.key`, which apply while the focus is inside. */
+  shortcuts?: Record<string, () => void>;
+  children: ReactNode;
+}
+
+export interface ListCellProps extends ViewProps {
+  ref: RefObject<View | null>;
+  index: number;
+}
+
 /** Everything that differs between the phone and the browser. Each entry point hands in its own. */
 export interface Platform {
   MapView: ComponentType<MapViewProps>;
+  /** These two serve a browser's keyboard. A phone's system manages the focus and its order. */
+  FocusScope?: ComponentType<FocusScopeProps>;
+  ListCell?: ComponentType<ListCellProps>;
   location: LocationProvider;
   photoPicker: PhotoPicker;
   tokenStorage: TokenStorage;

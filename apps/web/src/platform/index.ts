@@ -1,5 +1,7 @@
 import type { Platform } from '@nightpin/shared';
 import { crashReporter } from './crashReporter';
+import { FocusScope } from './FocusScope';
+import { ListCell } from './ListCell';
 import { location } from './location';
 import { MapView } from './map/MapView';
 import { photoPicker } from './photoPicker';
@@ -11,6 +13,8 @@ const HAPTIC_TAP_MS = 10;
 
 export const webPlatform: Platform = {
   MapView,
+  FocusScope,
+  ListCell,
   location,
   photoPicker,
   tokenStorage,

@@ -24,3 +24,8 @@ html {
   outline: 2px solid light-dark(#0062cc, #52a8ff);
   outline-offset: -2px;
 }
+
+/* A title takes the focus when its screen opens, but it is not a control. */
+:is(h1, h2):focus-visible {
+  outline: none;
+}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../constants/layout.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { AppText } from '../AppText';
+import { FocusScope } from '../FocusScope';
 
 interface DialogProps {
   title: string;
@@ -41,12 +42,14 @@ export function Dialog({
             { marginTop: insets.top + SPACING.lg, marginBottom: insets.bottom + SPACING.lg },
           ]}
         >
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <AppText variant="section" headingLevel={2}>
-              {title}
-            </AppText>
-            {children}
-          </ScrollView>
+          <FocusScope contentKey={title}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <AppText variant="section" headingLevel={2}>
+                {title}
+              </AppText>
+              {children}
+            </ScrollView>
+          </FocusScope>
         </View>
         {closesOnBackdrop && (
           <Pressable

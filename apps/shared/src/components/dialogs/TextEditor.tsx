@@ -40,6 +40,7 @@ export function TextEditor({
         countsAs={field}
         value={text}
         onChangeText={setText}
+        onSubmitEditing={saveText}
         error={lengthError}
       />
       <DialogActions

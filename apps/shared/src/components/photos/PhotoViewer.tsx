@@ -8,6 +8,7 @@ import { SPACING } from '../../constants/layout.constants';
 import { THEMES } from '../../constants/theme.constants';
 import { ThemeContext } from '../../contexts/ThemeContext';
 import { AppText } from '../AppText';
+import { FocusScope } from '../FocusScope';
 import { IconButton } from '../IconButton';
 import { RemoteImage } from '../RemoteImage';
 import { Row } from '../Row';
@@ -33,6 +34,14 @@ export default function PhotoViewer({
   const [index, setIndex] = useState(initialIndex);
   const caption = photos[index]?.caption;
 
+  function showPhoto(nextIndex: number): void {
+    gallery.current?.setIndex((nextIndex + photos.length) % photos.length);
+  }
+  const shortcuts = {
+    ArrowLeft: () => showPhoto(index - 1),
+    ArrowRight: () => showPhoto(index + 1),
+  };
+
   return (
     <Modal
       statusBarTranslucent
@@ -42,45 +51,43 @@ export default function PhotoViewer({
     >
       <ThemeContext value={THEMES.dark}>
         <StatusBar barStyle="light-content" />
-        <GestureHandlerRootView style={styles.viewer}>
-          <Row spreads style={[styles.header, { top: insets.top }]}>
-            <AppText variant="label" role="status">
-              {t('photo.position', { position: index + 1, total: photos.length })}
-            </AppText>
-            <IconButton
-              floats
-              icon="close"
-              color="text"
-              label={t('common.close')}
-              onPress={onClose}
-            />
-          </Row>
-          <Gallery
-            ref={gallery}
-            data={photos}
-            initialIndex={initialIndex}
-            keyExtractor={photo => photo.mediaPath}
-            onIndexChange={setIndex}
-            renderItem={photo => (
-              <RemoteImage
-                {...photo}
-                displayWidth={width}
-                contentFit="contain"
-                style={{ width, height }}
+        <FocusScope shortcuts={shortcuts}>
+          <GestureHandlerRootView style={styles.viewer}>
+            <Row spreads style={[styles.header, { top: insets.top }]}>
+              <AppText variant="label" role="status">
+                {t('photo.position', { position: index + 1, total: photos.length })}
+              </AppText>
+              <IconButton
+                floats
+                icon="close"
+                color="text"
+                label={t('common.close')}
+                onPress={onClose}
               />
+            </Row>
+            <Gallery
+              ref={gallery}
+              data={photos}
+              initialIndex={initialIndex}
+              keyExtractor={photo => photo.mediaPath}
+              onIndexChange={setIndex}
+              renderItem={photo => (
+                <RemoteImage
+                  {...photo}
+                  displayWidth={width}
+                  contentFit="contain"
+                  style={{ width, height }}
+                />
+              )}
+            />
+            <PagerArrows index={index} count={photos.length} onSelect={showPhoto} />
+            {caption !== undefined && (
+              <View style={[styles.caption, { paddingBottom: insets.bottom + SPACING.lg }]}>
+                <AppText>{caption}</AppText>
+              </View>
             )}
-          />
-          <PagerArrows
-            index={index}
-            count={photos.length}
-            onSelect={nextIndex => gallery.current?.setIndex(nextIndex)}
-          />
-          {caption !== undefined && (
-            <View style={[styles.caption, { paddingBottom: insets.bottom + SPACING.lg }]}>
-              <AppText>{caption}</AppText>
-            </View>
-          )}
-        </GestureHandlerRootView>
+          </GestureHandlerRootView>
+        </FocusScope>
       </ThemeContext>
     </Modal>
   );

@@ -37,7 +37,9 @@ export default function SwipeToRemove({
       )}
     >
       {/* A mouse swipe ends in a click, which must not open the hotel. */}
-      <View style={[styles.row, isSwiping && styles.ignoresPresses]}>{children}</View>
+      <View testID="swipeable-row" style={[styles.row, isSwiping && styles.ignoresPresses]}>
+        {children}
+      </View>
     </ReanimatedSwipeable>
   );
 }

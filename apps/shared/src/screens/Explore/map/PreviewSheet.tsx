@@ -5,6 +5,7 @@ import BottomSheet, {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { FocusScope } from '../../../components/FocusScope';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../../constants/layout.constants';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
 
@@ -43,16 +44,18 @@ export default function PreviewSheet({
         style={styles.sheet}
       >
         <BottomSheetView testID="hotel-preview">
-          <Pressable
-            role="button"
-            aria-label={t('explore.closePreview')}
-            hitSlop={HANDLE_HIT_SLOP}
-            onPress={onClose}
-            style={styles.handle}
-          >
-            <View style={styles.handleBar} />
-          </Pressable>
-          {children}
+          <FocusScope shortcuts={{ Escape: onClose }}>
+            <Pressable
+              role="button"
+              aria-label={t('explore.closePreview')}
+              hitSlop={HANDLE_HIT_SLOP}
+              onPress={onClose}
+              style={styles.handle}
+            >
+              <View style={styles.handleBar} />
+            </Pressable>
+            {children}
+          </FocusScope>
         </BottomSheetView>
       </BottomSheet>
     </View>
