@@ -1,0 +1,97 @@
+import { createImage, SMALL_JPEG } from '@nightpin/api/test/support/contentFactories';
+import { MAX_PHOTO_BYTES } from '@nightpin/core';
+import { chooseFile, HOTEL_PATH } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { getButton, getField, getText } from '../support/locators';
+import { interceptNextRequest, recordRequests } from '../support/network';
+
+const ADD_PHOTO_PATH = `/add-photo${HOTEL_PATH}`;
+
+async function listOwnPhotos(member) {
+  return (await member.call('GET', '/me/content')).items.map(item => item.photo);
+}
+
+test('a photo is turned upright and resized before upload, then joins the gallery', async ({
+  page,
+  member,
+}) => {
+  const sidewaysPhoto = await createImage(3000, 1500)
+    .withMetadata({ orientation: 6 })
+    .jpeg()
+    .toBuffer();
+  await page.goto(HOTEL_PATH);
+  await getButton(page, 'Add photo').tap();
+
+  await chooseFile(page, 'Library', sidewaysPhoto);
+  await expect(page.getByAltText('The photo that you chose')).toHaveJSProperty(
+    'naturalHeight',
+    2048,
+  );
+  await getField(page, 'Caption (optional)').fill('The courtyard');
+  await getButton(page, 'Upload photo').tap();
+
+  await expect(getButton(page, 'The courtyard · Photo by Mia')).toBeInViewport();
+  expect(await listOwnPhotos(member)).toMatchObject([{ width: 1024, height: 2048 }]);
+});
+
+test('cancelling an upload that has reached the server, then retrying, adds no duplicate', async ({
+  page,
+  context,
+  member,
+}) => {
+  const uploads = recordRequests(page, '/photos');
+  // Playwright cannot replay a file upload, so the DevTools protocol holds back the reply.
+  const session = await context.newCDPSession(page);
+  await session.send('Fetch.enable', {
+    patterns: [{ urlPattern: '*/photos', requestStage: 'Response' }],
+  });
+  await page.goto(ADD_PHOTO_PATH);
+  await chooseFile(page, 'Library', SMALL_JPEG);
+  await getButton(page, 'Upload photo').tap();
+  await expect(page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
+  await expect.poll(() => listOwnPhotos(member)).toHaveLength(1);
+
+  await getButton(page, 'Cancel').tap();
+  await expect(getButton(page, 'Upload photo')).toBeVisible();
+  await session.send('Fetch.disable');
+  await getButton(page, 'Upload photo').tap();
+
+  await expect(getText(page, 'Your photo is published')).toBeVisible();
+  expect(uploads).toHaveLength(2);
+  expect(await listOwnPhotos(member)).toHaveLength(1);
+});
+
+test('a failed upload keeps the photo and its caption for a retry', async ({
+  page,
+  member,
+  allowConsoleMessage,
+}) => {
+  allowConsoleMessage(/status of 500/);
+  const json = { code: 'internal', message: 'The photo could not be stored.' };
+  await interceptNextRequest(page, '/photos', route => route.fulfill({ status: 500, json }));
+  await page.goto(ADD_PHOTO_PATH);
+  await chooseFile(page, 'Camera', SMALL_JPEG);
+  await getField(page, 'Caption (optional)').fill('The lobby');
+
+  await getButton(page, 'Upload photo').tap();
+  await expect(page.getByRole('alert')).toHaveText(json.message);
+  await getButton(page, 'Try again').tap();
+
+  await expect.poll(() => listOwnPhotos(member)).toMatchObject([{ caption: 'The lobby' }]);
+});
+
+test('a wrong type, an oversized file and a file that is no image are each refused', async ({
+  page,
+}) => {
+  await page.goto(ADD_PHOTO_PATH);
+
+  for (const [buffer, mimeType, message] of [
+    [SMALL_JPEG, 'image/heic', 'JPEG or PNG'],
+    [Buffer.alloc(MAX_PHOTO_BYTES + 1), 'image/jpeg', 'over 10 MB'],
+    [Buffer.from('plain text'), 'image/jpeg', 'couldn’t be read'],
+  ]) {
+    await chooseFile(page, 'Library', buffer, mimeType);
+    await expect(page.getByRole('alert')).toContainText(message);
+    await expect(getButton(page, 'Upload photo')).toBeDisabled();
+  }
+});
