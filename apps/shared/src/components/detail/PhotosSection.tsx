@@ -71,6 +71,8 @@ export function PhotosSection({
   const gallery = onShowAll ? (
     <ScrollView
       horizontal
+      // A tile's dialog is a descendant, so this view would otherwise take the first tap on its buttons.
+      keyboardShouldPersistTaps="handled"
       style={styles.rail}
       contentContainerStyle={styles.railContent}
       showsHorizontalScrollIndicator={false}
