@@ -6,9 +6,22 @@ export type CountHotels = (bbox: BBox) => number;
 
 const MIN_RADIUS_METRES = 25;
 const RADIUS_TOLERANCE = 1.05;
+const MIN_OPENING_RADIUS_METRES = 400;
 const OPENING_RADII_METRES = [1_500, 3_000, 6_000, 12_000];
 const MAX_OPENING_RADIUS_METRES = 25_000;
-const MIN_OPENING_HOTELS = 20;
+const MIN_OPENING_HOTELS = 5;
+// Keeps the outermost pins clear of the controls at the edges of the map.
+const OPENING_MARGIN = 1.4;
+
+/** Narrows a range of radii to within 5% around the one at which `isTooLarge` turns true. */
+function bisectRadius(
+  [low, high]: [number, number],
+  isTooLarge: (radius: number) => boolean,
+): [low: number, high: number] {
+  if (high <= low * RADIUS_TOLERANCE) return [low, high];
+  const middle = Math.sqrt(low * high);
+  return bisectRadius(isTooLarge(middle) ? [low, middle] : [middle, high], isTooLarge);
+}
 
 /**
  * The largest box around `centre`, to within 5% and up to `maxRadiusMetres`, that holds at most
@@ -20,23 +33,30 @@ export function fitAreaAround(
   maxRadiusMetres: number,
   aspect = 1,
 ): BBox {
-  const isWithinLimit = (radius: number): boolean =>
-    countHotels(createBBoxAround(centre, radius, aspect)) <= MAX_PINS;
-  let high = maxRadiusMetres;
-  let low = isWithinLimit(high) ? high : Math.min(MIN_RADIUS_METRES, high);
-  while (high > low * RADIUS_TOLERANCE) {
-    const middle = Math.sqrt(low * high);
-    if (isWithinLimit(middle)) low = middle;
-    else high = middle;
-  }
-  return createBBoxAround(centre, low, aspect);
+  const createBox = (radius: number): BBox => createBBoxAround(centre, radius, aspect);
+  const isCrowded = (radius: number): boolean => countHotels(createBox(radius)) > MAX_PINS;
+  if (!isCrowded(maxRadiusMetres)) return createBox(maxRadiusMetres);
+  const [radiusMetres] = bisectRadius([MIN_RADIUS_METRES, maxRadiusMetres], isCrowded);
+  return createBox(radiusMetres);
 }
 
-/** The box that opens at a position. It widens until it holds 20 hotels, or all those within 25 km. */
+/**
+ * The box that opens at a position. It widens, up to 25 km, until it holds a few hotels, and then
+ * gives up the empty space around them.
+ */
 export function chooseAreaAround(countHotels: CountHotels, centre: Position, aspect = 1): BBox {
   const countWithin = (radius: number): number =>
     countHotels(createBBoxAround(centre, radius, aspect));
-  const targetCount = clampNumber(countWithin(MAX_OPENING_RADIUS_METRES), 1, MIN_OPENING_HOTELS);
-  const radiusMetres = OPENING_RADII_METRES.find(radius => countWithin(radius) >= targetCount);
-  return fitAreaAround(countHotels, centre, radiusMetres ?? MAX_OPENING_RADIUS_METRES, aspect);
+  const wideRadius =
+    OPENING_RADII_METRES.find(radius => countWithin(radius) >= MIN_OPENING_HOTELS) ??
+    MAX_OPENING_RADIUS_METRES;
+  const hotelCount = countWithin(wideRadius);
+  if (hotelCount === 0) return createBBoxAround(centre, wideRadius, aspect);
+
+  const [, tightRadius] = bisectRadius(
+    [MIN_OPENING_RADIUS_METRES / OPENING_MARGIN, wideRadius],
+    radius => countWithin(radius) === hotelCount,
+  );
+  const radiusMetres = Math.min(wideRadius, tightRadius * OPENING_MARGIN);
+  return fitAreaAround(countHotels, centre, radiusMetres, aspect);
 }
