@@ -35,8 +35,10 @@ export interface CatalogueReader {
   streamDeals: (date: string) => Batches<DealRow>;
 }
 
-// Parsing a batch blocks the event loop, so it has to be short next to a request.
-const BATCH_SIZE = 500;
+export interface ReadOptions {
+  batchSize: number;
+  signal?: AbortSignal;
+}
 
 const SELECT_HOTELS = `
   select ${HOTEL_ROW_COLUMNS}
@@ -65,12 +67,12 @@ const SELECT_DEALS = `
   where active and ends_at > $1::timestamp at time zone 'UTC'
   order by discount_pct desc, id`;
 
-function createReader(client: PoolClient, signal: AbortSignal | undefined): CatalogueReader {
+function createReader(client: PoolClient, { batchSize, signal }: ReadOptions): CatalogueReader {
   async function* fetchBatches(query: string, values: string[]): Batches<QueryResultRow> {
     await client.query(`declare catalogue_rows no scroll cursor for ${query}`, values);
     for (;;) {
       signal?.throwIfAborted();
-      const { rows } = await client.query(`fetch ${BATCH_SIZE} from catalogue_rows`);
+      const { rows } = await client.query(`fetch ${batchSize} from catalogue_rows`);
       if (rows.length === 0) break;
       yield rows;
     }
@@ -102,13 +104,13 @@ function createReader(client: PoolClient, signal: AbortSignal | undefined): Cata
 /** Runs `read` on one consistent view of the database, even while an import commits. */
 export async function readCatalogue<Result>(
   pool: Pool,
-  signal: AbortSignal | undefined,
+  options: ReadOptions,
   read: (reader: CatalogueReader) => Promise<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
   try {
     await client.query('begin isolation level repeatable read read only');
-    return await read(createReader(client, signal));
+    return await read(createReader(client, options));
   } finally {
     // Closing the connection ends the transaction, whatever state it is in.
     client.release(true);

@@ -3,7 +3,10 @@ import {
   listRatingChanges,
   readCatalogueState,
 } from '../../../db/repositories/catalogue/catalogueChange.repository';
-import { readCatalogue } from '../../../db/repositories/catalogue/catalogueReader.repository';
+import {
+  readCatalogue,
+  type ReadOptions,
+} from '../../../db/repositories/catalogue/catalogueReader.repository';
 import type { Dependencies } from '../../../dependencies';
 import { getRateDate } from '../rateDate';
 import { countRows } from './boxQuery';
@@ -11,6 +14,9 @@ import { startPolling } from './polling';
 import { applyRatingChanges, type CatalogueSnapshot, loadSnapshot } from './snapshot';
 
 const REFRESH_INTERVAL_MS = 1_000;
+const STARTUP_BATCH_SIZE = 1_000;
+// Requests wait while a batch is parsed and indexed.
+const RELOAD_BATCH_SIZE = 200;
 
 /** This process's read cache of the catalogue. */
 export interface HotelIndex {
@@ -32,13 +38,13 @@ export async function createHotelIndex({
   logger,
   cataloguePhotoFetcher,
 }: Pick<Dependencies, 'pool' | 'clock' | 'logger' | 'cataloguePhotoFetcher'>): Promise<HotelIndex> {
-  function loadCurrentSnapshot(signal?: AbortSignal): Promise<CatalogueSnapshot> {
-    return readCatalogue(pool, signal, reader =>
+  function loadCurrentSnapshot(options: ReadOptions): Promise<CatalogueSnapshot> {
+    return readCatalogue(pool, options, reader =>
       loadSnapshot(reader, getRateDate(clock.getNow()), cataloguePhotoFetcher),
     );
   }
 
-  let snapshot = await loadCurrentSnapshot();
+  let snapshot = await loadCurrentSnapshot({ batchSize: STARTUP_BATCH_SIZE });
 
   async function applyChanges(signal: AbortSignal): Promise<void> {
     const state = await readCatalogueState(pool);
@@ -49,7 +55,7 @@ export async function createHotelIndex({
       snapshot.state = state;
     } else {
       logger.info('reloading the catalogue');
-      snapshot = await loadCurrentSnapshot(signal);
+      snapshot = await loadCurrentSnapshot({ batchSize: RELOAD_BATCH_SIZE, signal });
       const { version } = snapshot.state;
       logger.info({ version, hotelCount: snapshot.table.rowCount }, 'catalogue reloaded');
     }
