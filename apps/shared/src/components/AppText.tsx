@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../constants/theme.constants';
 import { MAX_TEXT_SCALE, TEXT_STYLES, type TextVariant } from '../constants/typography.constants';
-import { useTheme } from '../contexts/ThemeContext';
+import { createThemedStyles } from '../contexts/ThemeContext';
+import { mapValues } from '../utils/mapValues';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -17,14 +18,17 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactNode {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[TEXT_STYLES[variant], { color: colors[color] }, style]}
+      style={[TEXT_STYLES[variant], colorStyles[color], style]}
       {...textProps}
     />
   );
 }
+
+// In a browser, an inline style would be compiled again on every render.
+const useColorStyles = createThemedStyles(colors => mapValues(colors, color => ({ color })));

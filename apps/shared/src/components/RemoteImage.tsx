@@ -1,4 +1,4 @@
-import { IMAGE_WIDTHS, MAX_PHOTO_EDGE_PX } from '@nightpin/core';
+import { IMAGE_WIDTHS, type ImageWidth, MAX_PHOTO_EDGE_PX } from '@nightpin/core';
 import { Image, type ImageContentFit } from 'expo-image';
 import { type ReactNode, useMemo } from 'react';
 import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
@@ -9,6 +9,9 @@ import { Icon } from './Icon';
 
 // Photos gain nothing visible above twice the point density, and travellers pay for data.
 const MAX_PIXEL_RATIO = 2;
+
+/** By media path, the width at which the device last loaded a picture, and so has it cached. */
+const loadedWidths = new Map<string, ImageWidth>();
 
 interface RemoteImageProps {
   mediaPath: string | undefined;
@@ -29,28 +32,37 @@ export function RemoteImage({
   style,
   description = '',
   placeholderIcon,
-  contentFit,
+  contentFit = 'cover',
   isPrivate,
 }: RemoteImageProps): ReactNode {
   const styles = useStyles();
   const { api } = useEnvironment();
   const pixelWidth = displayWidth * Math.min(PixelRatio.get(), MAX_PIXEL_RATIO);
   const width = IMAGE_WIDTHS.find(candidate => candidate >= pixelWidth) ?? MAX_PHOTO_EDGE_PX;
-  const source = useMemo(
-    () => (mediaPath === undefined ? null : api.getImageSource(mediaPath, width, isPrivate)),
-    [api, mediaPath, width, isPrivate],
-  );
+  const imageProps = useMemo(() => {
+    if (mediaPath === undefined) return null;
+    const source = api.getImageSource(mediaPath, width, isPrivate);
+    const loadedWidth = loadedWidths.get(mediaPath) ?? width;
+    return {
+      source,
+      recyclingKey: source.uri,
+      // A row's small picture shows at once while the large one downloads.
+      placeholder:
+        loadedWidth < width ? api.getImageSource(mediaPath, loadedWidth, isPrivate) : null,
+      onLoad: () => loadedWidths.set(mediaPath, width),
+    };
+  }, [api, mediaPath, width, isPrivate]);
   return (
     <View style={[styles.frame, placeholderIcon && styles.placeholder, style]}>
       {placeholderIcon && (
         <Icon name={placeholderIcon} size={Math.min(48, displayWidth / 3)} color="accent" />
       )}
-      {source && (
+      {imageProps && (
         <Image
-          source={source}
-          recyclingKey={source.uri}
+          {...imageProps}
           accessibilityLabel={description}
           contentFit={contentFit}
+          placeholderContentFit={contentFit}
           style={StyleSheet.absoluteFill}
         />
       )}

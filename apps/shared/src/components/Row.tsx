@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACING } from '../constants/layout.constants';
+import { mapValues } from '../utils/mapValues';
 
 interface RowProps extends ViewProps {
   gap?: keyof typeof SPACING;
@@ -13,13 +14,7 @@ interface RowProps extends ViewProps {
 export function Row({ gap = 'sm', wraps, spreads, style, ...viewProps }: RowProps): ReactNode {
   return (
     <View
-      style={[
-        styles.row,
-        { columnGap: SPACING[gap] },
-        wraps && styles.wraps,
-        spreads && styles.spreads,
-        style,
-      ]}
+      style={[styles.row, gapStyles[gap], wraps && styles.wraps, spreads && styles.spreads, style]}
       {...viewProps}
     />
   );
@@ -30,3 +25,4 @@ const styles = StyleSheet.create({
   wraps: { flexWrap: 'wrap' },
   spreads: { justifyContent: 'space-between' },
 });
+const gapStyles = StyleSheet.create(mapValues(SPACING, columnGap => ({ columnGap })));

@@ -1,8 +1,13 @@
-import { STAR_LEVELS } from '@nightpin/core';
+import { clampNumber, STAR_LEVELS } from '@nightpin/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from './Icon';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { ICONS } from '../constants/icon.constants';
+import { useTheme } from '../contexts/ThemeContext';
+
+/** The side of the square in which each 576 by 512 Font Awesome star is centred. */
+const STAR_PITCH = 640;
 
 interface StarsProps {
   value: number;
@@ -11,6 +16,20 @@ interface StarsProps {
   size?: number;
 }
 
+const Star = memo(function Star({ index, fillRatio }: { index: number; fillRatio: number }) {
+  const { colors } = useTheme();
+  const filledIcon = fillRatio === 1 ? ICONS.star : ICONS.starHalf;
+  const [, , , , path] = (fillRatio === 0 ? ICONS.starOutline : filledIcon).icon;
+  return (
+    <Path
+      d={String(path)}
+      fill={fillRatio === 0 ? colors.muted : colors.star}
+      transform={`translate(${index * STAR_PITCH} 0)`}
+    />
+  );
+});
+
+/** One drawing for all stars, because each `Svg` is a native view in every row of a list. */
 export const Stars = memo(function Stars({ value, kind, size = 14 }: StarsProps) {
   const { t } = useTranslation();
   const label =
@@ -18,21 +37,21 @@ export const Stars = memo(function Stars({ value, kind, size = 14 }: StarsProps)
   const levels = STAR_LEVELS.filter(level => kind === 'rating' || level <= value);
   const nearestHalf = Math.round(value * 2) / 2;
   return (
-    <View accessible role="img" aria-label={label} style={styles.stars}>
-      {levels.map(level =>
-        nearestHalf <= level - 1 ? (
-          <Icon key={level} name="starOutline" size={size} color="muted" />
-        ) : (
-          <Icon
+    <View accessible role="img" aria-label={label}>
+      <Svg
+        width={size * levels.length}
+        height={size}
+        viewBox={`-32 -64 ${STAR_PITCH * levels.length} ${STAR_PITCH}`}
+        aria-hidden
+      >
+        {levels.map(level => (
+          <Star
             key={level}
-            name={nearestHalf < level ? 'starHalf' : 'star'}
-            size={size}
-            color="star"
+            index={level - 1}
+            fillRatio={clampNumber(nearestHalf - level + 1, 0, 1)}
           />
-        ),
-      )}
+        ))}
+      </Svg>
     </View>
   );
 });
-
-const styles = StyleSheet.create({ stars: { flexDirection: 'row' } });

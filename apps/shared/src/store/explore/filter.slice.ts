@@ -1,6 +1,7 @@
 import { DEFAULT_FILTER, type HotelFilter } from '@nightpin/core';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { StoredState } from '../../storage/storedState.schemas';
+import { toggleItem } from '../../utils/toggleItem';
 
 export type FilterState = StoredState['filter'];
 
@@ -12,6 +13,9 @@ export const filterSlice = createSlice({
   reducers: {
     filterChanged(state, action: PayloadAction<Partial<FilterState>>) {
       Object.assign(state, action.payload);
+    },
+    starLevelToggled(state, action: PayloadAction<number>) {
+      state.stars = toggleItem(state.stars, action.payload);
     },
   },
   selectors: {
@@ -28,5 +32,5 @@ export const filterSlice = createSlice({
   },
 });
 
-export const { filterChanged } = filterSlice.actions;
+export const { filterChanged, starLevelToggled } = filterSlice.actions;
 export const { selectSortOrder, selectHotelFilter } = filterSlice.selectors;
