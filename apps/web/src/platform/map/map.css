@@ -15,6 +15,13 @@
   contain: strict;
 }
 
+.map-markers > svg {
+  position: absolute;
+  z-index: 1;
+  width: 100%;
+  height: 100%;
+}
+
 .marker {
   position: absolute;
   top: 0;
@@ -51,8 +58,7 @@ div.marker {
 }
 
 .marker-dot {
-  z-index: 1;
-  box-shadow: none;
+  cursor: pointer;
 }
 
 .marker-cluster {
@@ -71,7 +77,7 @@ div.marker {
 }
 
 .marker.marker-user {
-  z-index: 1;
+  z-index: 0;
   box-shadow: 0 0 0 8px color-mix(in srgb, var(--fill) 22%, transparent);
 }
 

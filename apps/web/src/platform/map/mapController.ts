@@ -28,10 +28,14 @@ type MapCallbacks = Pick<
   'onViewportChange' | 'onUserMove' | 'onMarkerPress' | 'onBackgroundPress'
 >;
 
-function listenForPresses(map: OlMap, getCallbacks: () => MapCallbacks): void {
+function listenForPresses(
+  map: OlMap,
+  { findDotId }: MarkerLayer,
+  getCallbacks: () => MapCallbacks,
+): void {
   // OpenLayers reports a click only if the pointer did not drag.
-  map.on('click', ({ originalEvent }) => {
-    const markerId = findMarkerId(originalEvent.target);
+  map.on('click', ({ originalEvent, pixel }) => {
+    const markerId = findMarkerId(originalEvent.target) ?? findDotId(pixel);
     if (markerId === undefined) getCallbacks().onBackgroundPress?.();
     else getCallbacks().onMarkerPress?.(markerId);
   });
@@ -81,7 +85,7 @@ export function createMapController(
   map.on('movestart', () => {
     if (describeView() !== reportedView) getCallbacks().onUserMove?.();
   });
-  listenForPresses(map, getCallbacks);
+  listenForPresses(map, markerLayer, getCallbacks);
 
   return {
     setMarkers: markerLayer.setMarkers,

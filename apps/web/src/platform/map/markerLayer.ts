@@ -1,85 +1,83 @@
 import type { MapMarker } from '@nightpin/shared';
 import type { ThemeColors } from '@nightpin/shared/constants/theme.constants';
-import type { Coordinate } from 'ol/coordinate';
 import { getWidth } from 'ol/extent';
 import Layer from 'ol/layer/Layer';
 import type { FrameState } from 'ol/Map';
-import { fromLonLat } from 'ol/proj';
-import { shallowEqual } from 'react-redux';
-import { createMarkerElement, updateMarkerElement } from './markerElement';
+import type { Pixel } from 'ol/pixel';
+import { SVG_NAMESPACE } from './dotElement';
+import { createMarkerCache, type DrawnMarker } from './markerCache';
 
-interface DrawnMarker {
-  marker: MapMarker;
-  colors: ThemeColors;
-  element: HTMLElement;
-  coordinate: Coordinate;
-  /** The element's current CSS `translate`. */
-  offset: string;
-}
+const DOT_TOUCH_RADIUS = 16;
 
 export interface MarkerLayer {
   layer: Layer;
   setMarkers: (markers: MapMarker[], colors: ThemeColors) => void;
+  /** The nearest dot whose touch target contains `pixel`. */
+  findDotId: (pixel: Pixel) => string | undefined;
 }
 
 export function findMarkerId(target: EventTarget | null): string | undefined {
   return target instanceof Element
-    ? target.closest<HTMLElement>('.marker')?.dataset.markerId
+    ? target.closest<HTMLElement | SVGElement>('[data-marker-id]')?.dataset.markerId
     : undefined;
 }
 
-function getPixelOffset([x = 0, y = 0]: Coordinate, { viewState, size }: FrameState): string {
+function placeMarkers(drawnMarkers: DrawnMarker[], { viewState, size }: FrameState): void {
   const [centreX = 0, centreY = 0] = viewState.center;
   const [width = 0, height = 0] = size;
   const worldWidth = getWidth(viewState.projection.getExtent());
-  const nearestCopyX = x + worldWidth * Math.round((centreX - x) / worldWidth);
-  const left = Math.round(width / 2 + (nearestCopyX - centreX) / viewState.resolution);
-  const top = Math.round(height / 2 + (centreY - y) / viewState.resolution);
-  return `${left}px ${top}px`;
+  for (const drawn of drawnMarkers) {
+    const [mapX = 0, mapY = 0] = drawn.coordinate;
+    const nearestCopyX = mapX + worldWidth * Math.round((centreX - mapX) / worldWidth);
+    const x = Math.round(width / 2 + (nearestCopyX - centreX) / viewState.resolution);
+    const y = Math.round(height / 2 + (centreY - mapY) / viewState.resolution);
+    if (x === drawn.x && y === drawn.y) continue;
+    drawn.x = x;
+    drawn.y = y;
+    drawn.element.moveTo(x, y);
+  }
 }
 
 /** Markers are elements rather than canvas features, so that keyboards and screen readers reach them. */
 export function createMarkerLayer(): MarkerLayer {
   const container = document.createElement('div');
   container.className = 'map-markers';
-  let drawnMarkers = new Map<string, DrawnMarker>();
+  const dotContainer = container.appendChild(document.createElementNS(SVG_NAMESPACE, 'svg'));
+  dotContainer.role = 'none';
+  const cache = createMarkerCache();
+  let drawnMarkers: DrawnMarker[] = [];
+  let lastFrameState: FrameState | undefined;
 
   function renderFrame(frameState: FrameState): HTMLElement {
-    for (const drawn of drawnMarkers.values()) {
-      const offset = getPixelOffset(drawn.coordinate, frameState);
-      if (offset === drawn.offset) continue;
-      drawn.offset = offset;
-      drawn.element.style.translate = offset;
-      if (drawn.element.parentNode === null) container.append(drawn.element);
-    }
+    lastFrameState = frameState;
+    placeMarkers(drawnMarkers, frameState);
     return container;
   }
 
-  function drawMarker(marker: MapMarker, colors: ThemeColors): DrawnMarker {
-    const drawn = drawnMarkers.get(marker.id);
-    if (drawn?.colors === colors && shallowEqual(drawn.marker, marker)) return drawn;
-    // A changed marker keeps its element, and so the keyboard's focus.
-    const element = drawn?.element ?? createMarkerElement(marker);
-    updateMarkerElement(element, marker, colors);
-    return {
-      marker,
-      colors,
-      element,
-      coordinate: fromLonLat([marker.lng, marker.lat]),
-      offset: '',
-    };
+  function removeNode(node: Element): void {
+    if (node === document.activeElement) container.closest<HTMLElement>('.map')?.focus();
+    node.remove();
   }
 
-  const layer = new Layer({ render: renderFrame, zIndex: 20 });
   return {
-    layer,
+    layer: new Layer({ render: renderFrame, zIndex: 20 }),
     setMarkers(markers, colors) {
-      const nextMarkers = new Map(markers.map(marker => [marker.id, drawMarker(marker, colors)]));
-      for (const [id, drawn] of drawnMarkers) {
-        if (!nextMarkers.has(id)) drawn.element.remove();
+      const staleNodes = new Set(drawnMarkers.map(({ element }) => element.node));
+      drawnMarkers = cache.drawMarkers(markers, colors);
+      for (const { marker, element } of drawnMarkers) {
+        const isShown = staleNodes.delete(element.node);
+        if (!isShown) (marker.kind === 'dot' ? dotContainer : container).append(element.node);
       }
-      drawnMarkers = nextMarkers;
-      layer.changed();
+      staleNodes.forEach(removeNode);
+      // `layer.changed()` would make OpenLayers draw the streets and their labels again.
+      if (lastFrameState) placeMarkers(drawnMarkers, lastFrameState);
+    },
+    findDotId([pressX = 0, pressY = 0]) {
+      const getDistance = ({ x, y }: DrawnMarker): number => Math.hypot(x - pressX, y - pressY);
+      const [nearest] = drawnMarkers
+        .filter(drawn => drawn.marker.kind === 'dot' && getDistance(drawn) <= DOT_TOUCH_RADIUS)
+        .sort((first, second) => getDistance(first) - getDistance(second));
+      return nearest?.marker.id;
     },
   };
 }

@@ -1,0 +1,59 @@
+import { MAX_PINS } from '@nightpin/core';
+import type { MapMarker } from '@nightpin/shared';
+import type { ThemeColors } from '@nightpin/shared/constants/theme.constants';
+import type { Coordinate } from 'ol/coordinate';
+import { fromLonLat } from 'ol/proj';
+import { shallowEqual } from 'react-redux';
+import { createDotElement } from './dotElement';
+import { createMarkerElement, type MarkerElement } from './markerElement';
+
+/** Each pin of a search, as a price and as a dot. */
+const CACHE_SIZE = 2 * MAX_PINS;
+
+export interface DrawnMarker {
+  marker: MapMarker;
+  colors: ThemeColors;
+  element: MarkerElement;
+  coordinate: Coordinate;
+  /** The element's position in pixels; NaN until it is placed. */
+  x: number;
+  y: number;
+}
+
+interface MarkerCache {
+  drawMarkers: (markers: MapMarker[], colors: ThemeColors) => DrawnMarker[];
+}
+
+/** Keeps the elements of removed markers, because a filter hides and shows the same ones repeatedly. */
+export function createMarkerCache(): MarkerCache {
+  const cache = new Map<string, DrawnMarker>();
+
+  function drawMarker(marker: MapMarker, colors: ThemeColors): DrawnMarker {
+    const key = `${marker.kind}/${marker.id}`;
+    const cached = cache.get(key);
+    if (cached?.colors === colors && shallowEqual(cached.marker, marker)) return cached;
+
+    // A changed marker keeps its element, and so the keyboard's focus.
+    const element =
+      cached?.element ??
+      (marker.kind === 'dot' ? createDotElement(marker.id) : createMarkerElement(marker));
+    element.drawMarker(marker, colors);
+    const coordinate = fromLonLat([marker.lng, marker.lat]);
+    const drawn = { marker, colors, element, coordinate, x: NaN, y: NaN };
+    cache.set(key, drawn);
+    return drawn;
+  }
+
+  function evictRemovedMarkers(): void {
+    for (const [key, { element }] of cache) {
+      if (element.node.parentNode === null) cache.delete(key);
+    }
+  }
+
+  return {
+    drawMarkers(markers, colors) {
+      if (cache.size > CACHE_SIZE) evictRemovedMarkers();
+      return markers.map(marker => drawMarker(marker, colors));
+    },
+  };
+}
