@@ -1,6 +1,6 @@
 import { MAX_PINS } from '../constants';
 import type { BBox, Position } from '../schemas';
-import { clampNumber, createBBoxAround } from './geometry';
+import { createBBoxAround } from './geometry';
 
 export type CountHotels = (bbox: BBox) => number;
 
