@@ -2,6 +2,7 @@ import type { DisplayCurrency, HotelDetail } from '@nightpin/core';
 import { HotelDetailSchema } from '@nightpin/core/schemas';
 import { Type, type Static } from 'typebox';
 import { createSerialQueue } from '../utils/createSerialQueue';
+import { removePrivateContent } from './removePrivateContent';
 import { type KeyValueStorage, readStoredValue, writeStoredValue } from './versionedStorage';
 
 // Android's AsyncStorage holds 6 MB in all; the rest is for the stored slices.
@@ -29,17 +30,6 @@ export interface HotelCache {
     currency: DisplayCurrency,
     favouriteIds: ReadonlySet<string>,
   ) => Promise<void>;
-}
-
-/** The cache outlives a sign-out, so it holds only what a guest may see. */
-function removePrivateContent(hotel: HotelDetail): HotelDetail {
-  const isPublished = (item: { status: string }): boolean => item.status === 'published';
-  return {
-    ...hotel,
-    myReview: null,
-    reviews: { ...hotel.reviews, items: hotel.reviews.items.filter(isPublished) },
-    photos: { ...hotel.photos, items: hotel.photos.items.filter(isPublished) },
-  };
 }
 
 function selectEntriesToKeep(

@@ -7,6 +7,7 @@ import {
 } from '@reduxjs/toolkit';
 import { createHotelCache } from '../storage/hotelCache';
 import { persistState, readStoredState, storedSlicesReloaded } from '../storage/statePersistence';
+import { createTripCaches } from '../storage/tripCaches';
 import type { KeyValueStorage } from '../storage/versionedStorage';
 import { createSerialQueue } from '../utils/createSerialQueue';
 import { baseQueries } from './queries/baseQueries';
@@ -45,6 +46,7 @@ export async function createAppStore({
     api,
     platform,
     hotelCache: createHotelCache(storage),
+    tripCaches: createTripCaches(storage),
     enqueueFavouriteSync: createSerialQueue(),
   };
 

@@ -8,6 +8,7 @@ import type {
 import type { Platform } from '../platform/platform.types';
 import type { Api } from '../services/api.types';
 import type { HotelCache } from '../storage/hotelCache';
+import type { TripCaches } from '../storage/tripCaches';
 import type { SerialQueue } from '../utils/createSerialQueue';
 import type { sliceReducers } from './sliceReducers';
 
@@ -16,6 +17,7 @@ export interface StoreDependencies {
   api: Api;
   platform: Pick<Platform, 'location' | 'tokenStorage' | 'crashReporter' | 'subscribeToStorage'>;
   hotelCache: HotelCache;
+  tripCaches: TripCaches;
   enqueueFavouriteSync: SerialQueue;
 }
 

@@ -10,6 +10,8 @@ import type {
   Suggestion,
 } from '@nightpin/core';
 import type { Cursor, DealScope, RouteRequest, SuggestionRequest } from '../../services/api.types';
+import { loadDeals } from '../loadDeals';
+import { loadCity, loadPlace } from '../loadGuide';
 import { loadHotel, loadHotelsOrCached } from '../loadHotel';
 import type { AppDispatch, StoreDependencies } from '../store.types';
 import { baseQueries, CURSOR_PAGING } from './baseQueries';
@@ -55,11 +57,13 @@ export const {
       providesTags: ['Content'],
     }),
     getCity: build.query<CityGuide, RecordRequest>({
-      query: request => api => api.getCity(request.id, request.currency),
+      queryFn: ({ id, currency }, { dispatch }) =>
+        (dispatch as AppDispatch)(loadCity(id, currency)),
       providesTags: ['Content'],
     }),
     getPlace: build.query<PlaceDetail, RecordRequest>({
-      query: request => api => api.getPlace(request.id, request.currency),
+      queryFn: ({ id, currency }, { dispatch }) =>
+        (dispatch as AppDispatch)(loadPlace(id, currency)),
       providesTags: ['Content'],
     }),
     listDeals: build.infiniteQuery<
@@ -68,8 +72,8 @@ export const {
       Cursor
     >({
       infiniteQueryOptions: CURSOR_PAGING,
-      query: page => api =>
-        api.listDeals(page.queryArg.scope, page.queryArg.currency, page.pageParam),
+      queryFn: ({ queryArg: { scope, currency }, pageParam }, { dispatch }) =>
+        (dispatch as AppDispatch)(loadDeals(scope, currency, pageParam)),
       providesTags: ['Catalogue'],
     }),
     getRoute: build.query<Route, RouteRequest>({
