@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/layout.constants';
+import { scaleWithText } from '../constants/typography.constants';
 import type { PriceLabel } from '../utils/price.utils';
 import { Card } from './Card';
 import { Price } from './hotel/Price';
@@ -27,6 +28,7 @@ const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
     flexBasis: '40%',
+    minWidth: scaleWithText(128),
     justifyContent: 'space-between',
     gap: SPACING.sm,
     padding: SPACING.md,

@@ -18,6 +18,7 @@ import { faBriefcase } from '@fortawesome/free-solid-svg-icons/faBriefcase';
 import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { faChevronDown } from '@fortawesome/free-solid-svg-icons/faChevronDown';
 import { faChevronLeft } from '@fortawesome/free-solid-svg-icons/faChevronLeft';
 import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight';
 import { faChildren } from '@fortawesome/free-solid-svg-icons/faChildren';
@@ -104,6 +105,7 @@ export const ICONS = {
   directions: faDiamondTurnRight,
   driving: faCar,
   edit: faPen,
+  expand: faChevronDown,
   external: faArrowUpRightFromSquare,
   family: faChildren,
   ferry: faFerry,

@@ -14,5 +14,7 @@ export const MIN_TOUCH_SIZE = 44;
 /** From this window width, screens stand in a pane beside the map. */
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
 export const PANE_WIDTH = 420;
+/** The filter card and the preview that covers it. */
+export const MAP_CARD_MAX_WIDTH = 456;
 export const TOP_BAR_HEIGHT = 52;
 export const TAB_BAR_HEIGHT = 56;

@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, type TextStyle } from 'react-native';
 
 const isWeb = Platform.OS === 'web';
 
@@ -31,6 +31,13 @@ function createTextStyle(
 }
 
 export const MAX_TEXT_SCALE = 2;
+
+/** A length that grows with the user's text size, for a box that has to hold text. */
+export function scaleWithText(points: number): number {
+  return isWeb
+    ? toScalableSize(points)
+    : points * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE);
+}
 
 export const TEXT_STYLES = StyleSheet.create({
   brand: createTextStyle('bold', 32, 38),

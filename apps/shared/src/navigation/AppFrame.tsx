@@ -23,7 +23,7 @@ export function AppFrame({
   const [sideContent, setSideContent] = useState<ReactElement | null>(null);
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       {isWide && <TopBar currentTabName={currentTabName} />}
       <SafeAreaInsetsContext value={paneInsets}>
         <View role="main" style={styles.panes}>

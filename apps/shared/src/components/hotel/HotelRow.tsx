@@ -46,7 +46,7 @@ export const HotelRow = memo(function HotelRow({ hotel, origin, onHoverChange }:
           style={styles.photo}
         />
         <View style={styles.details}>
-          <AppText variant="rowTitle" numberOfLines={2} style={styles.name}>
+          <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
             {hotel.name}
           </AppText>
           <Row wraps>
@@ -56,7 +56,7 @@ export const HotelRow = memo(function HotelRow({ hotel, origin, onHoverChange }:
                 {location}
               </AppText>
             )}
-            {hotel.deal && <DealTag deal={hotel.deal} />}
+            {hotel.deal && <DealTag deal={hotel.deal} currency={hotel.currency} />}
           </Row>
           <Row wraps spreads style={styles.footer}>
             <Ratings rated={hotel} />

@@ -2,12 +2,12 @@ import { type Interest, INTERESTS, type User } from '@nightpin/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { ChipGroup } from '../../components/ChipGroup';
 import { Notice } from '../../components/feedback/Notice';
 import { useWrite } from '../../hooks/useWrite';
 import { changeProfile } from '../../store/session/session.thunks';
 import { createSerialQueue } from '../../utils/createSerialQueue';
 import { toggleItem } from '../../utils/toggleItem';
-import { ChipGroup } from './ChipGroup';
 
 export function InterestsCard({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();

@@ -1,39 +1,27 @@
-import { DISPLAY_CURRENCIES, type DisplayCurrency } from '@nightpin/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
+import { ChipGroup } from '../../components/ChipGroup';
+import { CurrencyChips } from '../../components/CurrencyChips';
 import { Divider } from '../../components/Divider';
 import { THEME_PREFERENCES } from '../../constants/theme.constants';
-import { refreshStaleResults } from '../../store/explore/explore.thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { settingsChanged } from '../../store/settings.slice';
-import { ChipGroup } from './ChipGroup';
+import { selectThemePreference, settingsChanged } from '../../store/settings.slice';
 
 /** Settings of this device, for guests and members alike. */
 export function PreferencesCard(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const settings = useAppSelector(state => state.settings);
-
-  function changeCurrency(currency: DisplayCurrency): void {
-    dispatch(settingsChanged({ currency }));
-    dispatch(refreshStaleResults());
-  }
+  const selectedTheme = useAppSelector(selectThemePreference);
 
   return (
     <Card>
-      <ChipGroup
-        title={t('settings.currency')}
-        options={DISPLAY_CURRENCIES}
-        selectedOptions={[settings.currency]}
-        getLabel={code => code}
-        onPress={changeCurrency}
-      />
+      <CurrencyChips />
       <Divider />
       <ChipGroup
         title={t('settings.theme')}
         options={THEME_PREFERENCES}
-        selectedOptions={[settings.theme]}
+        selectedOptions={[selectedTheme]}
         getLabel={theme => t(`settings.themes.${theme}`)}
         onPress={theme => dispatch(settingsChanged({ theme }))}
       />

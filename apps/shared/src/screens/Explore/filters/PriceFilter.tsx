@@ -4,12 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
+import { useScreenWidth } from '../../../hooks/useScreenWidth';
 import { selectMatchCount } from '../../../store/explore/explore.selectors';
 import { filterChanged, selectHotelFilter } from '../../../store/explore/filter.slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { formatMoney } from '../../../utils/format.utils';
+import { CurrencyButton } from './CurrencyButton';
 import { PriceHistogram } from './PriceHistogram';
 import { type IndexRange, RangeSlider } from './RangeSlider';
+
+/** On a narrower screen, "a night" would push the number of matches to a second line. */
+const MIN_WIDTH_FOR_UNIT = 375;
 
 function getStopPrice(index: number): number {
   return PRICE_STOPS[index] ?? PRICE_LIMIT;
@@ -26,6 +31,7 @@ export function PriceFilter(): ReactNode {
   const currency = useAppSelector(
     state => state.results.result?.currency ?? state.settings.currency,
   );
+  const hasRoomForUnit = useScreenWidth() >= MIN_WIDTH_FOR_UNIT;
   const range = { low: PRICE_STOPS.indexOf(priceMin), high: PRICE_STOPS.indexOf(priceMax) };
 
   function describeStop(index: number): string {
@@ -38,15 +44,18 @@ export function PriceFilter(): ReactNode {
   }
 
   return (
-    <Column gap="xs">
-      <Row spreads wraps>
+    <Column>
+      <Row wraps>
         <AppText variant="label">
           {`${describeStop(range.low)} – ${describeStop(range.high)} `}
-          <AppText variant="meta" color="muted">
-            {t('hotel.perNight')}
-          </AppText>
+          {hasRoomForUnit && (
+            <AppText variant="meta" color="muted">
+              {t('hotel.perNight')}
+            </AppText>
+          )}
         </AppText>
-        <AppText variant="chip" color="accent" role="status" aria-live="polite">
+        <CurrencyButton />
+        <AppText variant="chip" color="muted" role="status" aria-live="polite">
           {matchCount !== null && t('explore.hotelCount', { count: matchCount })}
         </AppText>
       </Row>

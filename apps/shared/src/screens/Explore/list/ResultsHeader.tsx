@@ -107,6 +107,6 @@ export const ResultsHeader = memo(function ResultsHeader() {
 });
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  filters: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   summary: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
 });

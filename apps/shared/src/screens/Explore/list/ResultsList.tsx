@@ -14,6 +14,7 @@ import { Screen } from '../../../components/Screen';
 import { RADIUS, SPACING } from '../../../constants/layout.constants';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { selectListedHotels } from '../../../store/explore/explore.selectors';
+import { repeatSearch } from '../../../store/explore/explore.thunks';
 import { selectionChanged } from '../../../store/explore/selection.slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SearchBar } from '../SearchBar';
@@ -43,6 +44,7 @@ const ResultRows = memo(function ResultRows({ hotels }: { hotels: HotelSummary[]
       ref={list}
       data={hotels}
       renderItem={renderRow}
+      onRefresh={() => dispatch(repeatSearch())}
       ListHeaderComponent={ResultsHeader}
       ListEmptyComponent={ResultsEmptyState}
       ListFooterComponent={ResultsFooter}
@@ -86,6 +88,6 @@ export const ResultsList = memo(function ResultsList() {
 });
 
 const styles = StyleSheet.create({
-  searchRow: { padding: SPACING.md },
+  searchRow: { padding: SPACING.md, paddingBottom: SPACING.sm },
   mapButton: { borderRadius: RADIUS.round },
 });

@@ -4,13 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
-import { FLOATING_SHADOW, RADIUS, SPACING } from '../../../constants/layout.constants';
+import {
+  FLOATING_SHADOW,
+  MAP_CARD_MAX_WIDTH,
+  RADIUS,
+  SPACING,
+} from '../../../constants/layout.constants';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useMapFrame } from '../../../hooks/useMapFrame';
 import { PriceFilter } from '../filters/PriceFilter';
 import { StarFilter } from '../filters/StarFilter';
 import { SearchBar } from '../SearchBar';
+import { CatalogueCredit } from './CatalogueCredit';
 import { HotelPreview } from './HotelPreview';
 import { LocateButton } from './LocateButton';
 import { MapNotices } from './MapNotices';
@@ -22,6 +29,7 @@ export const ExploreMap = memo(function ExploreMap() {
   const styles = useStyles();
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
+  const { hasFilterCard } = useMapFrame();
   const top = useSafeAreaInsets().top;
   const bottom = useBottomInset();
 
@@ -45,12 +53,13 @@ export const ExploreMap = memo(function ExploreMap() {
         <View style={styles.locate}>
           <LocateButton />
         </View>
-        {!isWide && (
+        {hasFilterCard && (
           <View style={styles.filterCard}>
             <PriceFilter />
             <StarFilter />
           </View>
         )}
+        <CatalogueCredit edge={hasFilterCard ? 'bottom' : 'top'} />
       </View>
       <ResultsMap />
       <HotelPreview bottomInset={bottom} />
@@ -65,7 +74,9 @@ const useStyles = createThemedStyles(colors => ({
   searchRow: { flexDirection: 'row', gap: SPACING.sm },
   locate: { alignSelf: 'flex-end' },
   filterCard: {
-    paddingTop: SPACING.md,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAP_CARD_MAX_WIDTH,
     paddingBottom: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.floating,

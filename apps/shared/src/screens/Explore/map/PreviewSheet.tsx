@@ -6,7 +6,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { FocusScope } from '../../../components/FocusScope';
-import { FLOATING_SHADOW, RADIUS, SPACING } from '../../../constants/layout.constants';
+import {
+  FLOATING_SHADOW,
+  MAP_CARD_MAX_WIDTH,
+  RADIUS,
+  SPACING,
+} from '../../../constants/layout.constants';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
 
 const HANDLE_HIT_SLOP = { top: 24 };
@@ -68,7 +73,7 @@ const useStyles = createThemedStyles(colors => ({
     zIndex: 2,
     alignSelf: 'center',
     width: '100%',
-    maxWidth: 480,
+    maxWidth: MAP_CARD_MAX_WIDTH + 2 * SPACING.md,
     height: '100%',
     pointerEvents: 'box-none',
   },

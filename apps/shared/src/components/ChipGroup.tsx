@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { AppText } from '../../components/AppText';
-import { Chip } from '../../components/Chip';
-import { Column } from '../../components/Column';
-import { Row } from '../../components/Row';
+import { AppText } from './AppText';
+import { Chip } from './Chip';
+import { Column } from './Column';
+import { Row } from './Row';
 
 interface ChipGroupProps<Option> {
   title: string;

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
+import { RADIUS, SPACING } from '../../../constants/layout.constants';
+import { createThemedStyles } from '../../../contexts/ThemeContext';
+import { useGetServiceInfoQuery } from '../../../store/queries/catalogue.queries';
+
+/** The catalogue's sources on one line at the map's edge. The List and Account have them in full. */
+export function CatalogueCredit({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const text = useGetServiceInfoQuery(undefined).data?.credits.join(' · ');
+  if (!text) return null;
+  return (
+    <AppText
+      color="muted"
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[styles.credit, { [edge]: 0 }]}
+    >
+      {t('common.credit', { text })}
+    </AppText>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  // The size of the base map's own attribution.
+  credit: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.tag,
+    backgroundColor: colors.card,
+    fontSize: 9,
+    lineHeight: SPACING.md,
+  },
+}));
