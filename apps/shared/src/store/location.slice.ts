@@ -1,7 +1,10 @@
-import type { Position } from '@nightpin/core';
+import { getDistanceMetres, type Position } from '@nightpin/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { LocationResult } from '../platform/platform.types';
 import type { AppThunk } from './store.types';
+
+/** A fix this close to the previous one would only reload the same deals and routes. */
+const MIN_MOVE_METRES = 20;
 
 interface LocationState {
   status: LocationResult['status'] | 'unknown' | 'locating';
@@ -17,10 +20,13 @@ export const locationSlice = createSlice({
     locationRequested(state) {
       state.status = 'locating';
     },
-    locationResolved: (_state, { payload }: PayloadAction<LocationResult>) => ({
-      status: payload.status,
-      position: payload.status === 'granted' ? payload.position : null,
-    }),
+    locationResolved(state, { payload }: PayloadAction<LocationResult>) {
+      const fix = payload.status === 'granted' ? payload.position : null;
+      const isJitter =
+        fix && state.position && getDistanceMetres(fix, state.position) < MIN_MOVE_METRES;
+      state.status = payload.status;
+      if (!isJitter) state.position = fix;
+    },
   },
   selectors: {
     selectUserPosition: state => state.position,
@@ -36,6 +42,14 @@ export function locateUser(): AppThunk<Promise<LocationResult>> {
     const result = await platform.location.requestPosition();
     dispatch(locationSlice.actions.locationResolved(result));
     return result;
+  };
+}
+
+/** Gets a fix if the user refused earlier and has since given permission in the system settings. */
+export function locateIfNewlyPermitted(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { platform }) => {
+    const wasDenied = selectLocationStatus(getState()) === 'denied';
+    if (wasDenied && (await platform.location.hasPermission())) await dispatch(locateUser());
   };
 }
 

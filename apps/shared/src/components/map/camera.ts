@@ -1,8 +1,8 @@
 import { createBBoxAround, createEnclosingBBox, type Position, WORLD_BBOX } from '@nightpin/core';
 import type { MapCamera } from '../../platform/map.types';
 
-// The top leaves room for a destination marker and its label.
-const CAMERA_INSETS = { top: 72, right: 48, bottom: 32, left: 48 };
+// The top and the sides leave room for a destination marker and its label.
+const CAMERA_INSETS = { top: 72, right: 80, bottom: 32, left: 80 };
 
 /** Shows all of `positions`, and at least `minRadiusMetres` around the first. */
 export function createCameraFor(positions: Position[], minRadiusMetres: number): MapCamera {

@@ -1,13 +1,20 @@
-import type { Position, Suggestion } from '@nightpin/core';
-import { useEffect, useState } from 'react';
+import { getDistanceMetres, type Position, type Suggestion } from '@nightpin/core';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { useExplainLocationFailure } from '../../hooks/useExplainLocationFailure';
+import { suggestionChosen } from '../../store/explore/recentSearches.slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
+  locateIfNewlyPermitted,
   locateUser,
   refreshLocation,
   selectLocationStatus,
   selectUserPosition,
 } from '../../store/location.slice';
+
+/** A user who is farther than this from the destination is planning from home. */
+const MAX_DEFAULT_DISTANCE_METRES = 500_000;
 
 export interface ChosenOrigin {
   /** Null while the user has to pick one. */
@@ -15,34 +22,60 @@ export interface ChosenOrigin {
   /** Null for the user's own position. */
   name: string | null;
   isLocating: boolean;
+  /** The first fix is still to come, and may make picking unnecessary. */
+  isAwaitingFix: boolean;
   startPicking: () => void;
+  /** Null unless there is an earlier origin to return to. */
+  cancelPicking: (() => void) | null;
   pickSuggestion: (suggestion: Suggestion) => void;
   pickUserPosition: () => Promise<void>;
 }
 
-/** Where deals or directions start: the user's position, unless they pick a place or it is unknown. */
-export function useChosenOrigin(): ChosenOrigin {
+/** Where deals or directions start: the user's position, unless they pick a place, or it is unknown or far from `destination`. */
+export function useChosenOrigin(destination?: Position): ChosenOrigin {
   const dispatch = useAppDispatch();
   const explainFailure = useExplainLocationFailure();
   const userPosition = useAppSelector(selectUserPosition);
-  const isLocating = useAppSelector(selectLocationStatus) === 'locating';
-  const [suggestion, setSuggestion] = useState<Suggestion | null>(null);
+  const status = useAppSelector(selectLocationStatus);
+  // Null is the user's own position, picked explicitly.
+  const [suggestion, setSuggestion] = useState<Suggestion | null>();
   const [isPicking, setIsPicking] = useState(false);
 
   useEffect(() => dispatch(refreshLocation()), [dispatch]);
 
+  useFocusEffect(
+    useCallback(() => {
+      void dispatch(locateIfNewlyPermitted());
+      const subscription = AppState.addEventListener('change', appStatus => {
+        if (appStatus === 'active') void dispatch(locateIfNewlyPermitted());
+      });
+      return () => subscription.remove();
+    }, [dispatch]),
+  );
+
   function finishPicking(picked: Suggestion | null): void {
+    if (picked) dispatch(suggestionChosen(picked));
     setSuggestion(picked);
     setIsPicking(false);
   }
 
+  const isUserFarAway =
+    destination &&
+    userPosition &&
+    getDistanceMetres(userPosition, destination) > MAX_DEFAULT_DISTANCE_METRES;
+  const origin = suggestion === undefined && isUserFarAway ? null : (suggestion ?? userPosition);
+  const isFixPending = userPosition === null && (status === 'unknown' || status === 'locating');
+
   return {
-    position: isPicking ? null : (suggestion ?? userPosition),
+    position: isPicking ? null : origin,
     name: suggestion?.name ?? null,
-    isLocating,
+    isLocating: status === 'locating',
+    isAwaitingFix: isFixPending && !isPicking,
     startPicking: () => setIsPicking(true),
+    cancelPicking: origin && (() => setIsPicking(false)),
     pickSuggestion: finishPicking,
     async pickUserPosition() {
+      setIsPicking(true);
       const location = await dispatch(locateUser());
       if (location.status === 'granted') finishPicking(null);
       else explainFailure(location);

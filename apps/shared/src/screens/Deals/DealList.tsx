@@ -1,14 +1,10 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { createMarker } from '../../components/map/markers';
 import { PinMap } from '../../components/map/PinMap';
 import { PagedList } from '../../components/PagedList';
-import { Row } from '../../components/Row';
-import { SPACING } from '../../constants/layout.constants';
+import { ScopeRow } from '../../components/search/ScopeRow';
 import { useSidePane } from '../../contexts/SidePaneContext';
 import { useIsDealCurrent } from '../../hooks/useIsDealCurrent';
 import { usePagedItems } from '../../hooks/usePagedItems';
@@ -51,12 +47,7 @@ export function DealList({ scope, scopeText, onChangeScope }: DealListProps): Re
 
   return (
     <>
-      <Row spreads style={styles.scope}>
-        <AppText variant="meta" color="muted">
-          {scopeText}
-        </AppText>
-        <Button variant="plain" label={t('common.change')} onPress={onChangeScope} />
-      </Row>
+      <ScopeRow text={scopeText} onChange={onChangeScope} />
       <PagedList
         paged={{ ...deals, items: deals.items.filter(deal => isDealCurrent(deal)) }}
         keyExtractor={deal => deal.id}
@@ -67,5 +58,3 @@ export function DealList({ scope, scopeText, onChangeScope }: DealListProps): Re
     </>
   );
 }
-
-const styles = StyleSheet.create({ scope: { paddingHorizontal: SPACING.lg } });

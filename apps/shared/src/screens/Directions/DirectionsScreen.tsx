@@ -1,3 +1,4 @@
+import type { HotelSummary } from '@nightpin/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadState } from '../../components/feedback/LoadState';
@@ -8,7 +9,6 @@ import { type ChosenOrigin, useChosenOrigin } from '../../components/search/useC
 import { useHotel } from '../../hooks/useHotel';
 import type { RootScreenProps } from '../../navigation/navigation.types';
 import { RoutePlan } from './RoutePlan';
-import type { HotelSummary } from '@nightpin/core';
 
 function StartPicker({
   hotel,
@@ -33,7 +33,7 @@ function StartPicker({
 export function DirectionsScreen({ route }: RootScreenProps<'Directions'>): ReactNode {
   const { t } = useTranslation();
   const { summary: hotel, error, refetch } = useHotel(route.params.id);
-  const chosenOrigin = useChosenOrigin();
+  const chosenOrigin = useChosenOrigin(hotel);
 
   function renderContent(): ReactNode {
     if (hotel === undefined) return <LoadState error={error} onRetry={refetch} />;

@@ -1,4 +1,5 @@
 import {
+  getDistanceMetres,
   type HotelSummary,
   type Position,
   type RouteStep,
@@ -27,6 +28,9 @@ import { RouteMap } from './RouteMap';
 import { StepRow } from './StepRow';
 import { SystemMapsButton } from './SystemMapsButton';
 
+/** In a straight line; about half an hour on foot along streets. */
+const MAX_DEFAULT_WALK_METRES = 2000;
+
 interface RoutePlanProps {
   hotel: HotelSummary;
   start: Position;
@@ -38,7 +42,9 @@ export function RoutePlan({ hotel, start, startName, onChangeStart }: RoutePlanP
   const { t } = useTranslation();
   const isWide = useIsWideLayout();
   const paddingBottom = useBottomInset();
-  const [mode, setMode] = useState<TravelMode>('driving');
+  const [mode, setMode] = useState<TravelMode>(
+    getDistanceMetres(start, hotel) <= MAX_DEFAULT_WALK_METRES ? 'walking' : 'driving',
+  );
   const [tappedStep, setTappedStep] = useState<RouteStep | null>(null);
   const query = useGetRouteQuery({
     from: { lat: start.lat, lng: start.lng },
