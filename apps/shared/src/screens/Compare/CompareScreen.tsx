@@ -1,15 +1,33 @@
-import type { ReactNode } from 'react';
+import type { HotelDetail } from '@nightpin/core';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { LoadState } from '../../components/feedback/LoadState';
-import { useSideMap } from '../../components/map/useSideMap';
+import { createHotelMarker } from '../../components/map/markers';
+import { PinMap } from '../../components/map/PinMap';
 import { Screen } from '../../components/Screen';
+import { PANE_WIDTH } from '../../constants/layout.constants';
+import { useSidePane } from '../../contexts/SidePaneContext';
 import type { RootScreenProps } from '../../navigation/navigation.types';
 import { useAppSelector } from '../../store/hooks';
 import { useListHotelDetailsQuery } from '../../store/queries/catalogue.queries';
 import { selectCurrency } from '../../store/settings.slice';
 import { MAX_COMPARED_HOTELS } from './ComparePicker';
 import { ComparisonTable } from './ComparisonTable';
+
+/** The table takes the larger of the two panes, and the map the other. */
+function Comparison({ hotels }: { hotels: HotelDetail[] }): ReactNode {
+  const isSidePaneLarger = useWindowDimensions().width > 2 * PANE_WIDTH;
+  const table = useMemo(() => <ComparisonTable hotels={hotels} />, [hotels]);
+  const map = useMemo(
+    () => <PinMap pinScreen="Hotel" markers={hotels.map(createHotelMarker)} />,
+    [hotels],
+  );
+  useSidePane(isSidePaneLarger ? table : map);
+  return isSidePaneLarger ? <Column fills>{map}</Column> : table;
+}
 
 export function CompareScreen({ route }: RootScreenProps<'Compare'>): ReactNode {
   const { t } = useTranslation();
@@ -19,16 +37,11 @@ export function CompareScreen({ route }: RootScreenProps<'Compare'>): ReactNode 
     error,
     refetch,
   } = useListHotelDetailsQuery({ ids, currency: useAppSelector(selectCurrency) });
-  useSideMap(hotels);
 
   function renderContent(): ReactNode {
     if (ids.length === 0)
       return <EmptyState icon="compare" title={t('compare.pick')} hint={t('compare.pickHint')} />;
-    return hotels ? (
-      <ComparisonTable hotels={hotels} />
-    ) : (
-      <LoadState error={error} onRetry={refetch} />
-    );
+    return hotels ? <Comparison hotels={hotels} /> : <LoadState error={error} onRetry={refetch} />;
   }
 
   return <Screen>{renderContent()}</Screen>;

@@ -1,7 +1,7 @@
 import type { HotelDetail } from '@nightpin/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { describeFacility } from '../../components/hotel/facilities';
 import { Price } from '../../components/hotel/Price';
@@ -11,83 +11,59 @@ import { RemoteImage } from '../../components/RemoteImage';
 import { Stars } from '../../components/Stars';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
-import { RADIUS, SPACING } from '../../constants/layout.constants';
-import { createThemedStyles } from '../../contexts/ThemeContext';
+import { RADIUS } from '../../constants/layout.constants';
+import { scaleWithText } from '../../constants/typography.constants';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsDealCurrent } from '../../hooks/useIsDealCurrent';
 import { useOpenHotel } from '../../hooks/useOpenHotel';
 import { getDealRateLabel, getLowestRateLabel } from '../../utils/price.utils';
+import { findCheapestHotelIds, listComparedFacilities } from './comparison.utils';
+import { ComparisonRow } from './ComparisonRow';
 
-const PHOTO_WIDTH = 160;
+const PHOTO_WIDTH = 240;
+/** With its share of the gaps. Three columns fit a 360-point phone. */
+const MIN_COLUMN_WIDTH = 120;
 
-interface ComparisonRowProps {
-  hotels: HotelDetail[];
-  label?: string;
-  /** A cell with nothing to show gets a dash. */
-  renderCell: (hotel: HotelDetail) => ReactNode;
-}
-
-function ComparisonRow({ hotels, label, renderCell }: ComparisonRowProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <View style={styles.row}>
-      {label !== undefined && (
-        <AppText variant="tag" color="muted" headingLevel={2}>
-          {label}
-        </AppText>
-      )}
-      <View style={styles.cells}>
-        {hotels.map(hotel => (
-          <View key={hotel.id} style={styles.cell}>
-            {renderCell(hotel) || <AppText color="muted">–</AppText>}
-          </View>
-        ))}
-      </View>
-    </View>
-  );
-}
-
-/** One column for each hotel, under a header that stays in view. */
+/** One column for each hotel, under names that stay in view. Columns that do not fit scroll sideways. */
 export function ComparisonTable({ hotels }: { hotels: HotelDetail[] }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
+
   const openHotel = useOpenHotel();
   const isDealCurrent = useIsDealCurrent();
   const paddingBottom = useBottomInset();
-  const facilities = [...new Set(hotels.flatMap(hotel => hotel.facilities))];
-  const prices = hotels.flatMap(hotel => hotel.displayPrice ?? []);
-  // Saved copies can be in different display currencies, which cannot be compared.
-  const arePricesComparable = new Set(prices.map(price => price.currency)).size === 1;
-  const lowestPrice = arePricesComparable ? Math.min(...prices.map(price => price.min)) : NaN;
+  const cheapestIds = findCheapestHotelIds(hotels, isDealCurrent);
+  const width = scaleWithText(hotels.length * MIN_COLUMN_WIDTH);
 
-  const renderHeading = (hotel: HotelDetail): ReactNode => (
-    <Touchable onPress={() => openHotel(hotel)} style={styles.heading}>
-      <RemoteImage
-        mediaPath={hotel.photoUrls[0]}
-        displayWidth={PHOTO_WIDTH}
-        placeholderIcon="hotel"
-        style={styles.photo}
-      />
-      <AppText variant="chip" color="accent" numberOfLines={3}>
+  const renderPhoto = (hotel: HotelDetail): ReactNode => (
+    <RemoteImage
+      mediaPath={hotel.photoUrls[0]}
+      displayWidth={PHOTO_WIDTH}
+      placeholderIcon="hotel"
+      style={styles.photo}
+    />
+  );
+  const renderName = (hotel: HotelDetail): ReactNode => (
+    <Touchable onPress={() => openHotel(hotel)} style={styles.name}>
+      <AppText variant="label" color="accent" numberOfLines={3}>
         {hotel.name}
       </AppText>
     </Touchable>
   );
-
   const renderPrice = (hotel: HotelDetail): ReactNode => (
     <>
       <Price label={getLowestRateLabel(hotel)} align="start" />
-      {hotel.displayPrice?.min === lowestPrice && (
+      {cheapestIds.includes(hotel.id) && !isDealCurrent(hotel.deal) && (
         <Tag tone="success" label={t('compare.lowest')} />
       )}
     </>
   );
 
-  const renderDeal = ({ deal, currency }: HotelDetail): ReactNode =>
+  const renderDeal = ({ id, deal, currency }: HotelDetail): ReactNode =>
     isDealCurrent(deal) && (
       <>
         <Price label={getDealRateLabel(deal, currency)} align="start" color="success" />
         <Tag tone="success" label={t('deals.discount', { percent: deal.discountPct })} />
+        {cheapestIds.includes(id) && <Tag tone="success" label={t('compare.lowest')} />}
       </>
     );
 
@@ -98,50 +74,51 @@ export function ComparisonTable({ hotels }: { hotels: HotelDetail[] }): ReactNod
   );
 
   return (
-    <ScrollView stickyHeaderIndices={[0]} contentContainerStyle={{ paddingBottom }}>
-      <ComparisonRow hotels={hotels} renderCell={renderHeading} />
-      <ComparisonRow hotels={hotels} label={t('compare.price')} renderCell={renderPrice} />
-      <ComparisonRow hotels={hotels} label={t('compare.deal')} renderCell={renderDeal} />
-      <ComparisonRow
-        hotels={hotels}
-        label={t('filter.stars')}
-        renderCell={({ stars }) => stars !== null && <Stars kind="class" value={stars} size={13} />}
-      />
-      <ComparisonRow
-        hotels={hotels}
-        label={t('compare.ratings')}
-        renderCell={hotel => <Ratings rated={hotel} />}
-      />
-      <ComparisonRow
-        hotels={hotels}
-        label={t('kinds.city')}
-        renderCell={({ cityName }) =>
-          cityName !== null && <AppText variant="meta">{cityName}</AppText>
-        }
-      />
-      {facilities.map(facility => (
+    <ScrollView horizontal contentContainerStyle={styles.fills}>
+      <ScrollView
+        stickyHeaderIndices={[1]}
+        style={{ width }}
+        contentContainerStyle={{ paddingBottom }}
+      >
+        <ComparisonRow hotels={hotels} renderCell={renderPhoto} style={styles.photoRow} />
+        <ComparisonRow hotels={hotels} renderCell={renderName} />
+        <ComparisonRow hotels={hotels} label={t('compare.price')} renderCell={renderPrice} />
+        <ComparisonRow hotels={hotels} label={t('compare.deal')} renderCell={renderDeal} />
         <ComparisonRow
-          key={facility}
           hotels={hotels}
-          label={describeFacility(facility, t).label}
-          renderCell={hotel => hotel.facilities.includes(facility) && renderCheck(hotel)}
+          label={t('filter.stars')}
+          renderCell={({ stars }) =>
+            stars !== null && <Stars kind="class" value={stars} size={13} />
+          }
         />
-      ))}
+        <ComparisonRow
+          hotels={hotels}
+          label={t('compare.ratings')}
+          renderCell={hotel => <Ratings rated={hotel} />}
+        />
+        <ComparisonRow
+          hotels={hotels}
+          label={t('kinds.city')}
+          renderCell={({ cityName }) =>
+            cityName !== null && <AppText variant="meta">{cityName}</AppText>
+          }
+        />
+        {listComparedFacilities(hotels).map(facility => (
+          <ComparisonRow
+            key={facility}
+            hotels={hotels}
+            label={describeFacility(facility, t).label}
+            renderCell={hotel => hotel.facilities.includes(facility) && renderCheck(hotel)}
+          />
+        ))}
+      </ScrollView>
     </ScrollView>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  row: {
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-    borderBottomWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.page,
-  },
-  cells: { flexDirection: 'row', gap: SPACING.sm },
-  cell: { flex: 1, alignItems: 'flex-start', gap: SPACING.xs },
-  heading: { alignSelf: 'stretch', gap: SPACING.xs },
-  photo: { height: 76, borderRadius: RADIUS.control },
-}));
+const styles = StyleSheet.create({
+  fills: { flexGrow: 1 },
+  photoRow: { paddingBottom: 0, borderBottomWidth: 0 },
+  photo: { width: '100%', aspectRatio: 3 / 2, borderRadius: RADIUS.control },
+  name: { alignSelf: 'stretch', justifyContent: 'flex-start' },
+});
