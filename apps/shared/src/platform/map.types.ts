@@ -41,6 +41,8 @@ export interface MapViewProps {
   routeLine?: LngLat[];
   /** The part of `routeLine` to emphasise. */
   highlightedLine?: LngLat[];
+  /** A picture of the area: it takes no gestures and no focus. */
+  isStatic?: boolean;
   /** Called when the map is ready, and whenever it comes to rest. */
   onViewportChange?: (viewport: MapViewport) => void;
   /** Called when the user starts to pan or zoom. */

@@ -5,7 +5,7 @@ import type { MapSize } from './region';
 import { SizedMap } from './SizedMap';
 
 /** Fills its parent. The map mounts after the first layout, because its region depends on its size. */
-export function MapView(props: MapViewProps): ReactElement {
+export function MapView({ isStatic, ...props }: MapViewProps): ReactElement {
   const [size, setSize] = useState<MapSize | null>(null);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
@@ -14,8 +14,15 @@ export function MapView(props: MapViewProps): ReactElement {
   }
 
   return (
-    <View testID="map" style={StyleSheet.absoluteFill} onLayout={handleLayout}>
+    <View
+      testID="map"
+      aria-hidden={isStatic}
+      style={[StyleSheet.absoluteFill, isStatic && styles.static]}
+      onLayout={handleLayout}
+    >
       {size && <SizedMap {...props} size={size} />}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ static: { pointerEvents: 'none' } });

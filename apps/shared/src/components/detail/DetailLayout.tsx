@@ -14,11 +14,18 @@ import { UnderlineTabs } from '../UnderlineTabs';
 import { PhotosSection } from './PhotosSection';
 import { ReviewsSection } from './ReviewsSection';
 
+const MAX_COVER_HEIGHT = 260;
+const MAX_COVER_WINDOW_SHARE = 0.36;
+/** How far the summary card reaches over the cover. */
+export const COVER_OVERLAP = SPACING.xl;
+
 type DetailTab = 'overview' | 'reviews' | 'photos';
 
 interface DetailLayoutProps {
   target: Target;
   coverPhotos: ViewerPhoto[];
+  /** Fills the cover when there are no photos. */
+  fallbackCover?: ReactNode;
   /** The content of the summary card. */
   summary: ReactNode;
   /** Undefined until the record has loaded. */
@@ -32,6 +39,7 @@ interface DetailLayoutProps {
 export function DetailLayout({
   target,
   coverPhotos,
+  fallbackCover,
   summary,
   community,
   children,
@@ -66,6 +74,13 @@ export function DetailLayout({
     });
   }
 
+  const coverHeight = Math.min(MAX_COVER_HEIGHT, Math.round(windowHeight * MAX_COVER_WINDOW_SHARE));
+  const cover =
+    coverPhotos.length > 0 ? (
+      <PhotoCarousel photos={coverPhotos} height={coverHeight} />
+    ) : (
+      fallbackCover
+    );
   const isOverview = tab === 'overview' || community === undefined;
   const tabs: { key: DetailTab; label: string }[] = [
     { key: 'overview', label: t('detail.overview') },
@@ -86,8 +101,8 @@ export function DetailLayout({
           headerHeight.current = nativeEvent.layout.height || headerHeight.current;
         }}
       >
-        <PhotoCarousel photos={coverPhotos} />
-        <Card style={[styles.summary, coverPhotos.length > 0 && styles.overPhoto]}>{summary}</Card>
+        {cover && <View style={{ height: coverHeight }}>{cover}</View>}
+        <Card style={[styles.summary, Boolean(cover) && styles.overCover]}>{summary}</Card>
       </View>
       <View>
         <UnderlineTabs tabs={tabs} selectedKey={tab} onSelect={selectTab} />
@@ -118,5 +133,5 @@ export function DetailLayout({
 
 const styles = StyleSheet.create({
   summary: { margin: SPACING.lg, marginBottom: SPACING.sm },
-  overPhoto: { marginTop: -SPACING.xl },
+  overCover: { marginTop: -COVER_OVERLAP },
 });

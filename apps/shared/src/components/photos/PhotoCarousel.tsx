@@ -12,9 +12,13 @@ import { PagerArrows } from './PagerArrows';
 import { usePhotoViewer } from './usePhotoViewer';
 import type { ViewerPhoto } from './viewerPhoto';
 
-const HEIGHT = 260;
-
-export function PhotoCarousel({ photos }: { photos: ViewerPhoto[] }): ReactNode {
+export function PhotoCarousel({
+  photos,
+  height,
+}: {
+  photos: ViewerPhoto[];
+  height: number;
+}): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const isWide = useIsWideLayout();
@@ -22,7 +26,6 @@ export function PhotoCarousel({ photos }: { photos: ViewerPhoto[] }): ReactNode 
   const [width, setWidth] = useState(useScreenWidth());
   const [shownIndex, setShownIndex] = useState(0);
   const [viewer, openViewer] = usePhotoViewer(photos);
-  if (photos.length === 0) return null;
 
   return (
     // A covered screen measures 0 in a browser.
@@ -42,7 +45,7 @@ export function PhotoCarousel({ photos }: { photos: ViewerPhoto[] }): ReactNode 
             key={index}
             aria-label={photo.description}
             onPress={() => openViewer(index)}
-            style={[styles.page, { width }]}
+            style={[styles.page, { width, height }]}
           >
             {index <= shownIndex + 1 && (
               <RemoteImage
@@ -75,7 +78,7 @@ export function PhotoCarousel({ photos }: { photos: ViewerPhoto[] }): ReactNode 
 }
 
 const useStyles = createThemedStyles(colors => ({
-  page: { height: HEIGHT, backgroundColor: colors.surface },
+  page: { backgroundColor: colors.surface },
   photo: { flex: 1 },
   counter: {
     position: 'absolute',

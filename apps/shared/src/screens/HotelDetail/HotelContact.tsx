@@ -3,16 +3,24 @@ import { useNavigation } from '@react-navigation/native';
 import { setStringAsync } from 'expo-clipboard';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ActionRow } from '../../components/ActionRow';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
+import { RADIUS } from '../../constants/layout.constants';
 import { useToast } from '../../contexts/ToastContext';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { HotelMap } from './HotelMap';
 
-export function HotelContact({ hotel }: { hotel: HotelDetail }): ReactNode {
+export function HotelContact({
+  hotel,
+  showsMap,
+}: {
+  hotel: HotelDetail;
+  showsMap: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showToast = useToast();
@@ -32,6 +40,7 @@ export function HotelContact({ hotel }: { hotel: HotelDetail }): ReactNode {
 
   return (
     <Section title={t('hotel.contact')}>
+      {showsMap && <HotelMap hotel={hotel} style={styles.map} />}
       <View>
         <ActionRow
           icon="pin"
@@ -77,3 +86,5 @@ export function HotelContact({ hotel }: { hotel: HotelDetail }): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ map: { height: 180, borderRadius: RADIUS.card } });

@@ -1,17 +1,22 @@
+import type { HotelSummary, Photo } from '@nightpin/core';
 import { useIsFocused } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Credit } from '../../components/Credit';
-import { DetailLayout } from '../../components/detail/DetailLayout';
+import { COVER_OVERLAP, DetailLayout } from '../../components/detail/DetailLayout';
 import { RecordScreen } from '../../components/detail/RecordScreen';
 import { LoadState } from '../../components/feedback/LoadState';
 import { useSideMap } from '../../components/map/useSideMap';
+import { toViewerPhoto, type ViewerPhoto } from '../../components/photos/viewerPhoto';
 import { useHotel } from '../../hooks/useHotel';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import type { RootScreenProps } from '../../navigation/navigation.types';
 import { selectListedHotels } from '../../store/explore/explore.selectors';
 import { selectionChanged } from '../../store/explore/selection.slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { HotelMap } from './HotelMap';
 import { HotelOverview } from './HotelOverview';
 import { HotelSummaryCard } from './HotelSummaryCard';
 
@@ -31,10 +36,25 @@ function useHighlightedPin(hotelId: string): boolean {
   );
 }
 
+/** The catalogue's photos, else travellers' own. */
+function listCoverPhotos(
+  { name, photoUrls }: HotelSummary,
+  communityPhotos: Photo[],
+  t: TFunction,
+): ViewerPhoto[] {
+  if (photoUrls.length === 0) return communityPhotos.map(photo => toViewerPhoto(photo, t));
+  return photoUrls.map((mediaPath, index) => ({
+    mediaPath,
+    description: t('hotel.photo', { position: index + 1, name }),
+  }));
+}
+
 export function HotelDetailScreen({ route }: RootScreenProps<'Hotel'>): ReactNode {
   const { t } = useTranslation();
   const { id } = route.params;
   const { detail, summary, error, refetch } = useHotel(id);
+  const isWide = useIsWideLayout();
+  const coverPhotos = summary ? listCoverPhotos(summary, detail?.photos.items ?? [], t) : [];
   const hasPin = useHighlightedPin(id);
   useSideMap(undefined, hasPin ? null : summary);
 
@@ -43,16 +63,18 @@ export function HotelDetailScreen({ route }: RootScreenProps<'Hotel'>): ReactNod
       {summary && (
         <DetailLayout
           target={{ targetType: 'hotel', targetId: id }}
-          coverPhotos={summary.photoUrls.map((mediaPath, index) => ({
-            mediaPath,
-            description: t('hotel.photo', { position: index + 1, name: summary.name }),
-          }))}
+          coverPhotos={coverPhotos}
+          fallbackCover={
+            !isWide && (
+              <HotelMap hotel={summary} coveredHeight={COVER_OVERLAP} style={styles.coverMap} />
+            )
+          }
           summary={<HotelSummaryCard hotel={summary} />}
           community={detail}
           footer={<Credit text={detail?.credit ?? null} />}
         >
           {detail ? (
-            <HotelOverview hotel={detail} />
+            <HotelOverview hotel={detail} showsMap={!isWide && coverPhotos.length > 0} />
           ) : (
             <LoadState error={error} onRetry={refetch} />
           )}
@@ -61,3 +83,5 @@ export function HotelDetailScreen({ route }: RootScreenProps<'Hotel'>): ReactNod
     </RecordScreen>
   );
 }
+
+const styles = StyleSheet.create({ coverMap: { flex: 1 } });

@@ -31,7 +31,13 @@ function FacilityGrid({ facilities }: { facilities: string[] }): ReactNode {
   );
 }
 
-export function HotelOverview({ hotel }: { hotel: HotelDetail }): ReactNode {
+export function HotelOverview({
+  hotel,
+  showsMap,
+}: {
+  hotel: HotelDetail;
+  showsMap: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -48,7 +54,7 @@ export function HotelOverview({ hotel }: { hotel: HotelDetail }): ReactNode {
         </Section>
       )}
       <TipsBox tips={hotel.tips} />
-      <HotelContact hotel={hotel} />
+      <HotelContact hotel={hotel} showsMap={showsMap} />
     </>
   );
 }

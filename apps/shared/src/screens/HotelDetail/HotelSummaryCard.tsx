@@ -1,4 +1,4 @@
-import type { HotelSummary } from '@nightpin/core';
+import type { HotelDetail, HotelSummary } from '@nightpin/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,12 +15,14 @@ import { useIsDealCurrent } from '../../hooks/useIsDealCurrent';
 import { formatDealExpiry } from '../../utils/deal.utils';
 import { getDealRateLabel, getLowestRateLabel } from '../../utils/price.utils';
 
-export function HotelSummaryCard({ hotel }: { hotel: HotelSummary }): ReactNode {
+export function HotelSummaryCard({ hotel }: { hotel: HotelSummary | HotelDetail }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const isDealCurrent = useIsDealCurrent();
   const lowestRate = getLowestRateLabel(hotel);
+  // One line, so that the card keeps its height when the address arrives.
+  const location = ('address' in hotel ? hotel.address : null) ?? hotel.cityName;
   const { deal } = hotel;
 
   return (
@@ -29,14 +31,12 @@ export function HotelSummaryCard({ hotel }: { hotel: HotelSummary }): ReactNode 
         <AppText variant="title" headingLevel={2}>
           {hotel.name}
         </AppText>
-        <Row wraps>
-          {hotel.stars !== null && <Stars kind="class" value={hotel.stars} size={17} />}
-          {hotel.cityName !== null && (
-            <AppText variant="meta" color="muted">
-              {hotel.cityName}
-            </AppText>
-          )}
-        </Row>
+        {hotel.stars !== null && <Stars kind="class" value={hotel.stars} size={17} />}
+        {location !== null && (
+          <AppText variant="meta" color="muted" numberOfLines={1}>
+            {location}
+          </AppText>
+        )}
       </Column>
       <Row wraps spreads>
         <Ratings rated={hotel} />

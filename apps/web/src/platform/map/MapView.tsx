@@ -54,6 +54,7 @@ export function MapView(props: MapViewProps): ReactNode {
       role="application"
       aria-label={accessibilityLabel}
       tabIndex={0}
+      inert={props.isStatic}
       style={themeVariables}
     />
   );
