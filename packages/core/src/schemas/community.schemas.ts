@@ -124,7 +124,7 @@ export const saveReviewSchema = {
   body: Type.Object({
     ...TargetSchema.properties,
     rating: StarRatingSchema,
-    title: Type.Optional(UserText('reviewTitle')),
+    title: Type.Optional(Nullable(UserText('reviewTitle'))),
     body: UserText('reviewBody'),
   }),
   response: { 200: ReviewSchema },
@@ -181,7 +181,7 @@ export const updatePhotoSchema = {
   tags,
   summary: 'Change the caption of your photo',
   params: IdParamsSchema,
-  body: Type.Object({ caption: UserText('caption') }),
+  body: Type.Object({ caption: Nullable(UserText('caption')) }),
   response: { 200: PhotoSchema },
 };
 

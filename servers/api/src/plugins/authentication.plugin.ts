@@ -6,8 +6,10 @@ import { createUnauthorizedError, type Viewer } from '../services/account/viewer
 
 declare module 'fastify' {
   interface FastifyRequest {
-    /** Null for a guest, which includes a caller whose token is invalid. */
-    viewer: Viewer | null;
+    /** Looks the token up. Resolves to null for a guest, which includes an invalid token. */
+    findViewer: () => Promise<Viewer | null>;
+    /** Set only on routes that have `access`. */
+    authorizedViewer: Viewer | null;
   }
   interface FastifyContextConfig {
     /** Who may call the route; anyone if unset. */
@@ -15,7 +17,7 @@ declare module 'fastify' {
   }
 }
 
-const BEARER_PATTERN = /^Bearer (\S+)$/i;
+const BEARER_PATTERN = /^Bearer +(\S+)$/i;
 
 /** Returns an empty string if the request carries no bearer token. */
 export function getBearerToken(request: FastifyRequest): string {
@@ -23,23 +25,27 @@ export function getBearerToken(request: FastifyRequest): string {
 }
 
 export function requireViewer(request: FastifyRequest): Viewer {
-  if (request.viewer === null) throw createUnauthorizedError();
-  return request.viewer;
+  if (request.authorizedViewer === null) throw createUnauthorizedError();
+  return request.authorizedViewer;
 }
 
 export function registerAuthentication(
   app: App,
   { sessions }: Pick<AccountServices, 'sessions'>,
 ): void {
-  app.decorateRequest('viewer', null);
+  app.decorateRequest('authorizedViewer', null);
+  // On demand, so that routes that answer from memory need no database for members either.
+  app.decorateRequest('findViewer', async function (this: FastifyRequest) {
+    const token = getBearerToken(this);
+    return token === '' ? null : sessions.authenticateToken(token);
+  });
 
   // `onRequest` refuses a caller before the body is read.
   app.addHook('onRequest', async request => {
-    const token = getBearerToken(request);
-    if (token !== '') request.viewer = await sessions.authenticateToken(token);
-
     const { access } = request.routeOptions.config;
     if (access === undefined) return;
+
+    request.authorizedViewer = await request.findViewer();
     const { role } = requireViewer(request);
     if (access === 'moderator' && role !== 'moderator') {
       throw new ApiError('forbidden', 'Only moderators can do this.');

@@ -3,11 +3,11 @@ import type { GuideService } from '../../services/catalogue/guide.service';
 import type { App } from '../routes.types';
 
 export function registerGuideRoutes(app: App, guides: GuideService): void {
-  app.get('/cities/:id', { schema: getCitySchema }, ({ params, query, viewer }) =>
-    guides.getCity(params.id, query.currency, viewer),
+  app.get('/cities/:id', { schema: getCitySchema }, async request =>
+    guides.getCity(request.params.id, request.query.currency, await request.findViewer()),
   );
 
-  app.get('/places/:id', { schema: getPlaceSchema }, ({ params, query, viewer }) =>
-    guides.getPlace(params.id, query.currency, viewer),
+  app.get('/places/:id', { schema: getPlaceSchema }, async request =>
+    guides.getPlace(request.params.id, request.query.currency, await request.findViewer()),
   );
 }

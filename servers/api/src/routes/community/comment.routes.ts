@@ -11,8 +11,8 @@ import type { App } from '../routes.types';
 const config = { access: 'member' } as const;
 
 export function registerCommentRoutes(app: App, { lists, comments }: CommunityServices): void {
-  app.get('/comments', { schema: listCommentsSchema }, ({ viewer, query }) =>
-    lists.listComments(viewer, query.reviewId, query.cursor),
+  app.get('/comments', { schema: listCommentsSchema }, async request =>
+    lists.listComments(await request.findViewer(), request.query.reviewId, request.query.cursor),
   );
 
   app.post('/comments', { schema: createCommentSchema, config }, (request, reply) => {

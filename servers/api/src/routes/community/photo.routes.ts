@@ -17,8 +17,8 @@ export function registerPhotoRoutes(
   app: App,
   { lists, photos, photoUploads }: CommunityServices,
 ): void {
-  app.get('/photos', { schema: listPhotosSchema }, ({ viewer, query }) =>
-    lists.listPhotos(viewer, query, query.cursor),
+  app.get('/photos', { schema: listPhotosSchema }, async request =>
+    lists.listPhotos(await request.findViewer(), request.query, request.query.cursor),
   );
 
   app.post(
@@ -32,7 +32,7 @@ export function registerPhotoRoutes(
   );
 
   app.patch('/photos/:id', { schema: updatePhotoSchema, config }, request =>
-    photos.updateCaption(requireViewer(request), request.params.id, request.body.caption),
+    photos.updateCaption(requireViewer(request), request.params.id, request.body.caption ?? ''),
   );
 
   app.delete('/photos/:id', { schema: deletePhotoSchema, config }, async (request, reply) => {
@@ -43,7 +43,10 @@ export function registerPhotoRoutes(
   app.get(
     '/media/photos/:fileId',
     { schema: getPhotoImageSchema, config: { isAsset: true } },
-    async ({ viewer, params, query }, reply) =>
-      sendUploadedImage(reply, await photos.readPhoto(viewer, params.fileId, query.width)),
+    async (request, reply) => {
+      const viewer = await request.findViewer();
+      const image = await photos.readPhoto(viewer, request.params.fileId, request.query.width);
+      return sendUploadedImage(reply, image);
+    },
   );
 }

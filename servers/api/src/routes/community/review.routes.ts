@@ -6,8 +6,8 @@ import type { App } from '../routes.types';
 const config = { access: 'member' } as const;
 
 export function registerReviewRoutes(app: App, { lists, reviews }: CommunityServices): void {
-  app.get('/reviews', { schema: listReviewsSchema }, ({ viewer, query }) =>
-    lists.listReviews(viewer, query, query.cursor),
+  app.get('/reviews', { schema: listReviewsSchema }, async request =>
+    lists.listReviews(await request.findViewer(), request.query, request.query.cursor),
   );
 
   app.post('/reviews', { schema: saveReviewSchema, config }, request =>

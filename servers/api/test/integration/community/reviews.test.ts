@@ -44,6 +44,10 @@ describe('a review', () => {
     });
   });
 
+  test.each([undefined, null, ' '])('with the title %j has an empty one', async title => {
+    expect((await postReview(author, target, { title })).title).toBe('');
+  });
+
   test('posted a second time edits the first', async () => {
     const { id, createdAt } = await postReview(author, target);
     await postReview(author, target, { rating: 2, title: 'Second stay' });

@@ -165,7 +165,11 @@ describe.each([
   ['refuses connections', 'cutConnections'],
   ['does not answer', 'stallConnections'],
 ])('while the database %s', (_description, faultName) => {
-  beforeAll(() => deployment.databaseProxy[faultName]());
+  let token;
+  beforeAll(async () => {
+    token = await deployment.signIn(server);
+    deployment.databaseProxy[faultName]();
+  });
   afterAll(async () => {
     deployment.databaseProxy.restoreConnections();
     await vi.waitUntil(async () => (await getStatus('GET /health')) === 200, WAIT_OPTIONS);
@@ -176,8 +180,18 @@ describe.each([
     expect(await getStatus('GET /health/ready')).toBe(503);
   });
 
-  test.each(['/', '/hotels?bbox=2,48,3,49'])('GET %s is still served', async path => {
-    expect(await getStatus(`GET ${path}`)).toBe(200);
+  describe.each(['/', '/hotels?bbox=2,48,3,49', '/deals?interests=budget'])('GET %s', path => {
+    test('is still served to a guest', async () => {
+      expect(await getStatus(`GET ${path}`)).toBe(200);
+    });
+
+    test('is still served to a member', async () => {
+      expect(await getStatus(`GET ${path}`, { token })).toBe(200);
+    });
+  });
+
+  test("a member's call is 503, not a 401 that would end the session", async () => {
+    expect(await getStatus('GET /me', { token })).toBe(503);
   });
 });
 
