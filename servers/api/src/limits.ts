@@ -3,6 +3,8 @@
 export const MAX_JSON_BODY_BYTES = 64 * 1024;
 export const MAX_HEADER_BYTES = 16 * 1024;
 export const MAX_URL_LENGTH = 4096;
+/** The total that unfinished uploads may hold in memory. */
+export const MAX_INCOMING_UPLOAD_BYTES = 200 * 1024 * 1024;
 
 export const HEADERS_TIMEOUT_MS = 15_000;
 /** Long enough to upload a photo of the maximum size at 20 kB/s. */

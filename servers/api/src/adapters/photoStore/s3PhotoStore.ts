@@ -10,10 +10,12 @@ interface S3Options {
 }
 
 const TIMEOUT_MS = 10_000;
+/** A failed upload then deletes its files, and must still be answered within the app's 15 seconds. */
+const DELETION_TIMEOUT_MS = 3_000;
 
 /** One deadline covers the SDK's retries and the download of the body. */
-function createRequestOptions(): { abortSignal: AbortSignal } {
-  return { abortSignal: AbortSignal.timeout(TIMEOUT_MS) };
+function createRequestOptions(timeoutMs = TIMEOUT_MS): { abortSignal: AbortSignal } {
+  return { abortSignal: AbortSignal.timeout(timeoutMs) };
 }
 
 export function createS3PhotoStore(options: S3Options): PhotoStore {
@@ -40,7 +42,10 @@ export function createS3PhotoStore(options: S3Options): PhotoStore {
       }
     },
     async deleteFile(key) {
-      await s3.deleteObject({ Bucket: bucket, Key: key }, createRequestOptions());
+      await s3.deleteObject(
+        { Bucket: bucket, Key: key },
+        createRequestOptions(DELETION_TIMEOUT_MS),
+      );
     },
   };
 }

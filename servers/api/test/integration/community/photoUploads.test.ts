@@ -44,9 +44,15 @@ describe('an accepted photo', () => {
     ]);
   });
 
-  test('can lose its caption', async () => {
+  test.each(['', null])('loses its caption when it is set to %j', async caption => {
     const { id } = await postPhoto(member, { ...target, caption: 'The pool' });
-    expect((await member.call('PATCH', `/photos/${id}`, { caption: '' })).caption).toBeNull();
+    expect((await member.call('PATCH', `/photos/${id}`, { caption })).caption).toBeNull();
+  });
+
+  test('may precede its fields in the form', async () => {
+    const form = createUploadForm();
+    for (const [name, value] of Object.entries(target)) form.append(name, value);
+    expect(await member.call('POST', '/photos', form)).toMatchObject(target);
   });
 
   test('is reduced to 2,048 px on its longest edge', async () => {
@@ -115,6 +121,7 @@ describe('an upload is refused', () => {
 
   test.each([
     ['a caption of 141 characters', { caption: 'a'.repeat(141) }, 422],
+    ['a caption that is short once cut off', { caption: `a${' '.repeat(5000)}b` }, 422],
     ['an unknown target type', { targetType: 'planet' }, 422],
     ['an unknown target', { targetId: '999999' }, 404],
   ])('for %s', async (_name, fields, expectedStatus) => {
