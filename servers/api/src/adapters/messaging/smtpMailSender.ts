@@ -7,6 +7,7 @@ interface SmtpOptions {
 }
 
 const TIMEOUT_MS = 10_000;
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 export function createSmtpMailSender({ url, from }: SmtpOptions): MailSender {
   const transport = createTransport({
@@ -15,6 +16,8 @@ export function createSmtpMailSender({ url, from }: SmtpOptions): MailSender {
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
+    // Postfix and Exim offer STARTTLS locally too, with a certificate that cannot name localhost.
+    tls: { rejectUnauthorized: !LOOPBACK_HOSTS.includes(new URL(url).hostname) },
   });
 
   return {

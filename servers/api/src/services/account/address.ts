@@ -11,9 +11,17 @@ export interface AddressFields {
 export type Address =
   { channel: 'email'; value: string } | { channel: 'phone'; value: string; country: string };
 
+/**
+ * Narrows `IsEmail`, which also allows quoted names, IP addresses and hosts without a domain. Those
+ * would give one mailbox endless spellings, and direct the mail server into its own network.
+ */
+const PUBLIC_MAILBOX_PATTERN = /^[^"]+@[a-z0-9.-]+\.[a-z][a-z0-9-]+$/;
+
 function parseEmailAddress(text: string): Address {
   const value = text.trim().toLowerCase();
-  if (!IsEmail(value)) throw new ApiError('invalid_input', 'Enter a valid email address.');
+  if (!IsEmail(value) || !PUBLIC_MAILBOX_PATTERN.test(value)) {
+    throw new ApiError('invalid_input', 'Enter a valid email address.');
+  }
   return { channel: 'email', value };
 }
 

@@ -38,6 +38,19 @@ describe('the SMTP sender', () => {
     expect(deliveries).toEqual([{ to: mail.to, source: expect.stringContaining(mail.text) }]);
   });
 
+  test("accepts a loopback server's self-signed certificate", async () => {
+    const encryptedDeliveries = [];
+    const sender = await createSender({
+      disabledCommands: ['AUTH'],
+      onData(stream, { secure }, acknowledge) {
+        encryptedDeliveries.push(secure);
+        stream.resume().on('end', acknowledge);
+      },
+    });
+    await sender.sendMail(mail);
+    expect(encryptedDeliveries).toEqual([true]);
+  });
+
   test('rejects when the server refuses the recipient', async () => {
     const sender = await createSender({
       onRcptTo: (_address, _session, reply) => reply(new Error('No such mailbox')),

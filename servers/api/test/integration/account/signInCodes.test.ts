@@ -116,6 +116,10 @@ describe('an address', () => {
   test.each([
     {},
     { email: 'ada' },
+    { email: 'root@localhost' },
+    { email: 'ada@[192.0.2.1]' },
+    { email: 'ada@192.0.2.10' },
+    { email: '"ada"@example.com' },
     { email: 'ada@example.com, bob@example.com' },
     { email: 'ada@example.com\r\nBcc: bob@example.com' },
     { email: 'ada@example.com', phone: '+447400123456' },
