@@ -4,6 +4,7 @@ import { ERROR_STATUSES } from '@nightpin/core';
 import { ErrorReplySchema } from '@nightpin/core/schemas';
 import type { TObject } from 'typebox';
 import packageJson from '../../package.json' with { type: 'json' };
+import { listRequiredParameters } from '../routes/queryParameters';
 import type { App } from '../routes/routes.types';
 
 const ERROR_CODES = Object.entries(ERROR_STATUSES).map(([code, status]) => `\`${code}\` ${status}`);
@@ -12,10 +13,8 @@ const ErrorResponseSchema = {
   description: `An error; \`message\` is fit to show. Codes: ${ERROR_CODES.join(', ')}.`,
 };
 
-/** A parameter with a default is always present for the handler, but a caller may omit it. */
 function markDefaultsOptional(query: TObject): object {
-  const required = query.required?.filter(name => !('default' in (query.properties[name] ?? {})));
-  return { ...query, required };
+  return { ...query, required: listRequiredParameters(query) };
 }
 
 /** Adds what a route's own schema omits: the token and the error reply. */

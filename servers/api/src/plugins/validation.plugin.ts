@@ -1,7 +1,9 @@
 import { ApiError } from '@nightpin/core';
 import { Ajv } from 'ajv';
 import type { FastifyRequest } from 'fastify';
+import type { TObject } from 'typebox';
 import { MAX_URL_LENGTH } from '../limits';
+import { listRequiredParameters } from '../routes/queryParameters';
 import type { App } from '../routes/routes.types';
 
 /** PostgreSQL's `text` can hold neither NUL nor an unpaired surrogate. */
@@ -33,6 +35,16 @@ async function ignoreContentTypeWithoutBody({ raw: { headers } }: FastifyRequest
   if (!hasBody) delete headers['content-type'];
 }
 
+/** A client that fills in a URL template sends `cursor=` for a parameter that it has no value for. */
+async function dropEmptyOptionalParameters(request: FastifyRequest): Promise<void> {
+  const query = request.query as Record<string, unknown>;
+  const schema = request.routeOptions.schema?.querystring as TObject | undefined;
+  for (const [name, value] of Object.entries(query)) {
+    if (value === '' && schema && !listRequiredParameters(schema).includes(name))
+      delete query[name];
+  }
+}
+
 export function registerValidation(app: App): void {
   const options = { useDefaults: true, removeAdditional: true, allowUnionTypes: true };
   // A URL carries only text, but JSON has types: `"rating": true` must not become 1.
@@ -45,4 +57,5 @@ export function registerValidation(app: App): void {
   app.addHook('onRequest', rejectLongUrl);
   app.addHook('onRequest', ignoreContentTypeWithoutBody);
   app.addHook('preValidation', rejectUnstorableText);
+  app.addHook('preValidation', dropEmptyOptionalParameters);
 }

@@ -104,6 +104,13 @@ describe('invalid input', () => {
     expect(await sendRawRequest('HELO\r\n\r\n')).toEqual([422, 'invalid_input']);
   });
 
+  test.each([
+    '/hotels?bbox=2,48,3,49&currency=&priceMin=&priceMax=&stars=&near=',
+    '/reviews?targetType=hotel&targetId=1&cursor=',
+  ])('empty optional parameters are ignored in %s', async url => {
+    expect((await server.app.inject(url)).statusCode).toBe(200);
+  });
+
   test('Content-Type is ignored on a call without a body', async () => {
     const headers = { 'content-type': 'application/json' };
     const reply = await server.app.inject({ method: 'PUT', url: '/test/no-body', headers });
