@@ -6,6 +6,7 @@ import {
   getListUrl,
   postReports,
   postReview,
+  REVIEW_BODY,
 } from '../../support/contentFactories';
 import { createTestServer } from '../../support/testServer';
 
@@ -42,10 +43,13 @@ test('twenty reviews at once that add up to 87 give 4.4 from 20', async () => {
   });
 });
 
-/** Each step acts on the latest review of `author`. The server may refuse a step that does not apply. */
+/** Each step acts on the latest review of `author`. A step that does not apply gets 404. */
 const STEPS = {
   async save({ author, target, rating }) {
-    author.reviewId = (await postReview(author.client, target, { rating })).id;
+    const review = { ...target, rating, body: REVIEW_BODY };
+    const reply = await author.client.send('POST', '/reviews', review);
+    author.reviewId = reply.json().id;
+    return reply;
   },
   report({ author, reporterCount }) {
     const report = { itemType: 'review', itemId: author.reviewId, reason: 'Spam' };
@@ -57,8 +61,9 @@ const STEPS = {
   dismiss: ({ author }) => moderator.send('POST', `/moderation/${author.reviewId}/dismiss`),
   delete: ({ author }) => author.client.send('DELETE', `/reviews/${author.reviewId}`),
   async deleteAccount({ author }) {
-    await author.client.call('DELETE', '/me');
+    const reply = await author.client.send('DELETE', '/me');
     author.client = await signIn(server);
+    return reply;
   },
 };
 
@@ -85,16 +90,23 @@ async function expectRatingOfPublishedReviews(target) {
 
 test('after any sequence of changes, the rating is the mean of the published reviews', async () => {
   const authors = (await signInMembers(server, 3)).map(client => ({ client }));
+  const acceptedStepNames = new Set();
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { minLength: 20, maxLength: 30 }),
     async steps => {
       const target = await createHotelTarget(server);
       for (const author of authors) await STEPS.save({ author, target, rating: 3 });
       for (const step of steps) {
-        await STEPS[step.name]({ ...step, target, author: authors[step.authorIndex] });
+        const author = authors[step.authorIndex];
+        const replies = [await STEPS[step.name]({ ...step, target, author })].flat();
+        for (const { statusCode } of replies) {
+          expect(statusCode).toBeOneOf([200, 204, 404]);
+          if (statusCode !== 404) acceptedStepNames.add(step.name);
+        }
         await expectRatingOfPublishedReviews(target);
       }
     },
   );
   await fc.assert(property, { numRuns: 12 });
+  expect(acceptedStepNames).toEqual(new Set(Object.keys(STEPS)));
 });
