@@ -11,6 +11,9 @@ const SAFE_MESSAGE_PATTERNS = [
   /^Maximum call stack size exceeded$/,
 ];
 
+/** A map tile's path is a position. */
+const TILE_PATH_PREFIX = '/basemap/';
+
 /** Query strings hold positions and search terms. */
 function removeQuery(url: string): string {
   return url.replace(/[?#].*/, '');
@@ -25,6 +28,7 @@ function scrubBreadcrumb({
   data,
 }: Breadcrumb): Breadcrumb | null {
   if (type !== 'http' || typeof data?.url !== 'string') return null;
+  if (data.url.includes(TILE_PATH_PREFIX)) return null;
   const request = {
     method: data.method,
     url: removeQuery(data.url),
