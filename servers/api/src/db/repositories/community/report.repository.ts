@@ -38,12 +38,16 @@ export async function resolveReports(db: Database, itemId: string): Promise<void
   await db.updateTable('reports').set({ state: 'resolved' }).where('itemId', '=', itemId).execute();
 }
 
+/**
+ * PostgreSQL reuses a plan only if it costs no more than one made for the actual parameters. The
+ * constant `limit` and the subqueries around the cursor make the two costs equal.
+ */
 export async function listReportedItemRows(
   pool: Pool,
   { after, limit }: RowRange,
 ): Promise<ReportedItemRow[]> {
   const { rows } = await pool.query<ReportedItemRow>({
-    name: 'list_reported_items',
+    name: `list_reported_items_${limit}`,
     text: `select ${NAMED_CONTENT_COLUMNS},
              item.first_reported_at as "firstReportedAt",
              author.suspended_at is not null as "authorSuspended",
@@ -52,9 +56,9 @@ export async function listReportedItemRows(
              )) as reasons
            from ${CONTENT_TABLES}
            where item.first_reported_at is not null and item.status <> 'deleted'
-             and (item.first_reported_at, item.id) > ($1, $2)
-           order by item.first_reported_at, item.id limit $3`,
-    values: [after?.timestamp ?? '-infinity', after?.id ?? 0, limit],
+             and (item.first_reported_at, item.id) > ((select $1::timestamptz), (select $2::bigint))
+           order by item.first_reported_at, item.id limit ${limit}`,
+    values: [after?.timestamp ?? '-infinity', after?.id ?? 0],
   });
   return rows;
 }
