@@ -22,11 +22,17 @@ interface HotelRowProps {
   hotel: HotelSummary;
   /** Shows the distance from here in place of the city. */
   origin?: Position;
+  ignoresPress?: boolean;
   onHoverChange?: (hotelId: string | null) => void;
 }
 
 /** A hotel wherever it is listed or previewed. Opens Hotel detail. */
-export const HotelRow = memo(function HotelRow({ hotel, origin, onHoverChange }: HotelRowProps) {
+export const HotelRow = memo(function HotelRow({
+  hotel,
+  origin,
+  ignoresPress,
+  onHoverChange,
+}: HotelRowProps) {
   const { t } = useTranslation();
   const openHotel = useOpenHotel();
   const location = origin ? formatDistance(getDistanceMetres(origin, hotel), t) : hotel.cityName;
@@ -34,7 +40,7 @@ export const HotelRow = memo(function HotelRow({ hotel, origin, onHoverChange }:
   return (
     <View testID="hotel-row">
       <Touchable
-        onPress={() => openHotel(hotel)}
+        onPress={ignoresPress ? undefined : () => openHotel(hotel)}
         onHoverIn={() => onHoverChange?.(hotel.id)}
         onHoverOut={() => onHoverChange?.(null)}
         style={styles.row}

@@ -38,10 +38,9 @@ export function FavouriteRow({ hotelId }: { hotelId: string }): ReactNode {
     );
   }
 
-  const row = <HotelRow hotel={hotel} />;
   return (
-    <Suspense fallback={row}>
-      <SwipeToRemove onRemove={() => removeFavourite(hotelId, hotel)}>{row}</SwipeToRemove>
+    <Suspense fallback={<HotelRow hotel={hotel} />}>
+      <SwipeToRemove hotel={hotel} onRemove={() => removeFavourite(hotelId, hotel)} />
     </Suspense>
   );
 }

@@ -1,8 +1,10 @@
+import type { HotelSummary } from '@nightpin/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { AppText } from '../../components/AppText';
+import { HotelRow } from '../../components/hotel/HotelRow';
 import { Icon } from '../../components/Icon';
 import { SPACING } from '../../constants/layout.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
@@ -12,10 +14,10 @@ const ACTION_WIDTH = 96;
 /** A swipe to the left removes the row. The row's heart does the same without a gesture. */
 export default function SwipeToRemove({
   onRemove,
-  children,
+  hotel,
 }: {
   onRemove: () => void;
-  children: ReactNode;
+  hotel: HotelSummary;
 }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -36,9 +38,9 @@ export default function SwipeToRemove({
         </View>
       )}
     >
-      {/* A mouse swipe ends in a click, which must not open the hotel. */}
-      <View testID="swipeable-row" style={[styles.row, isSwiping && styles.ignoresPresses]}>
-        {children}
+      <View testID="swipeable-row" style={styles.row}>
+        {/* A mouse swipe ends in a click, which must not open the hotel. */}
+        <HotelRow hotel={hotel} ignoresPress={isSwiping} />
       </View>
     </ReanimatedSwipeable>
   );
@@ -48,5 +50,4 @@ const useStyles = createThemedStyles(colors => ({
   revealed: { backgroundColor: colors.errorFill },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
   row: { backgroundColor: colors.page },
-  ignoresPresses: { pointerEvents: 'box-only' },
 }));

@@ -39,6 +39,12 @@ function listenForPresses(
     if (markerId === undefined) getCallbacks().onBackgroundPress?.();
     else getCallbacks().onMarkerPress?.(markerId);
   });
+  // The browser's own click follows a touch later, and would land on whatever the tap has opened.
+  map.getViewport()?.addEventListener('touchend', event => {
+    const isOnControl =
+      event.target instanceof Element && event.target.closest('.ol-control') !== null;
+    if (event.cancelable && !isOnControl) event.preventDefault();
+  });
   // A keyboard or a screen reader clicks a marker without a pointer.
   map.getViewport()?.addEventListener('click', event => {
     const markerId = findMarkerId(event.target);
