@@ -140,6 +140,8 @@ describe('gestures', () => {
     ['regionChangeStart', { isGesture: false }, 0],
     ['panDrag', {}, 1],
     ['doublePress', {}, 1],
+    ['touchStart', { touches: [{}] }, 0],
+    ['touchStart', { touches: [{}, {}] }, 1],
   ])('a burst of %s %j reports %i user moves', async (eventName, nativeEvent, expectedCount) => {
     await renderReadyMap();
 

@@ -12,7 +12,12 @@ type GestureCallbacks = Pick<MapViewProps, 'onUserMove' | 'onMarkerPress' | 'onB
 
 type GestureProps = Pick<
   NativeMapViewProps,
-  'onRegionChangeStart' | 'onPanDrag' | 'onDoublePress' | 'onMarkerPress' | 'onPress'
+  | 'onRegionChangeStart'
+  | 'onPanDrag'
+  | 'onDoublePress'
+  | 'onTouchStart'
+  | 'onMarkerPress'
+  | 'onPress'
 >;
 
 /** Returns the native map's props that turn its touch events into `callbacks`. */
@@ -32,6 +37,10 @@ export function useMapGestures(markers: MapMarker[], callbacks: GestureCallbacks
     // Apple Maps never sets `isGesture`.
     onPanDrag: reportUserMove,
     onDoublePress: reportUserMove,
+    // A two-finger tap, or a pinch around a fixed point, zooms without a drag.
+    onTouchStart: ({ nativeEvent }) => {
+      if (nativeEvent.touches.length > 1) reportUserMove();
+    },
     onMarkerPress: ({ nativeEvent }) => {
       lastMarkerPressTimeRef.current = Date.now();
       const marker = markers.find(({ id }) => id === nativeEvent.id);
