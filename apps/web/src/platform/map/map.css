@@ -27,10 +27,6 @@
   top: 0;
   left: 0;
   z-index: 2;
-  display: flex;
-  flex-direction: column;
-  align-items: center;
-  justify-content: center;
   box-sizing: border-box;
   padding: 0;
   border: 1px solid;
@@ -40,20 +36,18 @@
   font-family: Inter-SemiBold, system-ui, sans-serif;
   line-height: 1.15;
   white-space: nowrap;
-  transform: translate(-50%, -50%);
   user-select: none;
   cursor: pointer;
 }
 
-/* Extends the touch target beyond the drawn shape. */
-button.marker::before {
-  content: '';
-  position: absolute;
-  inset: -9px;
+.marker > small {
+  display: block;
 }
 
 div.marker {
   z-index: 3;
+  display: flex;
+  justify-content: center;
   pointer-events: none;
 }
 
@@ -85,7 +79,7 @@ div.marker {
   border-width: 0;
   background: none;
   box-shadow: none;
-  transform: translate(-50%, -120%);
+  transform: translateY(-70%);
 }
 
 /* A square with three round corners, turned so that the fourth points down. */

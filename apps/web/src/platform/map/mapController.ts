@@ -30,12 +30,12 @@ type MapCallbacks = Pick<
 
 function listenForPresses(
   map: OlMap,
-  { findDotId }: MarkerLayer,
+  { findNearestId }: MarkerLayer,
   getCallbacks: () => MapCallbacks,
 ): void {
   // OpenLayers reports a click only if the pointer did not drag.
   map.on('click', ({ originalEvent, pixel }) => {
-    const markerId = findMarkerId(originalEvent.target) ?? findDotId(pixel);
+    const markerId = findMarkerId(originalEvent.target) ?? findNearestId(pixel);
     if (markerId === undefined) getCallbacks().onBackgroundPress?.();
     else getCallbacks().onMarkerPress?.(markerId);
   });

@@ -7,7 +7,7 @@ import {
 } from '@nightpin/shared/constants/marker.constants';
 import type { ThemeColors } from '@nightpin/shared/constants/theme.constants';
 
-const PRESSABLE_KINDS: MapMarker['kind'][] = ['price', 'cluster'];
+export const PRESSABLE_KINDS: MapMarker['kind'][] = ['price', 'dot', 'cluster'];
 
 export interface MarkerElement {
   node: Element;
@@ -15,8 +15,8 @@ export interface MarkerElement {
   moveTo: (x: number, y: number) => void;
 }
 
-function createText(text: string, fontSize: number): HTMLElement {
-  const element = document.createElement('span');
+function createText(tagName: 'span' | 'small', text: string, fontSize: number): HTMLElement {
+  const element = document.createElement(tagName);
   element.textContent = text;
   element.style.fontSize = `${fontSize}px`;
   return element;
@@ -33,11 +33,13 @@ export function createMarkerElement({ id, kind }: MapMarker): MarkerElement {
       const { width, height } = getMarkerSize(marker);
       const { fill, border, text } = getMarkerColors(marker, colors);
       node.className = `marker marker-${marker.kind} marker-${marker.tone}`;
-      node.style.cssText = `width:${width}px;height:${height}px;--fill:${fill};border-color:${border};color:${text}`;
+      node.style.cssText = `width:${width}px;height:${height}px;margin:${-height / 2}px ${-width / 2}px;--fill:${fill};border-color:${border};color:${text}`;
       node.ariaLabel = marker.accessibilityLabel;
       node.replaceChildren();
-      if (marker.label !== '') node.append(createText(marker.label, MARKER_LABEL_FONT_SIZE));
-      if (marker.caption !== '') node.append(createText(marker.caption, MARKER_CAPTION_FONT_SIZE));
+      if (marker.label !== '')
+        node.append(createText('span', marker.label, MARKER_LABEL_FONT_SIZE));
+      if (marker.caption !== '')
+        node.append(createText('small', marker.caption, MARKER_CAPTION_FONT_SIZE));
     },
     moveTo(x, y) {
       node.style.translate = `${x}px ${y}px`;

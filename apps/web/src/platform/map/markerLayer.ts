@@ -1,4 +1,5 @@
 import type { MapMarker } from '@nightpin/shared';
+import { getMarkerSize } from '@nightpin/shared/constants/marker.constants';
 import type { ThemeColors } from '@nightpin/shared/constants/theme.constants';
 import { getWidth } from 'ol/extent';
 import Layer from 'ol/layer/Layer';
@@ -6,20 +7,27 @@ import type { FrameState } from 'ol/Map';
 import type { Pixel } from 'ol/pixel';
 import { SVG_NAMESPACE } from './dotElement';
 import { createMarkerCache, type DrawnMarker } from './markerCache';
+import { PRESSABLE_KINDS } from './markerElement';
 
-const DOT_TOUCH_RADIUS = 16;
+/** How far a marker's touch target reaches beyond its shape, in pixels. */
+const TOUCH_MARGIN = 10;
 
 export interface MarkerLayer {
   layer: Layer;
   setMarkers: (markers: MapMarker[], colors: ThemeColors) => void;
-  /** The nearest dot whose touch target contains `pixel`. */
-  findDotId: (pixel: Pixel) => string | undefined;
+  /** The nearest marker whose touch target contains `pixel`. */
+  findNearestId: (pixel: Pixel) => string | undefined;
 }
 
 export function findMarkerId(target: EventTarget | null): string | undefined {
   return target instanceof Element
     ? target.closest<HTMLElement | SVGElement>('[data-marker-id]')?.dataset.markerId
     : undefined;
+}
+
+function getDistanceToEdge({ marker, x, y }: DrawnMarker, [pressX = 0, pressY = 0]: Pixel): number {
+  const { width, height } = getMarkerSize(marker);
+  return Math.max(Math.abs(pressX - x) - width / 2, Math.abs(pressY - y) - height / 2);
 }
 
 function placeMarkers(drawnMarkers: DrawnMarker[], { viewState, size }: FrameState): void {
@@ -72,12 +80,13 @@ export function createMarkerLayer(): MarkerLayer {
       // `layer.changed()` would make OpenLayers draw the streets and their labels again.
       if (lastFrameState) placeMarkers(drawnMarkers, lastFrameState);
     },
-    findDotId([pressX = 0, pressY = 0]) {
-      const getDistance = ({ x, y }: DrawnMarker): number => Math.hypot(x - pressX, y - pressY);
+    findNearestId(pixel) {
       const [nearest] = drawnMarkers
-        .filter(drawn => drawn.marker.kind === 'dot' && getDistance(drawn) <= DOT_TOUCH_RADIUS)
-        .sort((first, second) => getDistance(first) - getDistance(second));
-      return nearest?.marker.id;
+        .filter(({ marker }) => PRESSABLE_KINDS.includes(marker.kind))
+        .map(drawn => ({ id: drawn.marker.id, distance: getDistanceToEdge(drawn, pixel) }))
+        .filter(({ distance }) => distance <= TOUCH_MARGIN)
+        .sort((first, second) => first.distance - second.distance);
+      return nearest?.id;
     },
   };
 }
