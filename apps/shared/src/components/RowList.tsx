@@ -10,6 +10,8 @@ import { Divider } from './Divider';
 
 // The default keeps the first visible row in place, which makes a re-sorted list jump.
 const FREE_SCROLL_POSITION = { disabled: true };
+// The phones' default. The browser's is twice this, and renders a dozen rows for four on screen.
+const DRAW_DISTANCE = 250;
 
 export interface RowListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   onRefresh?: () => Promise<unknown>;
@@ -37,6 +39,7 @@ export function RowList<Item>({ onRefresh, ...listProps }: RowListProps<Item>): 
           CellRendererComponent={ListCell}
           ItemSeparatorComponent={Divider}
           contentContainerStyle={{ paddingBottom }}
+          drawDistance={DRAW_DISTANCE}
           maintainVisibleContentPosition={FREE_SCROLL_POSITION}
           keyboardShouldPersistTaps="handled"
           refreshing={isRefreshing}

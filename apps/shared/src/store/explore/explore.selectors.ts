@@ -1,5 +1,12 @@
-import { countResultMatches, matchesFilter, sortHotels } from '@nightpin/core';
+import {
+  countResultMatches,
+  type HotelFilter,
+  type HotelSummary,
+  matchesFilter,
+  sortHotels,
+} from '@nightpin/core';
 import { createSelector } from '@reduxjs/toolkit';
+import type { AppState } from '../store.types';
 import { selectHotelFilter, selectSortOrder } from './filter.slice';
 import { selectResult } from './results.slice';
 
@@ -13,10 +20,14 @@ const selectSortedHotels = createSelector([selectResult, selectSortOrder], (resu
   result ? sortHotels(result.hotels, order, result.distanceOrigin) : [],
 );
 
-export const selectListedHotels = createSelector(
-  [selectSortedHotels, selectHotelFilter],
+export const selectMatchingHotels = createSelector(
+  [selectSortedHotels, (_state: AppState, filter: HotelFilter) => filter],
   (hotels, filter) => hotels.filter(hotel => matchesFilter(hotel, filter)),
 );
+
+export function selectListedHotels(state: AppState): HotelSummary[] {
+  return selectMatchingHotels(state, selectHotelFilter(state));
+}
 
 export type ResultStatus = 'none' | 'noHotels' | 'noMatches' | 'clustered' | 'complete';
 

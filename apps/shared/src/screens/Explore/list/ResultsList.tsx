@@ -1,7 +1,7 @@
 import type { HotelSummary } from '@nightpin/core';
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import { memo, type ReactNode, useCallback, useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,15 +12,19 @@ import { Row } from '../../../components/Row';
 import { RowList } from '../../../components/RowList';
 import { Screen } from '../../../components/Screen';
 import { RADIUS, SPACING } from '../../../constants/layout.constants';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
-import { selectListedHotels } from '../../../store/explore/explore.selectors';
+import { selectMatchingHotels } from '../../../store/explore/explore.selectors';
 import { repeatSearch } from '../../../store/explore/explore.thunks';
+import { selectHotelFilter } from '../../../store/explore/filter.slice';
 import { selectionChanged } from '../../../store/explore/selection.slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SearchBar } from '../SearchBar';
 import { ResultsEmptyState } from './ResultsEmptyState';
 import { ResultsFooter } from './ResultsFooter';
 import { ResultsHeader } from './ResultsHeader';
+
+const FILTER_DEBOUNCE_MS = 100;
 
 const ResultRows = memo(function ResultRows({ hotels }: { hotels: HotelSummary[] }) {
   const dispatch = useAppDispatch();
@@ -52,14 +56,19 @@ const ResultRows = memo(function ResultRows({ hotels }: { hotels: HotelSummary[]
   );
 });
 
+/** Rows wait for a pause in a slider drag, so that the thumb and the pins do not wait for them. */
+function FilteredRows(): ReactNode {
+  const filter = useDebouncedValue(useAppSelector(selectHotelFilter), FILTER_DEBOUNCE_MS);
+  const hotels = useAppSelector(state => selectMatchingHotels(state, filter));
+  return <ResultRows hotels={useDeferredValue(hotels)} />;
+}
+
 /** The same results as the map, as rows under the search bar and the filters. */
 export const ResultsList = memo(function ResultsList() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
   const insets = useSafeAreaInsets();
-  // Rows may lag behind a slider drag, so that the thumb and the pins do not.
-  const hotels = useDeferredValue(useAppSelector(selectListedHotels));
 
   return (
     <Column fills style={{ paddingTop: insets.top }}>
@@ -81,7 +90,7 @@ export const ResultsList = memo(function ResultsList() {
         )}
       </Row>
       <Screen>
-        <ResultRows hotels={hotels} />
+        <FilteredRows />
       </Screen>
     </Column>
   );

@@ -1,20 +1,36 @@
 import { getDistanceMetres, type HotelSummary } from '@nightpin/core';
-import { lazy, type ReactNode, Suspense } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { HotelRow } from '../../../components/hotel/HotelRow';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
+import { SPACING } from '../../../constants/layout.constants';
 import { selectListedHotels } from '../../../store/explore/explore.selectors';
 import { selectionChanged } from '../../../store/explore/selection.slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import type { AppState } from '../../../store/store.types';
+import { PreviewCard, type PreviewProps } from './PreviewCard';
 
 /** Pins closer than this cannot be told apart at any zoom. */
 const SAME_SPOT_METRES = 5;
 
-// The animation libraries are a third of the web app's script, so they load after the first pins.
-const PreviewSheet = lazy(() => import('./PreviewSheet'));
+let loadedSheet: typeof PreviewCard | undefined;
+
+/** The animation libraries are large, so they load after the first pins. */
+function loadSheet(): void {
+  import('./PreviewSheet')
+    .then(({ PreviewSheet }) => (loadedSheet = PreviewSheet))
+    .catch(() => {
+      // The connection was lost. Previews stay cards.
+    });
+}
+
+/** A preview that opens before the sheet has loaded is a card until it closes. */
+function PreviewFrame(props: PreviewProps): ReactNode {
+  const [Frame] = useState(() => loadedSheet ?? PreviewCard);
+  return <Frame {...props} />;
+}
 
 function selectPreviewedHotel(state: AppState): HotelSummary | undefined {
   const { previewedHotelId } = state.selection;
@@ -61,16 +77,20 @@ function SameSpotPager({ hotel }: { hotel: HotelSummary }): ReactNode {
 export function HotelPreview({ bottomInset }: { bottomInset: number }): ReactNode {
   const dispatch = useAppDispatch();
   const hotel = useAppSelector(selectPreviewedHotel);
+  const hasResult = useAppSelector(state => state.results.result !== null);
+
+  useEffect(() => {
+    if (hasResult) loadSheet();
+  }, [hasResult]);
+
   if (hotel === undefined) return null;
   return (
-    <Suspense>
-      <PreviewSheet
-        bottomInset={bottomInset}
-        onClose={() => dispatch(selectionChanged({ previewedHotelId: null }))}
-      >
-        <HotelRow hotel={hotel} />
-        <SameSpotPager hotel={hotel} />
-      </PreviewSheet>
-    </Suspense>
+    <PreviewFrame
+      bottomInset={bottomInset + SPACING.md}
+      onClose={() => dispatch(selectionChanged({ previewedHotelId: null }))}
+    >
+      <HotelRow hotel={hotel} />
+      <SameSpotPager hotel={hotel} />
+    </PreviewFrame>
   );
 }

@@ -5,7 +5,7 @@ import {
   matchesFilter,
   sortHotels,
 } from '@nightpin/core';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shrinkCoveredLabels } from '../../../components/map/labelLayout';
 import {
@@ -57,7 +57,8 @@ export function useResultMarkers(clusters: Cluster[], scale: number | null): Map
   const filter = useAppSelector(selectHotelFilter);
   const destination = useAppSelector(selectDestination);
   const userPosition = useAppSelector(selectUserPosition);
-  const highlightedId = useAppSelector(selectHighlightedHotelId);
+  // Deferred, because each row that scrolls under the pointer changes it twice.
+  const highlightedId = useDeferredValue(useAppSelector(selectHighlightedHotelId));
   const pins = usePins(result);
 
   const markers = useMemo(() => {
