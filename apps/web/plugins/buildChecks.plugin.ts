@@ -1,4 +1,4 @@
-import { join, relative } from 'node:path';
+import { isAbsolute, join, relative } from 'node:path';
 import { normalizePath, type Plugin } from 'vite';
 
 const REPOSITORY_DIRECTORY = join(import.meta.dirname, '../../..');
@@ -19,6 +19,7 @@ export function buildChecksPlugin(): Plugin {
     },
     buildEnd() {
       const forbiddenPaths = [...this.getModuleIds()]
+        .filter(id => isAbsolute(id))
         .map(id => normalizePath(relative(REPOSITORY_DIRECTORY, id)))
         .filter(path => NON_PRODUCTION_PATH_PATTERN.test(path));
       if (forbiddenPaths.length > 0) {
