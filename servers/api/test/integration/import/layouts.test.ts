@@ -62,6 +62,14 @@ it("reads Booking.com's feed", async () => {
   ]);
 });
 
+it("reads Booking.com's placeholder score as no rating", async () => {
+  await importContent('hotels', [
+    'id\tname\tcity_hotel\tcc1\tlongitude\tlatitude\treview_score\treview_nr',
+    '7\tDune Camp\tMerzouga\tma\t-4\t31\t1\t1',
+  ]);
+  expect(await listRows('hotels')).toMatchObject([{ externalRating: null }]);
+});
+
 it("reads Agoda's feed", async () => {
   const photos = { photo1: 'http://a.example/1.jpg', photo2: '', photo3: 'http://a.example/3.jpg' };
   const hotel = {

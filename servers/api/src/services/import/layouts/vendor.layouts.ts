@@ -37,7 +37,11 @@ export const BOOKING_LAYOUT: Layout = {
     minRate: ['minrate'],
     maxRate: ['maxrate'],
     photoUrls: ['photo_url'],
-    avgRating: ['review_score'],
+    // A feed without review data has 1 in both columns for every hotel.
+    avgRating: {
+      columns: ['review_score', 'review_nr'],
+      combine: ([score, count]) => (Number(score) === 1 && Number(count) === 1 ? null : score),
+    },
     ratingCount: ['review_nr'],
     description: ['desc_en'],
     address: collectColumns('address', 'city_hotel', 'zip'),
