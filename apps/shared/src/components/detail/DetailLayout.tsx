@@ -2,30 +2,24 @@ import type { CommunityOverview, Target } from '@nightpin/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACING } from '../../constants/layout.constants';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useMemberAction } from '../../hooks/useMemberAction';
-import { Card } from '../Card';
 import { Column } from '../Column';
-import { PhotoCarousel } from '../photos/PhotoCarousel';
+import type { LocationMapProps } from '../map/LocationMap';
 import type { ViewerPhoto } from '../photos/viewerPhoto';
 import { UnderlineTabs } from '../UnderlineTabs';
+import { DetailHeader } from './DetailHeader';
 import { PhotosSection } from './PhotosSection';
 import { ReviewsSection } from './ReviewsSection';
-
-const MAX_COVER_HEIGHT = 260;
-const MAX_COVER_WINDOW_SHARE = 0.36;
-/** How far the summary card reaches over the cover. */
-export const COVER_OVERLAP = SPACING.xl;
 
 type DetailTab = 'overview' | 'reviews' | 'photos';
 
 interface DetailLayoutProps {
   target: Target;
   coverPhotos: ViewerPhoto[];
-  /** Fills the cover when there are no photos. */
-  fallbackCover?: ReactNode;
+  /** Without photos, and with no map beside the screen, a map of this is the cover. */
+  location: Pick<LocationMapProps, 'subject' | 'radiusMetres'>;
   /** The content of the summary card. */
   summary: ReactNode;
   /** Undefined until the record has loaded. */
@@ -39,7 +33,7 @@ interface DetailLayoutProps {
 export function DetailLayout({
   target,
   coverPhotos,
-  fallbackCover,
+  location,
   summary,
   community,
   children,
@@ -74,13 +68,6 @@ export function DetailLayout({
     });
   }
 
-  const coverHeight = Math.min(MAX_COVER_HEIGHT, Math.round(windowHeight * MAX_COVER_WINDOW_SHARE));
-  const cover =
-    coverPhotos.length > 0 ? (
-      <PhotoCarousel photos={coverPhotos} height={coverHeight} />
-    ) : (
-      fallbackCover
-    );
   const isOverview = tab === 'overview' || community === undefined;
   const tabs: { key: DetailTab; label: string }[] = [
     { key: 'overview', label: t('detail.overview') },
@@ -101,8 +88,9 @@ export function DetailLayout({
           headerHeight.current = nativeEvent.layout.height || headerHeight.current;
         }}
       >
-        {cover && <View style={{ height: coverHeight }}>{cover}</View>}
-        <Card style={[styles.summary, Boolean(cover) && styles.overCover]}>{summary}</Card>
+        <DetailHeader photos={coverPhotos} location={location}>
+          {summary}
+        </DetailHeader>
       </View>
       <View>
         <UnderlineTabs tabs={tabs} selectedKey={tab} onSelect={selectTab} />
@@ -130,8 +118,3 @@ export function DetailLayout({
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { margin: SPACING.lg, marginBottom: SPACING.sm },
-  overCover: { marginTop: -COVER_OVERLAP },
-});

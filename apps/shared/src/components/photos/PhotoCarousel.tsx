@@ -52,6 +52,7 @@ export function PhotoCarousel({
                 mediaPath={photo.mediaPath}
                 isPrivate={photo.isPrivate}
                 displayWidth={width}
+                placeholderIcon="library"
                 style={styles.photo}
               />
             )}

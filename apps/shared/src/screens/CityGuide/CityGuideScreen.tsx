@@ -24,6 +24,8 @@ import { formatMoney } from '../../utils/format.utils';
 import { CityActivity } from './CityActivity';
 import { PlaceRanking } from './PlaceRanking';
 
+const CENTRE_RADIUS_METRES = 1000;
+
 function renderPlacesMap(city: CityGuide): ReactElement {
   const markers = [...city.topPlaces, ...city.topRestaurants].map(place =>
     createMarker(place, {
@@ -79,6 +81,7 @@ export function CityGuideScreen({ route }: RootScreenProps<'City'>): ReactNode {
         <DetailLayout
           target={{ targetType: 'city', targetId: id }}
           coverPhotos={city.photos.items.map(photo => toViewerPhoto(photo, t))}
+          location={{ subject: city, radiusMetres: CENTRE_RADIUS_METRES }}
           community={city}
           summary={
             <DestinationSummary

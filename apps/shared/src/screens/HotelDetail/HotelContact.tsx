@@ -7,12 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { ActionRow } from '../../components/ActionRow';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
+import { LocationMap } from '../../components/map/LocationMap';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { RADIUS } from '../../constants/layout.constants';
 import { useToast } from '../../contexts/ToastContext';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
-import { HotelMap } from './HotelMap';
 
 export function HotelContact({
   hotel,
@@ -40,12 +40,12 @@ export function HotelContact({
 
   return (
     <Section title={t('hotel.contact')}>
-      {showsMap && <HotelMap hotel={hotel} style={styles.map} />}
+      {showsMap && <LocationMap subject={hotel} style={styles.map} />}
       <View>
         <ActionRow
           icon="pin"
           label={address}
-          hint={t('hotel.copyAddress')}
+          hint={t(hotel.address === null ? 'hotel.copyCoordinates' : 'hotel.copyAddress')}
           trailingIcon="copy"
           onPress={copyAddress}
         />

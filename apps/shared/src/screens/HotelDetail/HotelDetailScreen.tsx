@@ -3,9 +3,8 @@ import { useIsFocused } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Credit } from '../../components/Credit';
-import { COVER_OVERLAP, DetailLayout } from '../../components/detail/DetailLayout';
+import { DetailLayout } from '../../components/detail/DetailLayout';
 import { RecordScreen } from '../../components/detail/RecordScreen';
 import { LoadState } from '../../components/feedback/LoadState';
 import { useSideMap } from '../../components/map/useSideMap';
@@ -16,7 +15,6 @@ import type { RootScreenProps } from '../../navigation/navigation.types';
 import { selectListedHotels } from '../../store/explore/explore.selectors';
 import { selectionChanged } from '../../store/explore/selection.slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { HotelMap } from './HotelMap';
 import { HotelOverview } from './HotelOverview';
 import { HotelSummaryCard } from './HotelSummaryCard';
 
@@ -64,11 +62,7 @@ export function HotelDetailScreen({ route }: RootScreenProps<'Hotel'>): ReactNod
         <DetailLayout
           target={{ targetType: 'hotel', targetId: id }}
           coverPhotos={coverPhotos}
-          fallbackCover={
-            !isWide && (
-              <HotelMap hotel={summary} coveredHeight={COVER_OVERLAP} style={styles.coverMap} />
-            )
-          }
+          location={{ subject: summary }}
           summary={<HotelSummaryCard hotel={summary} />}
           community={detail}
           footer={<Credit text={detail?.credit ?? null} />}
@@ -83,5 +77,3 @@ export function HotelDetailScreen({ route }: RootScreenProps<'Hotel'>): ReactNod
     </RecordScreen>
   );
 }
-
-const styles = StyleSheet.create({ coverMap: { flex: 1 } });

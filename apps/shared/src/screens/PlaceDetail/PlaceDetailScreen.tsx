@@ -51,6 +51,7 @@ export function PlaceDetailScreen({ route }: RootScreenProps<'Place'>): ReactNod
         <DetailLayout
           target={{ targetType: 'place', targetId: id }}
           coverPhotos={place.photos.items.map(photo => toViewerPhoto(photo, t))}
+          location={{ subject: place }}
           community={place}
           summary={
             <DestinationSummary

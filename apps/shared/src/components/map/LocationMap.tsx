@@ -1,35 +1,37 @@
-import type { HotelSummary } from '@nightpin/core';
+import type { Position } from '@nightpin/core';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FocusScope } from '../../components/FocusScope';
-import { IconButton } from '../../components/IconButton';
-import { IconDisc } from '../../components/IconDisc';
-import { createCameraFor } from '../../components/map/camera';
-import { createDestinationMarker, createUserMarker } from '../../components/map/markers';
-import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../constants/layout.constants';
 import { useEnvironment } from '../../contexts/EnvironmentContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserPosition } from '../../store/location.slice';
+import { FocusScope } from '../FocusScope';
+import { IconButton } from '../IconButton';
+import { IconDisc } from '../IconDisc';
+import { Touchable } from '../Touchable';
+import { createCameraFor } from './camera';
+import { createDestinationMarker, createUserMarker } from './markers';
 
-const RADIUS_METRES = 200;
+const STREET_RADIUS_METRES = 200;
 
-interface HotelMapProps {
-  hotel: HotelSummary;
+export interface LocationMapProps {
+  subject: Position & { name: string };
+  radiusMetres?: number;
   style: StyleProp<ViewStyle>;
   /** The height at the bottom that something else covers. */
   coveredHeight?: number;
 }
 
-/** A picture of the hotel's surroundings, which opens as a full-screen map. */
-export function HotelMap({
-  hotel: { name, lat, lng },
+/** A picture of the area around `subject`, which opens as a full-screen map. */
+export function LocationMap({
+  subject: { name, lat, lng },
+  radiusMetres = STREET_RADIUS_METRES,
   style,
   coveredHeight = 0,
-}: HotelMapProps): ReactNode {
+}: LocationMapProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { MapView } = useEnvironment().platform;
@@ -39,9 +41,9 @@ export function HotelMap({
   const closeMap = (): void => setIsEnlarged(false);
 
   const camera = useMemo(() => {
-    const { bbox, insets } = createCameraFor([{ lat, lng }], RADIUS_METRES);
+    const { bbox, insets } = createCameraFor([{ lat, lng }], radiusMetres);
     return { bbox, insets: { ...insets, bottom: insets.bottom + coveredHeight } };
-  }, [coveredHeight, lat, lng]);
+  }, [coveredHeight, lat, lng, radiusMetres]);
   const markers = useMemo(
     () => [
       createDestinationMarker({ name, lat, lng }),
@@ -49,13 +51,13 @@ export function HotelMap({
     ],
     [lat, lng, name, t, userPosition],
   );
-  const mapProps = { accessibilityLabel: t('hotel.map'), camera, markers };
+  const mapProps = { accessibilityLabel: t('map.around', { name }), camera, markers };
 
   return (
     <View style={[styles.frame, style]}>
       <MapView {...mapProps} isStatic />
       <Touchable
-        aria-label={t('hotel.enlargeMap')}
+        aria-label={t('map.enlarge')}
         onPress={() => setIsEnlarged(true)}
         style={styles.overlay}
       >
@@ -65,7 +67,7 @@ export function HotelMap({
         <Modal
           statusBarTranslucent
           navigationBarTranslucent
-          aria-label={t('hotel.map')}
+          aria-label={t('map.around', { name })}
           onRequestClose={closeMap}
         >
           <FocusScope>
