@@ -25,6 +25,8 @@ interface ButtonProps {
   disabled?: boolean;
   /** Shares a row's width equally with its siblings. */
   fills?: boolean;
+  /** For a bar whose other content needs the room, as in the system toolbars. */
+  hasFixedTextSize?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +38,7 @@ export function Button({
   isBusy,
   disabled,
   fills,
+  hasFixedTextSize,
   style,
 }: ButtonProps): ReactNode {
   const styles = useStyles();
@@ -49,7 +52,12 @@ export function Button({
       style={[styles.button, styles[variant], fills && styles.fills, style]}
     >
       {isBusy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} />}
-      <AppText variant="label" color={color} style={styles.label}>
+      <AppText
+        variant="label"
+        color={color}
+        allowFontScaling={!hasFixedTextSize}
+        style={[styles.label, hasFixedTextSize && styles.fixedLabel]}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -77,4 +85,5 @@ const useStyles = createThemedStyles(colors => ({
   plain: { paddingHorizontal: 0 },
   fills: { flex: 1, alignSelf: 'stretch', paddingHorizontal: SPACING.sm },
   label: { textAlign: 'center' },
+  fixedLabel: { fontSize: 15, lineHeight: 20 },
 }));

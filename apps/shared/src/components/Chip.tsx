@@ -53,6 +53,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
     paddingVertical: 7,
+    marginVertical: 2,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: RADIUS.round,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { PagedItems } from '../hooks/usePagedItems';
-import { LoadState } from './feedback/LoadState';
 import { PageFooter } from './feedback/PageFooter';
+import { ScreenLoadState } from './feedback/ScreenLoadState';
 import { RowList, type RowListProps } from './RowList';
 
 interface PagedListProps<Item> extends Omit<RowListProps<Item>, 'data'> {
@@ -15,7 +15,7 @@ export function PagedList<Item>({
   emptyState,
   ...listProps
 }: PagedListProps<Item>): ReactNode {
-  if (!paged.hasLoaded) return <LoadState error={paged.error} onRetry={paged.reload} />;
+  if (!paged.hasLoaded) return <ScreenLoadState error={paged.error} onRetry={paged.reload} />;
   return (
     <RowList
       data={paged.items}

@@ -29,7 +29,7 @@ export function TextField({
   const length = countCharacters(inputProps.value);
   return (
     <Column gap="sm">
-      <Row spreads>
+      <Row spreads wraps>
         <AppText variant="label">{label}</AppText>
         {countsAs && (
           <AppText variant="meta" color={length > TEXT_LIMITS[countsAs].max ? 'error' : 'muted'}>

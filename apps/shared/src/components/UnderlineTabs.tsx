@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { SPACING } from '../constants/layout.constants';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
@@ -18,28 +18,38 @@ export function UnderlineTabs<Key extends string>({
 }: UnderlineTabsProps<Key>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.tabs}>
-      {tabs.map(({ key, label }) => (
-        <Touchable
-          key={key}
-          role="tab"
-          aria-selected={key === selectedKey}
-          onPress={() => onSelect(key)}
-          style={[styles.tab, key === selectedKey && styles.selected]}
-        >
-          <AppText variant="label" color={key === selectedKey ? 'accent' : 'muted'}>
-            {label}
-          </AppText>
-        </Touchable>
-      ))}
-    </View>
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.tabs}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {tabs.map(({ key, label }) => (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-selected={key === selectedKey}
+            onPress={() => onSelect(key)}
+            style={[styles.tab, key === selectedKey && styles.selected]}
+          >
+            <AppText variant="label" color={key === selectedKey ? 'accent' : 'muted'}>
+              {label}
+            </AppText>
+          </Touchable>
+        ))}
+      </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  tabs: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+  tabs: { flexDirection: 'row', flexGrow: 1 },
+  // Large text scrolls sideways, because a second sticky line would cover much of the screen.
+  bar: {
+    flexGrow: 0,
+    flexShrink: 0,
     borderBottomWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.page,

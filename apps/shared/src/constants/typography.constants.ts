@@ -4,6 +4,7 @@ const isWeb = Platform.OS === 'web';
 
 // Phones fall back to a system font for missing glyphs; browsers need the fallback named.
 const FALLBACK_FONTS = isWeb ? ', system-ui, sans-serif' : '';
+const FALLBACK_WEIGHTS = { regular: '400', semiBold: '600', bold: '700' } as const;
 
 /** One family for each weight, because Android does not match `fontWeight` to asset fonts. */
 export const FONT_FAMILIES = {
@@ -25,6 +26,7 @@ function createTextStyle(
   return {
     flexShrink: 1,
     fontFamily: FONT_FAMILIES[weight],
+    fontWeight: isWeb ? FALLBACK_WEIGHTS[weight] : undefined,
     fontSize: toScalableSize(size),
     lineHeight: toScalableSize(lineHeight),
   };

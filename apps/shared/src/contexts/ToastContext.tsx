@@ -2,7 +2,8 @@ import { createContext, type ReactNode, useContext, useEffect, useState } from '
 import { AccessibilityInfo } from 'react-native';
 import { Toast, type ToastContent } from '../components/feedback/Toast';
 
-const TOAST_DURATION_MS = 6_000;
+const MESSAGE_DURATION_MS = 4_000;
+const ACTION_DURATION_MS = 6_000;
 
 const ToastContext = createContext<(content: ToastContent) => void>(() => {});
 
@@ -16,7 +17,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   useEffect(() => {
     if (content === null) return;
     AccessibilityInfo.announceForAccessibility(content.message);
-    const timer = setTimeout(() => setContent(null), TOAST_DURATION_MS);
+    const durationMs = content.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+    const timer = setTimeout(() => setContent(null), durationMs);
     return () => clearTimeout(timer);
   }, [content]);
 

@@ -10,7 +10,7 @@ import { useIsWideLayout } from './useIsWideLayout';
 // Half a price label, so that a pin at the edge of the searched area is whole.
 const EDGE_INSET = 28;
 const SEARCH_BAR_INSET = 80;
-const FILTER_CARD_INSET = 182;
+const FILTER_CARD_INSET = 186;
 /** How much taller the filter card is at twice the text size. */
 const FILTER_CARD_GROWTH = 48;
 const MIN_HEIGHT_FOR_FILTER_CARD = 480;

@@ -4,7 +4,8 @@ import { type ReactNode, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShareLink } from '../../hooks/useShareLink';
 import { describeForSharing, type Rated } from '../../utils/rating.utils';
-import { LoadState, type LoadStateProps } from '../feedback/LoadState';
+import type { LoadStateProps } from '../feedback/LoadState';
+import { ScreenLoadState } from '../feedback/ScreenLoadState';
 import { FavouriteButton } from '../hotel/FavouriteButton';
 import { IconButton } from '../IconButton';
 import { KeyboardAvoidingScreen } from '../KeyboardAvoidingScreen';
@@ -59,7 +60,7 @@ export function RecordScreen({
 
   return (
     <KeyboardAvoidingScreen key={record?.id}>
-      {record ? children : <LoadState {...loadState} />}
+      {record ? children : <ScreenLoadState {...loadState} />}
     </KeyboardAvoidingScreen>
   );
 }

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout.constants';
+import { scaleWithText } from '../../constants/typography.constants';
 import { useOpenHotel } from '../../hooks/useOpenHotel';
 import { formatDistance } from '../../utils/format.utils';
 import { getLowestRateLabel } from '../../utils/price.utils';
@@ -78,14 +79,17 @@ export const HotelRow = memo(function HotelRow({
 });
 
 const styles = StyleSheet.create({
+  // With large text, the details wrap below the photo.
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-start',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
   photo: { width: PHOTO_SIZE, maxWidth: '28%', height: PHOTO_SIZE, borderRadius: RADIUS.card },
-  details: { flex: 1, gap: SPACING.xs },
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: scaleWithText(115), gap: SPACING.xs },
   name: { marginRight: 32 },
   footer: { alignItems: 'flex-end', marginTop: 'auto' },
   heart: { position: 'absolute', top: 1, right: SPACING.xs },

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/feedback/EmptyState';
-import { LoadState } from '../../components/feedback/LoadState';
+import { ScreenLoadState } from '../../components/feedback/ScreenLoadState';
 import { createHotelMarker } from '../../components/map/markers';
 import { PinMap } from '../../components/map/PinMap';
 import { Screen } from '../../components/Screen';
@@ -41,7 +41,11 @@ export function CompareScreen({ route }: RootScreenProps<'Compare'>): ReactNode 
   function renderContent(): ReactNode {
     if (ids.length === 0)
       return <EmptyState icon="compare" title={t('compare.pick')} hint={t('compare.pickHint')} />;
-    return hotels ? <Comparison hotels={hotels} /> : <LoadState error={error} onRetry={refetch} />;
+    return hotels ? (
+      <Comparison hotels={hotels} />
+    ) : (
+      <ScreenLoadState error={error} onRetry={refetch} />
+    );
   }
 
   return <Screen>{renderContent()}</Screen>;

@@ -119,6 +119,6 @@ export function ComparisonTable({ hotels }: { hotels: HotelDetail[] }): ReactNod
 const styles = StyleSheet.create({
   fills: { flexGrow: 1 },
   photoRow: { paddingBottom: 0, borderBottomWidth: 0 },
-  photo: { width: '100%', aspectRatio: 3 / 2, borderRadius: RADIUS.control },
+  photo: { width: '100%', maxWidth: PHOTO_WIDTH, aspectRatio: 3 / 2, borderRadius: RADIUS.control },
   name: { alignSelf: 'stretch', justifyContent: 'flex-start' },
 });

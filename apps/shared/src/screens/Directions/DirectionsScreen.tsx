@@ -1,7 +1,7 @@
 import type { HotelSummary } from '@nightpin/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LoadState } from '../../components/feedback/LoadState';
+import { ScreenLoadState } from '../../components/feedback/ScreenLoadState';
 import { KeyboardAvoidingScreen } from '../../components/KeyboardAvoidingScreen';
 import { useSideMap } from '../../components/map/useSideMap';
 import { OriginPicker } from '../../components/search/OriginPicker';
@@ -36,7 +36,7 @@ export function DirectionsScreen({ route }: RootScreenProps<'Directions'>): Reac
   const chosenOrigin = useChosenOrigin(hotel);
 
   function renderContent(): ReactNode {
-    if (hotel === undefined) return <LoadState error={error} onRetry={refetch} />;
+    if (hotel === undefined) return <ScreenLoadState error={error} onRetry={refetch} />;
     if (chosenOrigin.position === null)
       return <StartPicker hotel={hotel} chosenOrigin={chosenOrigin} />;
     return (

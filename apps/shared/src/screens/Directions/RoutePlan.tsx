@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActionRow } from '../../components/ActionRow';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Column } from '../../components/Column';
 import { Credit } from '../../components/Credit';
@@ -111,6 +112,7 @@ export function RoutePlan({ hotel, start, startName, onChangeStart }: RoutePlanP
             hint={describeFailure(error, t)}
           >
             <SystemMapsButton variant="primary" destination={hotel} mode={mode} />
+            <Button variant="plain" label={t('common.retry')} onPress={query.refetch} />
           </EmptyState>
         )}
         {route?.steps.map((step, index) => (

@@ -20,17 +20,36 @@ import { useWrite } from '../../hooks/useWrite';
 import { changeContent } from '../../store/queries/changeContent';
 import { formatDate } from '../../utils/format.utils';
 
+type Decision = 'dismissReports' | 'hideReportedItem';
+
 export function ReportedItemCard({ entry }: { entry: ModerationEntry }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
   const write = useWrite();
+  const [latestDecision, setLatestDecision] = useState<Decision | null>(null);
   const [isSuspending, setIsSuspending] = useState(false);
   const { author, status } = toContentEntry(entry.item).content;
   const tone = status === 'hidden' ? 'error' : 'warning';
   const isLocked = write.isDisabled || write.isBusy;
   const suspendLabel = t('moderation.suspendMember', { name: author.displayName });
   const closeDialog = (): void => setIsSuspending(false);
+
+  function getDecisionProps(decision: Decision): {
+    isBusy: boolean;
+    disabled: boolean;
+    onPress: () => void;
+  } {
+    const isBusy = write.isBusy && decision === latestDecision;
+    return {
+      isBusy,
+      disabled: isLocked && !isBusy,
+      onPress() {
+        setLatestDecision(decision);
+        void write.run(changeContent(api => api[decision](entry.id)));
+      },
+    };
+  }
 
   const authorAction = entry.authorSuspended ? (
     <Tag tone="error" label={t('moderation.tabs.suspended')} />
@@ -73,15 +92,13 @@ export function ReportedItemCard({ entry }: { entry: ModerationEntry }): ReactNo
           fills
           variant="outlined"
           label={t('moderation.dismiss')}
-          disabled={isLocked}
-          onPress={() => write.run(changeContent(api => api.dismissReports(entry.id)))}
+          {...getDecisionProps('dismissReports')}
         />
         <Button
           fills
           variant="danger"
           label={t('moderation.hide')}
-          disabled={isLocked}
-          onPress={() => write.run(changeContent(api => api.hideReportedItem(entry.id)))}
+          {...getDecisionProps('hideReportedItem')}
         />
       </Row>
       {isSuspending && (

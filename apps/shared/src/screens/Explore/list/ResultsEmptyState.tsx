@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/feedback/EmptyState';
 import { SkeletonRows } from '../../../components/feedback/SkeletonRows';
-import { selectResultStatus } from '../../../store/explore/explore.selectors';
+import { selectListedHotels, selectResultStatus } from '../../../store/explore/explore.selectors';
 import { filterChanged } from '../../../store/explore/filter.slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 
@@ -14,6 +14,7 @@ export function ResultsEmptyState(): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectResultStatus);
+  const hasRows = useAppSelector(state => selectListedHotels(state).length > 0);
   const hasFailed = useAppSelector(state => state.map.searchError !== null);
 
   switch (status) {
@@ -47,6 +48,7 @@ export function ResultsEmptyState(): ReactNode {
         </EmptyState>
       );
     default:
-      return null;
+      // Rows are rendered after the pins.
+      return hasRows && <SkeletonRows />;
   }
 }

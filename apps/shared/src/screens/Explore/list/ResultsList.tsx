@@ -78,6 +78,7 @@ export const ResultsList = memo(function ResultsList() {
           <Button
             variant="outlined"
             icon="map"
+            hasFixedTextSize
             label={t('explore.map')}
             onPress={() =>
               navigation.navigate('Tabs', {

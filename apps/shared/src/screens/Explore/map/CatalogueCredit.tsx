@@ -1,38 +1,35 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { RADIUS, SPACING } from '../../../constants/layout.constants';
-import { createThemedStyles } from '../../../contexts/ThemeContext';
+import { SPACING } from '../../../constants/layout.constants';
 import { useGetServiceInfoQuery } from '../../../store/queries/catalogue.queries';
+
+const LICENCE_NAME = / \([^)]*\)/g;
 
 /** The catalogue's sources on one line at the map's edge. The List and Account have them in full. */
 export function CatalogueCredit({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const text = useGetServiceInfoQuery(undefined).data?.credits.join(' · ');
+
+  const text = useGetServiceInfoQuery(undefined)
+    .data?.credits.join(' · ')
+    .replace(LICENCE_NAME, '');
   if (!text) return null;
   return (
-    <AppText
-      color="muted"
-      numberOfLines={1}
-      allowFontScaling={false}
-      style={[styles.credit, { [edge]: 0 }]}
-    >
+    <AppText numberOfLines={1} allowFontScaling={false} style={[styles.credit, { [edge]: 0 }]}>
       {t('common.credit', { text })}
     </AppText>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   // The size of the base map's own attribution.
   credit: {
     position: 'absolute',
     alignSelf: 'center',
     maxWidth: '100%',
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADIUS.tag,
-    backgroundColor: colors.card,
+    paddingHorizontal: SPACING.lg,
     fontSize: 9,
     lineHeight: SPACING.md,
   },
-}));
+});

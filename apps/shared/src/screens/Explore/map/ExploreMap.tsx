@@ -42,6 +42,7 @@ export const ExploreMap = memo(function ExploreMap() {
             <Button
               variant="floating"
               icon="list"
+              hasFixedTextSize
               label={t('explore.list')}
               onPress={() =>
                 navigation.navigate('Tabs', { screen: 'Explore', params: { screen: 'List' } })
@@ -77,6 +78,7 @@ const useStyles = createThemedStyles(colors => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAP_CARD_MAX_WIDTH,
+    paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.floating,

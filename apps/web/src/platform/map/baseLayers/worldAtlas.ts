@@ -15,14 +15,16 @@ type Ring = Position[];
  * continue past it, and a ring that circles the South Pole must close along the map's edge.
  */
 function unwrapRing(ring: Ring): Ring {
-  const firstLng = ring[0]?.[0] ?? 0;
+  const [firstLng = 0, firstLat = 0] = ring[0] ?? [];
   let previousLng = firstLng;
   const unwrappedRing = ring.map(([lng = 0, lat = 0]) => {
     previousLng = lng + 360 * Math.round((previousLng - lng) / 360);
     return [previousLng, lat];
   });
-  const circlesPole = previousLng !== firstLng;
-  return circlesPole ? [...unwrappedRing, [previousLng, -90], [firstLng, -90]] : unwrappedRing;
+  if (previousLng === firstLng) return unwrappedRing;
+  // One degree of overlap hides the seam between two copies of the world.
+  const edgeLng = previousLng + Math.sign(previousLng - firstLng);
+  return [...unwrappedRing, [edgeLng, firstLat], [edgeLng, -90], [firstLng, -90]];
 }
 
 function readPolygons(geometry: Geometry): Ring[][] {
