@@ -55,6 +55,18 @@ test('a routing failure offers the system maps app', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith(expect.stringContaining('daddr=48.853,2.3522'));
 });
 
+test('a failed route can be requested again', async () => {
+  const backend = createTestBackend();
+  backend.setModes({ error: { code: 'unavailable', message: 'Busy.', callNames: ['getRoute'] } });
+  await launchApp(backend.createApi(), { link: `${HOTEL_LINK}/directions` });
+  await screen.findByText('Directions unavailable');
+
+  backend.setModes({ error: null });
+  await pressButton('Try again');
+
+  expect(screen.getByTestId('route-summary')).toBeOnTheScreen();
+});
+
 test('check 8: an offline start shows the saved results and disables Write review', async () => {
   const backend = createTestBackend();
   await launchApp(backend.createApi());

@@ -1,0 +1,85 @@
+import { expect, jest, test } from '@jest/globals';
+import { buildDeal } from '@nightpin/dev/fake/factories';
+import { screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { allowLocation, denyLocation, locationModule } from '../support/deviceLocation';
+import { advanceTime, launchApp, USER_POSITION } from '../support/launchApp';
+import { createTestBackend } from '../support/testBackend';
+import { openTab, pressButton } from '../support/userActions';
+
+async function openDeals() {
+  await launchApp(createTestBackend({ deals: [buildDeal({ id: '1' })] }).createApi());
+  await openTab('Deals');
+}
+
+async function openDirections(hotelId: string) {
+  await launchApp(createTestBackend().createApi(), {
+    link: `nightpin://hotel/${hotelId}/directions`,
+  });
+}
+
+test('Deals waits for the first fix instead of asking for a city', async () => {
+  locationModule.getCurrentPositionAsync.mockReturnValue(new Promise(() => {}));
+
+  await openDeals();
+
+  expect(screen.getByText('Finding your location…')).toBeOnTheScreen();
+  expect(screen.queryByText('Pick a city')).toBeNull();
+});
+
+test('Deals notices a permission that was given in the system settings', async () => {
+  denyLocation();
+  await openDeals();
+
+  allowLocation(USER_POSITION);
+  const [, onAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall ?? [];
+  onAppStateChange?.('active');
+  await advanceTime();
+
+  expect(await screen.findByTestId('deal-card')).toBeOnTheScreen();
+});
+
+test('cancelling the city picker returns to the deals', async () => {
+  await openDeals();
+
+  await pressButton('Change');
+  await pressButton('Cancel');
+
+  expect(screen.getByTestId('deal-card')).toBeOnTheScreen();
+});
+
+test('a second fix a few metres away does not load the deals again', async () => {
+  const backend = createTestBackend();
+  await launchApp(backend.createApi());
+
+  allowLocation({ ...USER_POSITION, lat: USER_POSITION.lat + 0.00005 });
+  await openTab('Deals');
+
+  expect(backend.calls.filter(name => name === 'listDeals')).toHaveLength(1);
+});
+
+test.each([
+  ['Walking', '400 m', '1'],
+  ['Driving', '9 km', '4'],
+])('Directions opens on %s for a hotel %s away', async (mode, _distance, hotelId) => {
+  await openDirections(hotelId);
+
+  expect(await screen.findByRole('button', { name: mode })).toBeSelected();
+});
+
+test('Directions asks a user in another country for a start', async () => {
+  allowLocation({ lat: 35.68, lng: 139.69 });
+
+  await openDirections('1');
+
+  expect(await screen.findByText('Where do you start?')).toBeOnTheScreen();
+});
+
+test('a user in another country can still start from their own position', async () => {
+  allowLocation({ lat: 41.9, lng: 12.5 });
+  await openDirections('1');
+
+  await pressButton('Use my location');
+
+  expect(screen.getByText('From: Your location')).toBeOnTheScreen();
+});

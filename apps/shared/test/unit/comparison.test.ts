@@ -1,0 +1,34 @@
+import { expect, test } from 'vitest';
+import {
+  findCheapestHotelIds,
+  listComparedFacilities,
+} from '../../src/screens/Compare/comparison.utils';
+
+function createHotel(id, min, { dealAmount = null, currency = 'EUR' } = {}) {
+  const deal = dealAmount && { displayRate: { amount: dealAmount, currency } };
+  return { id, deal, displayPrice: min && { min, max: min, currency } };
+}
+
+const hasDeal = deal => deal !== null;
+
+test("a current deal's rate can make a hotel the cheapest", () => {
+  const hotels = [createHotel('1', 100), createHotel('2', 120, { dealAmount: 90 })];
+  expect(findCheapestHotelIds(hotels, hasDeal)).toEqual(['2']);
+});
+
+test('an expired deal does not count', () => {
+  const hotels = [createHotel('1', 100), createHotel('2', 120, { dealAmount: 90 })];
+  expect(findCheapestHotelIds(hotels, () => false)).toEqual(['1']);
+});
+
+test.each([
+  ['only one hotel has a rate', createHotel('2', null)],
+  ['the display currencies differ', createHotel('2', 90, { currency: 'GBP' })],
+])('no hotel is the cheapest when %s', (_case, otherHotel) => {
+  expect(findCheapestHotelIds([createHotel('1', 100), otherHotel], hasDeal)).toEqual([]);
+});
+
+test('facilities that every hotel has come last', () => {
+  const hotels = [{ facilities: ['wifi', 'pool'] }, { facilities: ['wifi', 'spa'] }];
+  expect(listComparedFacilities(hotels)).toEqual(['pool', 'spa', 'wifi']);
+});
