@@ -1,4 +1,4 @@
-import { startWebApp } from '@nightpin/web/startWebApp';
+import { startWebApp } from '@nightpin/web/src/startWebApp';
 import { createRoot } from 'react-dom/client';
 import landUrl from 'world-atlas/land-10m.json?url';
 import { createLandTest } from '../../world/geography/landTest';
