@@ -11,7 +11,7 @@ import { createItemFields } from './itemFields';
 
 function parseContent({
   rating,
-  title = '',
+  title,
   body,
 }: ReviewInput): Pick<ReviewRecord, 'rating' | 'title' | 'body'> {
   if (!STAR_LEVELS.some(level => level === rating)) {
@@ -19,7 +19,7 @@ function parseContent({
   }
   return {
     rating,
-    title: parseUserText('reviewTitle', title),
+    title: parseUserText('reviewTitle', title ?? ''),
     body: parseUserText('reviewBody', body),
   };
 }

@@ -37,12 +37,14 @@ async function ignoreContentTypeWithoutBody({ raw: { headers } }: FastifyRequest
 
 /** A client that fills in a URL template sends `cursor=` for a parameter that it has no value for. */
 async function dropEmptyOptionalParameters(request: FastifyRequest): Promise<void> {
-  const query = request.query as Record<string, unknown>;
+  const entries = Object.entries(request.query as object);
   const schema = request.routeOptions.schema?.querystring as TObject | undefined;
-  for (const [name, value] of Object.entries(query)) {
-    if (value === '' && schema && !listRequiredParameters(schema).includes(name))
-      delete query[name];
-  }
+  if (schema === undefined) return;
+  request.query = Object.fromEntries(
+    entries.filter(
+      ([name, value]) => value !== '' || listRequiredParameters(schema).includes(name),
+    ),
+  );
 }
 
 export function registerValidation(app: App): void {

@@ -2,8 +2,8 @@ import { ApiError, type BBox, normalizeBBox, type Position } from '@nightpin/cor
 import type { TObject } from 'typebox';
 
 /** A parameter with a default is always present for the handler, but a caller may omit it. */
-export function listRequiredParameters({ required = [], properties }: TObject): string[] {
-  return required.filter(name => !('default' in (properties[name] ?? {})));
+export function listRequiredParameters({ required, properties }: TObject): string[] {
+  return required?.filter(name => !('default' in (properties[name] ?? {}))) ?? [];
 }
 
 function parseNumbers(text: string): number[] {
