@@ -3,10 +3,10 @@ import { dropDatabase, ensureDatabase } from '@nightpin/dev/postgres';
 import { inject } from 'vitest';
 import { connectDatabase } from '../../src/db/database';
 
-/** Creates a migrated, empty database. `close` drops it. */
-export async function createTestDatabase() {
+/** Clones `templateName`, by default a migrated, empty database. `close` drops the clone. */
+export async function createTestDatabase(templateName = inject('templateDatabaseName')) {
   const name = `nightpin_test_${randomBytes(6).toString('hex')}`;
-  const url = await ensureDatabase(name, inject('templateDatabaseName'));
+  const url = await ensureDatabase(name, templateName);
   const { db, pool } = await connectDatabase(url);
   async function close() {
     await db.destroy();

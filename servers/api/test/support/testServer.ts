@@ -22,10 +22,15 @@ function createTestClock() {
 
 /**
  * Builds the app on its own database and data directory.
- * `variables` overrides settings, and the other options override dependencies.
+ * `variables` overrides settings, `createDatabase` the empty database, and the other options
+ * override dependencies.
  */
-export async function createTestServer({ variables = {}, ...overrides } = {}) {
-  const database = await createTestDatabase();
+export async function createTestServer({
+  variables = {},
+  createDatabase = createTestDatabase,
+  ...overrides
+} = {}) {
+  const database = await createDatabase();
   const { db, pool } = database;
   const dataDirectory = await mkdtemp(join(tmpdir(), 'nightpin-test-'));
   const sentMessages = [];
