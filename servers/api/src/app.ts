@@ -27,7 +27,7 @@ export async function buildApp(
 
   // Hooks run in the order of registration, so a rejected request never reaches the database.
   registerErrorHandler(app);
-  await registerSecurityHeaders(app, dependencies.settings);
+  registerSecurityHeaders(app, dependencies.settings);
   registerLoadShedding(app, dependencies);
   await registerRateLimit(app, services.rateLimit, dependencies);
   registerValidation(app);

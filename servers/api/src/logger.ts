@@ -1,8 +1,11 @@
-import { type DestinationStream, type Logger, pino } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 import type { Settings } from './config/settings';
 
 /** Properties that Node, pg, nodemailer and the S3 client fill with identifiers, never with data. */
 const IDENTIFIER_PROPERTIES = ['code', 'syscall', 'table', 'constraint', 'command', 'responseCode'];
+
+/** Batches lines, because a write for each request costs a tenth of a search. Exit flushes them. */
+const BUFFERED_OUTPUT = { sync: false, minLength: 4096, periodicFlush: 100 };
 
 const STACK_FRAME = /^ {4}at /;
 
@@ -24,7 +27,7 @@ function serializeError(error: unknown): object {
 
 export function createLogger(
   level: Settings['LOG_LEVEL'],
-  destination?: DestinationStream,
+  destination: DestinationStream = pino.destination(BUFFERED_OUTPUT),
 ): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }

@@ -1,18 +1,19 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import type { Settings } from '../config/settings';
 import type { App } from '../routes/routes.types';
 
 /** No CORS headers are sent: the web app shares the API's origin, and phones need none. */
-export async function registerSecurityHeaders(
+export function registerSecurityHeaders(
   app: App,
   { PUBLIC_URL, SENTRY_DSN }: Pick<Settings, 'PUBLIC_URL' | 'SENTRY_DSN'>,
-): Promise<void> {
+): void {
   const isHttps = PUBLIC_URL.startsWith('https:');
   const sentryOrigins = SENTRY_DSN ? [new URL(SENTRY_DSN).origin] : [];
   // A picked photo is previewed, resized and read back through blob: and data: URLs.
   const localSources = ["'self'", 'blob:', 'data:'];
 
-  await app.register(helmet, {
+  // Built once: @fastify/helmet would parse these options again for every request.
+  const setSecurityHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -35,8 +36,9 @@ export async function registerSecurityHeaders(
     originAgentCluster: isHttps,
   });
 
-  // Replies may be personal, so a route has to opt in to caching.
-  app.addHook('onRequest', async (_request, reply) => {
+  app.addHook('onRequest', (request, reply, done) => {
+    // Replies may be personal, so a route has to opt in to caching.
     reply.header('cache-control', 'no-store');
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 }
