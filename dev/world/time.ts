@@ -1,7 +1,7 @@
-export const DAY_MS = 86_400_000;
+import { addMilliseconds, DAY_MS } from '@nightpin/core';
 
 export function addDays(date: Date, days: number): Date {
-  return new Date(date.getTime() + Math.round(days * DAY_MS));
+  return addMilliseconds(date, Math.round(days * DAY_MS));
 }
 
 export function getUtcMidnight(date: Date): Date {

@@ -1,7 +1,6 @@
 import { mapPhoto } from '@nightpin/api/services/community/content.mapper';
 import { parseUserText } from '@nightpin/api/services/community/userText';
-import { MAX_PHOTOS_PER_DAY } from '@nightpin/core';
-import { DAY_MS } from '../../world/time';
+import { DAY_MS, MAX_PHOTOS_PER_DAY } from '@nightpin/core';
 import type { CallContext, Handlers } from '../call.types';
 import { buildPhoto } from '../factories';
 import { consumeQuota, requireAuthor, requireOwnItem } from '../guards';

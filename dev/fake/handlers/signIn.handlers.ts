@@ -1,6 +1,6 @@
 import { parseAddress } from '@nightpin/api/services/account/address';
 import { CODE_LIFETIME_MINUTES } from '@nightpin/api/services/account/codeDelivery';
-import { ApiError, SIGN_IN_CODE_LENGTH } from '@nightpin/core';
+import { addMilliseconds, ApiError, MINUTE_MS, SIGN_IN_CODE_LENGTH } from '@nightpin/core';
 import type { MemberRecord } from '../../world/community/community.types';
 import type { CallContext, Handlers } from '../call.types';
 import { buildMember } from '../factories';
@@ -9,7 +9,6 @@ import { toUser } from '../queries/members';
 import { startSession } from '../sessions';
 import { generateId } from '../store';
 
-const MINUTE_MS = 60_000;
 const MAX_CODE_ATTEMPTS = 5;
 const CODES_PER_ADDRESS = {
   limit: 5,
@@ -53,7 +52,7 @@ export function createSignInHandlers(
       const address = parseAddress(fields).value;
       consumeQuota(context, `codes/${address}`, CODES_PER_ADDRESS);
       const code = generateCode();
-      const expiresAt = new Date(now.getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS);
+      const expiresAt = addMilliseconds(now, CODE_LIFETIME_MINUTES * MINUTE_MS);
       store.signInCodes.set(address, { code, attemptCount: 0, expiresAt });
       outbox.addMessage({ to: address, text: `${code} is your Nightpin sign-in code.` });
     },

@@ -15,3 +15,4 @@ export * from './rules/money';
 export * from './rules/ordering';
 export * from './rules/ratings';
 export * from './rules/text';
+export * from './time';

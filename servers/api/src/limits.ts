@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@nightpin/core';
+
 /** The limits of one API process. docs/operations.md lists them for operators. */
 
 export const MAX_JSON_BODY_BYTES = 64 * 1024;
@@ -8,7 +10,7 @@ export const MAX_INCOMING_UPLOAD_BYTES = 200 * 1024 * 1024;
 
 export const HEADERS_TIMEOUT_MS = 15_000;
 /** Long enough to upload a photo of the maximum size at 20 kB/s. */
-export const REQUEST_BODY_TIMEOUT_MS = 10 * 60_000;
+export const REQUEST_BODY_TIMEOUT_MS = 10 * MINUTE_MS;
 /** Closes a connection on which a request has made no progress. */
 export const SOCKET_INACTIVITY_TIMEOUT_MS = 30_000;
 export const SHUTDOWN_TIMEOUT_MS = 25_000;

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@nightpin/core';
 import { buildHotel, buildMember } from '@nightpin/dev/fake/factories';
 import { createFakeBackend } from '@nightpin/dev/fake/fakeBackend';
 import fc from 'fast-check';
@@ -12,7 +13,6 @@ import { createTestDevice, flushPromises, setFavourite, signInAs } from '../supp
 
 const HOTEL_IDS = ['1', '2', '3'];
 const MEMBER_IDS = ['1', '2'];
-const HOUR_MS = 3_600_000;
 
 function createBackend(getNow) {
   const world = {

@@ -1,5 +1,5 @@
+import { DAY_MS } from '@nightpin/core';
 import { expect } from 'vitest';
-import { DAY_MS } from '../../../world/time';
 import { expectRefusal, JPEG_FILE, listIds, setUpContractTests } from '../../support/contract';
 import { ADA, BEN, REVIEW_ID, REVIEWED_HOTEL } from '../../support/contractWorld';
 

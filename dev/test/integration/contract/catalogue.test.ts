@@ -1,6 +1,5 @@
-import { createBBoxAround, DEFAULT_FILTER } from '@nightpin/core';
+import { createBBoxAround, DAY_MS, DEFAULT_FILTER } from '@nightpin/core';
 import { expect } from 'vitest';
-import { DAY_MS } from '../../../world/time';
 import { expectRefusal, listIds, setUpContractTests } from '../../support/contract';
 import { LOUVRE, PARIS, TOKYO } from '../../support/contractWorld';
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@nightpin/core';
 
 const PARIS = { lat: 48.8566, lng: 2.3522 };
-const DAY_MS = 86_400_000;
 
 function insertRow(db, table, values) {
   return db

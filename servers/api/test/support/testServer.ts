@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { ApiError } from '@nightpin/core';
+import { addMilliseconds, ApiError } from '@nightpin/core';
 import { pino } from 'pino';
 import { createDiskPhotoStore } from '../../src/adapters/photoStore/diskPhotoStore';
 import { buildApp } from '../../src/app';
@@ -9,13 +9,17 @@ import { loadSettings } from '../../src/config/settings';
 import { updateSearchIndex } from '../../src/services/search/searchIndexing.service';
 import { createTestDatabase } from './testDatabase';
 
-/** Follows the system time until `setNow` fixes it. */
+/** Follows the system time until `setNow` or `advanceTime` fixes it. */
 function createTestClock() {
   let fixedTime = null;
+  const getNow = () => fixedTime ?? new Date();
   return {
-    getNow: () => fixedTime ?? new Date(),
+    getNow,
     setNow(time) {
       fixedTime = time;
+    },
+    advanceTime(milliseconds) {
+      fixedTime = addMilliseconds(getNow(), milliseconds);
     },
   };
 }

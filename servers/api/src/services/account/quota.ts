@@ -1,12 +1,11 @@
 import { createHash } from 'node:crypto';
-import { ApiError } from '@nightpin/core';
+import { addMilliseconds, ApiError } from '@nightpin/core';
 import type { Database } from '../../db/database';
 import {
   countQuotaUsages,
   insertQuotaUsage,
   lockQuota,
 } from '../../db/repositories/account/quota.repository';
-import { addMilliseconds } from '../time';
 
 /** Allows each subject `limit` usages in any period of `windowMs`. */
 export interface Quota {

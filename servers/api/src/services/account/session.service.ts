@@ -1,4 +1,4 @@
-import { ApiError, type Session } from '@nightpin/core';
+import { addMilliseconds, ApiError, DAY_MS, HOUR_MS, type Session } from '@nightpin/core';
 import {
   deleteSession,
   extendSession,
@@ -8,7 +8,6 @@ import {
 import { claimCodeAttempt, deleteCode } from '../../db/repositories/account/signInCode.repository';
 import { findOrCreateUser } from '../../db/repositories/account/user.repository';
 import type { Dependencies } from '../../dependencies';
-import { addMilliseconds, DAY_MS, HOUR_MS } from '../time';
 import { type AddressFields, parseAddress } from './address';
 import { generateToken, hashCode, hashToken } from './credentials';
 import { mapUser } from './user.mapper';

@@ -1,8 +1,7 @@
-import { ApiError } from '@nightpin/core';
+import { addMilliseconds, ApiError, HOUR_MS, MINUTE_MS } from '@nightpin/core';
 import { deleteQuotaUsage } from '../../db/repositories/account/quota.repository';
 import { replaceCode } from '../../db/repositories/account/signInCode.repository';
 import type { Dependencies } from '../../dependencies';
-import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../time';
 import { type AddressFields, parseAddress } from './address';
 import { CODE_LIFETIME_MINUTES, type DeliveryDependencies, getCodeSender } from './codeDelivery';
 import { generateCode, hashCode } from './credentials';

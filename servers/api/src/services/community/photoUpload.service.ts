@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
+  DAY_MS,
   MAX_PHOTO_EDGE_PX,
   MAX_PHOTOS_PER_DAY,
   type Photo,
@@ -14,7 +15,6 @@ import { assertQuotaAvailable, consumeQuota, type Quota } from '../account/quota
 import type { Viewer } from '../account/viewer';
 import type { ImageSize } from '../images/imageProcessing';
 import type { ImageStorage, StoredImage } from '../images/imageStorage.service';
-import { DAY_MS } from '../time';
 import { mapPhoto } from './content.mapper';
 import { getTarget } from './contentAccess';
 import { parseUserText } from './userText';

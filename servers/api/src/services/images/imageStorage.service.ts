@@ -1,4 +1,4 @@
-import { ApiError, type ImageWidth } from '@nightpin/core';
+import { addMilliseconds, ApiError, HOUR_MS, type ImageWidth } from '@nightpin/core';
 import pLimit from 'p-limit';
 import {
   deleteDetachedFileRow,
@@ -6,7 +6,6 @@ import {
   isFileDetached,
 } from '../../db/repositories/community/detachedFile.repository';
 import type { Dependencies } from '../../dependencies';
-import { addMilliseconds, HOUR_MS } from '../time';
 import { createFileId, deleteImageFiles, readImageFile, writeImageFiles } from './imageFiles';
 import type { EncodedImage, ImageSize } from './imageProcessing';
 import { decodeUpload } from './uploadDecoding';

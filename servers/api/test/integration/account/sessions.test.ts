@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
+import { addMilliseconds, DAY_MS } from '@nightpin/core';
 import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 import { runRoleCommand } from '../../../src/admin/role.command';
-import { addMilliseconds, DAY_MS } from '../../../src/services/time';
 import { createClient, createEmailAddress, signIn, signInModerator } from '../../support/apiClient';
 import { createTestServer } from '../../support/testServer';
 

@@ -1,5 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '@nightpin/core';
 import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../../src/services/time';
 import {
   countStatuses,
   createClient,
@@ -14,8 +14,6 @@ const server = await createTestServer();
 const guest = createClient(server);
 let email;
 
-const advanceClock = milliseconds =>
-  server.clock.setNow(addMilliseconds(server.clock.getNow(), milliseconds));
 const requestCode = (address = { email }) => guest.send('POST', '/auth/code', address);
 const submitCode = code => guest.send('POST', '/auth/session', { email, code });
 const getWrongCode = code => (code === '000000' ? '000001' : '000000');
@@ -27,7 +25,7 @@ async function receiveCode() {
 
 beforeEach(() => {
   email = createEmailAddress();
-  advanceClock(HOUR_MS);
+  server.clock.advanceTime(HOUR_MS);
 });
 afterEach(() => vi.restoreAllMocks());
 afterAll(() => server.close());
@@ -60,7 +58,7 @@ describe('a code', () => {
     [10 * MINUTE_MS, 422],
   ])('submitted after %i ms gets %i', async (delayMs, expectedStatus) => {
     const code = await receiveCode();
-    advanceClock(delayMs);
+    server.clock.advanceTime(delayMs);
     expect((await submitCode(code)).statusCode).toBe(expectedStatus);
   });
 
@@ -151,7 +149,7 @@ describe('quotas', () => {
 
   test('an address gets codes again after an hour', async () => {
     await runInParallel(5, () => requestCode());
-    advanceClock(HOUR_MS);
+    server.clock.advanceTime(HOUR_MS);
     expect((await requestCode()).statusCode).toBe(204);
   });
 

@@ -1,8 +1,7 @@
-import { MAX_PHOTO_BYTES } from '@nightpin/core';
+import { DAY_MS, HOUR_MS, MAX_PHOTO_BYTES } from '@nightpin/core';
 import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { buildApp } from '../../../src/app';
 import { createImageStorage } from '../../../src/services/images/imageStorage.service';
-import { addMilliseconds, DAY_MS, HOUR_MS } from '../../../src/services/time';
 import { countStatuses, createClient, runInParallel, signIn } from '../../support/apiClient';
 import {
   createHotelTarget,
@@ -22,14 +21,12 @@ const { writeFile } = server.photoStore;
 const { deleteExpiredData } = server.services.account.cleanup;
 let member, target;
 
-const advanceClock = milliseconds =>
-  server.clock.setNow(addMilliseconds(server.clock.getNow(), milliseconds));
 const sendPhoto = (file?, client = member) =>
   client.send('POST', '/photos', createUploadForm(target, file));
 const postPhotos = photoCount => runInParallel(photoCount, () => postPhoto(member, target));
 
 beforeEach(async () => {
-  advanceClock(DAY_MS);
+  server.clock.advanceTime(DAY_MS);
   member = await signIn(server);
   target = await createHotelTarget(server);
 });
@@ -58,9 +55,9 @@ describe('the daily quota', () => {
 
   test('releases each upload 24 hours after it', async () => {
     await postPhotos(2);
-    advanceClock(HOUR_MS);
+    server.clock.advanceTime(HOUR_MS);
     await postPhotos(18);
-    advanceClock(DAY_MS - HOUR_MS);
+    server.clock.advanceTime(DAY_MS - HOUR_MS);
     expect(countStatuses(await runInParallel(3, () => sendPhoto()))).toEqual({ 201: 2, 429: 1 });
   });
 
@@ -133,14 +130,14 @@ describe('the photo store', () => {
       createImageStorage(server).storeUpload(SMALL_JPEG, {}, abandonUpload);
     });
     expect(await listStoredFiles(server)).toHaveLength(1);
-    advanceClock(HOUR_MS);
+    server.clock.advanceTime(HOUR_MS);
     await deleteExpiredData();
     expect(await listStoredFiles(server)).toEqual([]);
   });
 
   test('keeps a published photo during a later cleanup', async () => {
     const { url } = await postPhoto(member, target);
-    advanceClock(DAY_MS);
+    server.clock.advanceTime(DAY_MS);
     await deleteExpiredData();
     expect((await member.send('GET', url)).statusCode).toBe(200);
   });

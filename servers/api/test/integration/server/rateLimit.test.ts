@@ -12,12 +12,8 @@ beforeAll(async () => {
   server = await createTestServer({ variables });
   server.app.get('/test/asset', { config: { isAsset: true } }, () => 'asset');
 });
-beforeEach(() => advanceClock(60_000));
+beforeEach(() => server.clock.advanceTime(60_000));
 afterAll(() => server.close());
-
-function advanceClock(milliseconds) {
-  server.clock.setNow(new Date(server.clock.getNow().getTime() + milliseconds));
-}
 
 async function countAdmitted(requestCount, options = {}) {
   let admittedCount = 0;
@@ -30,7 +26,7 @@ async function countAdmitted(requestCount, options = {}) {
 
 test('the request after the limit is 429 with the time to wait', async () => {
   expect(await countAdmitted(LIMIT)).toBe(LIMIT);
-  advanceClock(20_000);
+  server.clock.advanceTime(20_000);
   const reply = await server.app.inject('/about');
   expect([reply.statusCode, reply.json().code]).toEqual([429, 'too_many_requests']);
   expect(reply.headers['retry-after']).toBe('40');
@@ -38,7 +34,7 @@ test('the request after the limit is 429 with the time to wait', async () => {
 
 test('the limit resets after a minute', async () => {
   await countAdmitted(LIMIT + 1);
-  advanceClock(60_000);
+  server.clock.advanceTime(60_000);
   expect(await countAdmitted(LIMIT + 1)).toBe(LIMIT);
 });
 
@@ -100,7 +96,7 @@ describe('the shared count', () => {
 
   test('only expired windows are deleted', async () => {
     await server.services.rateLimit.countRequest('expired', 1);
-    advanceClock(60_000);
+    server.clock.advanceTime(60_000);
     await server.services.rateLimit.countRequest('open', 1);
     await server.services.rateLimit.deleteExpiredWindows();
     expect(await listWindows()).toMatchObject([{ key: 'open' }]);
