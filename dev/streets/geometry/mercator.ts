@@ -1,10 +1,9 @@
-import { type Position, type TileAddress, wrapLongitude } from '@nightpin/core';
+import { type Position, RADIANS_PER_DEGREE, type TileAddress, wrapLongitude } from '@nightpin/core';
 import type { Bounds, Point } from './segments';
 
 // All lengths in the street plan are Web Mercator units: metres at the equator, less elsewhere.
 const SPHERE_RADIUS = 6_378_137;
 const WORLD_SIZE = 2 * Math.PI * SPHERE_RADIUS;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function projectPosition({ lat, lng }: Position): Point {
   return [

@@ -1,3 +1,5 @@
+import { clampNumber } from '@nightpin/core';
+
 export type Point = [x: number, y: number];
 export type Bounds = [minX: number, minY: number, maxX: number, maxY: number];
 
@@ -49,7 +51,7 @@ export function findNearestPoint(segment: Segment, [x, y]: Point): Point {
   const { start, end } = segment;
   const dotProduct = (x - start[0]) * (end[0] - start[0]) + (y - start[1]) * (end[1] - start[1]);
   const fraction = dotProduct / getLength(segment) ** 2;
-  return interpolatePoint(segment, Math.min(1, Math.max(0, fraction)));
+  return interpolatePoint(segment, clampNumber(fraction, 0, 1));
 }
 
 /** Points along `segment`, both ends included, at most `maxSpacing` apart. */

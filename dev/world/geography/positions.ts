@@ -1,8 +1,12 @@
-import { EARTH_RADIUS_METRES, type Position, wrapLongitude } from '@nightpin/core';
+import {
+  METRES_PER_DEGREE,
+  type Position,
+  RADIANS_PER_DEGREE,
+  wrapLongitude,
+} from '@nightpin/core';
 import type { Random } from '../random';
 import type { Destination, LandTest } from '../world.types';
 
-const METRES_PER_DEGREE = (EARTH_RADIUS_METRES * Math.PI) / 180;
 const MAX_PLACEMENT_ATTEMPTS = 12;
 const ISLET_RADIUS_METRES = 340;
 
@@ -13,7 +17,7 @@ function roundCoordinate(degrees: number): number {
 /** `bearing` is in radians, clockwise from north. */
 export function offsetPosition(origin: Position, metres: number, bearing: number): Position {
   const degrees = metres / METRES_PER_DEGREE;
-  const lngScale = Math.cos((origin.lat * Math.PI) / 180);
+  const lngScale = Math.cos(origin.lat * RADIANS_PER_DEGREE);
   return {
     lat: roundCoordinate(origin.lat + degrees * Math.cos(bearing)),
     lng: roundCoordinate(wrapLongitude(origin.lng + (degrees * Math.sin(bearing)) / lngScale)),

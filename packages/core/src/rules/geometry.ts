@@ -2,9 +2,8 @@ import type { BBox, Position } from '../schemas';
 
 export const EARTH_RADIUS_METRES = 6_371_008.8;
 export const WORLD_BBOX: BBox = [-180, -90, 180, 90];
-
-const RADIANS_PER_DEGREE = Math.PI / 180;
-const METRES_PER_DEGREE = EARTH_RADIUS_METRES * RADIANS_PER_DEGREE;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_METRES * RADIANS_PER_DEGREE;
 
 export function clampNumber(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));

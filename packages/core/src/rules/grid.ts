@@ -4,7 +4,7 @@ import { clampNumber } from './geometry';
 /** Level `n` divides the Web Mercator square into 2^n by 2^n cells. The finest are 2.4 m wide. */
 export const FINEST_GRID_LEVEL = 24;
 
-// Three orders of 100 rows and a lone hotel in every cell would allow 100 cells within the limit
+// Three orders of 100 rows and a single hotel in every cell would allow 100 cells within the limit
 // of 500 entries, but the histograms of that many would take a reply past 45 kB compressed.
 const MAX_CELLS = 80;
 const FINEST_GRID_SIZE = 2 ** FINEST_GRID_LEVEL;

@@ -1,5 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from '@nightpin/core';
 import { importRoads } from '../../src/services/roads/roadImport.service';
 import { encodeOsmPbf } from './osmPbf';
 
@@ -11,7 +12,6 @@ import { encodeOsmPbf } from './osmPbf';
 //  West      Church    East Street
 
 export const BLOCK_LENGTH_METRES = 300;
-const METRES_PER_DEGREE = 111_195;
 
 /** Blocks east and north of the centre. */
 // prettier-ignore
@@ -37,7 +37,7 @@ function getNodePosition({ lat, lng }, nodeName) {
   const blockDegrees = BLOCK_LENGTH_METRES / METRES_PER_DEGREE;
   return {
     lat: lat + north * blockDegrees,
-    lng: lng + (east * blockDegrees) / Math.cos((lat * Math.PI) / 180),
+    lng: lng + (east * blockDegrees) / Math.cos(lat * RADIANS_PER_DEGREE),
   };
 }
 
