@@ -1,9 +1,16 @@
+import { BlockList, isIPv6 } from 'node:net';
 import type { App } from '@nightpin/api/routes/routes.types';
+import { ApiError } from '@nightpin/core';
 import escapeHtml from 'escape-html';
+import type { FastifyRequest } from 'fastify';
 import { SAMPLE_MEMBER, SAMPLE_MODERATOR } from '../world/community/members';
 import type { Outbox, OutboxMessage } from './outbox';
 
 export const OUTBOX_PATH = '/outbox';
+
+const LOOPBACK_ADDRESSES = new BlockList();
+LOOPBACK_ADDRESSES.addSubnet('127.0.0.0', 8);
+LOOPBACK_ADDRESSES.addAddress('::1', 'ipv6');
 
 const STYLES = `
   :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif }
@@ -36,8 +43,15 @@ function renderPage(messages: readonly OutboxMessage[]): string {
     </main>`;
 }
 
+/** The API listens on all interfaces, and the outbox holds every account's sign-in code. */
+async function requireLoopbackClient({ ip }: FastifyRequest): Promise<void> {
+  if (!LOOPBACK_ADDRESSES.check(ip, isIPv6(ip) ? 'ipv6' : 'ipv4')) {
+    throw new ApiError('forbidden', 'The outbox answers only loopback clients. Use localhost.');
+  }
+}
+
 export function registerOutboxRoutes(app: App, outbox: Outbox): void {
-  const options = { schema: { hide: true } };
+  const options = { schema: { hide: true }, onRequest: requireLoopbackClient };
   app.get(OUTBOX_PATH, options, (_request, reply) =>
     reply.type('text/html; charset=utf-8').send(renderPage(outbox.listMessages())),
   );

@@ -114,20 +114,34 @@ test('the sample moderator has a full page of reports', async () => {
 });
 
 test('new accounts and reviews get ids that the sample world has not used', async () => {
-  const newcomer = await signIn('newcomer@nightpin.example');
+  const newMember = await signIn('new-member@nightpin.example');
   const input = {
     targetType: 'hotel',
     targetId: '1',
     rating: 4,
     body: 'Quiet, central and clean.',
   };
-  expect(await newcomer.saveReview(input)).toMatchObject(input);
+  expect(await newMember.saveReview(input)).toMatchObject(input);
 });
 
 test('the outbox page shows the latest code', async () => {
   await guest.requestCode({ email: 'reader@nightpin.example' });
   const page = await (await fetch(`${devApi.url}/outbox`)).text();
   expect(page).toContain(`<code>${devApi.outbox.getLatestCode('reader@nightpin.example')}</code>`);
+});
+
+test.each(['127.0.0.1', '::1', '::ffff:127.0.0.1'])(
+  'the outbox answers the loopback client %s',
+  async remoteAddress => {
+    const reply = await devApi.app.inject({ url: '/outbox.json', remoteAddress });
+    expect(reply.statusCode).toBe(200);
+  },
+);
+
+test.each(['/outbox', '/outbox.json'])('%s refuses a client on another machine', async url => {
+  const headers = { 'x-forwarded-for': '127.0.0.1' };
+  const reply = await devApi.app.inject({ url, headers, remoteAddress: '192.0.2.10' });
+  expect(reply.statusCode).toBe(403);
 });
 
 test('an interrupted load leaves no hotels or members', async () => {
