@@ -16,9 +16,10 @@ const PROGRESS_STEP_COUNT = 10;
 
 function waitFor(delayMs: number, signal?: AbortSignal): Promise<void> {
   return new Promise((resolve, reject) => {
-    const cancel = (): void => reject(new ApiError('cancelled', 'The request was cancelled'));
-    signal?.addEventListener('abort', cancel);
-    if (signal?.aborted) cancel();
+    const rejectAsCancelled = (): void =>
+      reject(new ApiError('cancelled', 'The request was cancelled'));
+    signal?.addEventListener('abort', rejectAsCancelled);
+    if (signal?.aborted) rejectAsCancelled();
     else if (delayMs === 0) resolve();
     else setTimeout(resolve, delayMs);
   });

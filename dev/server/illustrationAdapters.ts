@@ -10,7 +10,7 @@ import {
 } from '../world/illustrations/illustrationFileId';
 import { type Illustration, parseIllustrationUrl } from '../world/illustrations/illustrationUrl';
 
-async function rasterize(illustration: Illustration): Promise<EncodedImage> {
+async function rasterizeIllustration(illustration: Illustration): Promise<EncodedImage> {
   const { data, info } = await sharp(Buffer.from(drawIllustration(illustration)))
     .jpeg({ quality: 92, chromaSubsampling: '4:4:4', optimiseCoding: false })
     .toBuffer({ resolveWithObject: true });
@@ -25,7 +25,9 @@ export function createSamplePhotoFetcher(
     isAllowed: url => parseIllustrationUrl(url) !== null || realFetcher.isAllowed(url),
     async fetchPhoto(url) {
       const illustration = parseIllustrationUrl(url);
-      return illustration ? (await rasterize(illustration)).data : realFetcher.fetchPhoto(url);
+      return illustration
+        ? (await rasterizeIllustration(illustration)).data
+        : realFetcher.fetchPhoto(url);
     },
   };
 }
@@ -38,7 +40,7 @@ export function createSamplePhotoStore(realStore: PhotoStore): PhotoStore {
     const fileId = createIllustrationFileId(illustration);
     const write =
       writesByFileId.get(fileId) ??
-      rasterize(illustration).then(image => writeImageFiles(realStore, fileId, image));
+      rasterizeIllustration(illustration).then(image => writeImageFiles(realStore, fileId, image));
     writesByFileId.set(fileId, write);
     return write;
   }

@@ -44,7 +44,7 @@ export function findPath(plan: StreetPlan, from: Point, to: Point, mode: TravelM
     (first, second) => first.estimatedTotalCost - second.estimatedTotalCost,
   );
 
-  function enqueue(entrance: Entrance, cost: number, previous: SearchNode | null): void {
+  function enqueueEntrance(entrance: Entrance, cost: number, previous: SearchNode | null): void {
     if (visited.has(entrance)) return;
     const estimatedTotalCost = cost + getDistance(entrance.point, to) / speeds.highway;
     queue.push({ entrance, cost, estimatedTotalCost, previous });
@@ -57,12 +57,14 @@ export function findPath(plan: StreetPlan, from: Point, to: Point, mode: TravelM
       return node.cost + (getDistance(point, next.point) + penalty) / speeds[street.kind];
     };
     for (const junction of graph.findJunctions(street))
-      enqueue(junction, getCostTo(junction), node);
+      enqueueEntrance(junction, getCostTo(junction), node);
     const goal = goals.get(street);
-    if (goal) enqueue(goal, getCostTo(goal) + getDistance(goal.point, to) / offStreetSpeed, node);
+    if (goal)
+      enqueueEntrance(goal, getCostTo(goal) + getDistance(goal.point, to) / offStreetSpeed, node);
   }
 
-  for (const start of starts) enqueue(start, getDistance(from, start.point) / offStreetSpeed, null);
+  for (const start of starts)
+    enqueueEntrance(start, getDistance(from, start.point) / offStreetSpeed, null);
   for (let node = queue.pop(); node && visited.size < MAX_VISITED_ENTRANCES; node = queue.pop()) {
     if (node.entrance === goals.get(node.entrance.street)) return traceLegs(node);
     if (visited.has(node.entrance)) continue;

@@ -21,17 +21,20 @@ export function clipToLand<Line extends Segment>(
   maxBridgeLength: number,
 ): Line[] {
   const crossings = water.shoreline.flatMap(edge => findCrossing(line, edge) ?? []);
-  const pieces: Line[] = [];
+  const subsegments: Line[] = [];
   let start = line.start;
   for (const fraction of [...crossings.sort((first, second) => first - second), 1]) {
-    const piece = { ...line, start, end: interpolatePoint(line, fraction) };
-    start = piece.end;
-    if (getLength(piece) < MIN_PIECE_LENGTH || water.containsPoint(interpolatePoint(piece, 0.5)))
+    const subsegment = { ...line, start, end: interpolatePoint(line, fraction) };
+    start = subsegment.end;
+    if (
+      getLength(subsegment) < MIN_PIECE_LENGTH ||
+      water.containsPoint(interpolatePoint(subsegment, 0.5))
+    )
       continue;
-    const previous = pieces.at(-1);
-    if (previous && getLength({ start: previous.end, end: piece.start }) <= maxBridgeLength)
-      previous.end = piece.end;
-    else pieces.push(piece);
+    const previous = subsegments.at(-1);
+    if (previous && getLength({ start: previous.end, end: subsegment.start }) <= maxBridgeLength)
+      previous.end = subsegment.end;
+    else subsegments.push(subsegment);
   }
-  return pieces;
+  return subsegments;
 }

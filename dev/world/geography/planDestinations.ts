@@ -53,7 +53,7 @@ function getTownPriceFactor(town: PopulatedTown): number {
 }
 
 /** Splits `total` into integers in proportion to the weights, and leaves out items that get 0. */
-function apportion<Item>(
+function apportionTotal<Item>(
   total: number,
   items: Item[],
   getWeight: (item: Item) => number,
@@ -86,10 +86,10 @@ export function planDestinations(
   );
 
   return {
-    featured: apportion(featuredCount, FEATURED_DESTINATIONS, item => item.hotelCount).map(
+    featured: apportionTotal(featuredCount, FEATURED_DESTINATIONS, item => item.hotelCount).map(
       ([destination, hotelCount]) => ({ ...destination, hotelCount }),
     ),
-    others: apportion(totalCount - featuredCount, otherTowns, getTownWeight).map(
+    others: apportionTotal(totalCount - featuredCount, otherTowns, getTownWeight).map(
       ([town, hotelCount]) => ({
         name: town.name,
         country: town.country,

@@ -14,11 +14,11 @@ export function mixColors(from: string, to: string, amount: number): string {
   return `#${channels.join('')}`;
 }
 
-export function darken(color: string, amount: number): string {
+export function darkenColor(color: string, amount: number): string {
   return mixColors(color, SHADOW_COLOR, amount);
 }
 
-export function lighten(color: string, amount: number): string {
+export function lightenColor(color: string, amount: number): string {
   return mixColors(color, '#ffffff', amount);
 }
 

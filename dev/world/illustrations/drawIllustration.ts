@@ -12,7 +12,7 @@ import {
   createDocument,
   flipHorizontally,
   type Markup,
-  placeAt,
+  transformMarkup,
 } from './svg';
 
 interface SubjectSettings {
@@ -35,7 +35,7 @@ function cropRandomly({ random }: Scene, picture: Markup, maxZoom: number): Mark
   const zoom = 1 + (maxZoom - 1) * random.nextFloat() ** 1.5;
   const x = CANVAS_WIDTH * (1 - zoom) * random.nextFloat(0.2, 0.8);
   const y = CANVAS_HEIGHT * (1 - zoom) * random.nextFloat(0.75, 0.9);
-  return placeAt(x, y, zoom, picture);
+  return transformMarkup(x, y, zoom, picture);
 }
 
 /** Returns an SVG document. It uses no filters or fonts, so that rasterising it is cheap. */
@@ -44,6 +44,8 @@ export function drawIllustration(illustration: Illustration): string {
   const { draw, maxZoom, hasLettering } = SUBJECT_SETTINGS[illustration.subject];
   const picture = cropRandomly(scene, draw(scene), maxZoom);
   const isFlipped = !hasLettering && scene.random.nextBoolean();
-  const content = isFlipped ? placeAt(CANVAS_WIDTH, 0, 1, flipHorizontally(picture)) : picture;
+  const content = isFlipped
+    ? transformMarkup(CANVAS_WIDTH, 0, 1, flipHorizontally(picture))
+    : picture;
   return createDocument(content);
 }

@@ -11,18 +11,16 @@ export interface Box {
 export const CANVAS_WIDTH = 1200;
 export const CANVAS_HEIGHT = 800;
 
-function serialize(markup: Markup): string {
-  return Array.isArray(markup) ? markup.map(serialize).join('') : markup || '';
+function serializeMarkup(markup: Markup): string {
+  return Array.isArray(markup) ? markup.map(serializeMarkup).join('') : markup || '';
 }
 
 export function createDocument(content: Markup): string {
-  const elements = serialize(content).replace(/(\.\d{4})\d+/g, '$1');
+  const elements = serializeMarkup(content).replace(/(\.\d{4})\d+/g, '$1');
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${CANVAS_WIDTH}" height="${CANVAS_HEIGHT}" viewBox="0 0 ${CANVAS_WIDTH} ${CANVAS_HEIGHT}">${elements}</svg>`;
 }
 
-// Like JSX tags, the element builders are named after the shapes that they create.
-
-export function rect(
+export function drawRect(
   x: number,
   y: number,
   width: number,
@@ -33,7 +31,7 @@ export function rect(
   return `<rect x="${x}" y="${y}" width="${width}" height="${height}" rx="${radius}" fill="${fill}"/>`;
 }
 
-export function ellipse(
+export function drawEllipse(
   x: number,
   y: number,
   radiusX: number,
@@ -43,46 +41,46 @@ export function ellipse(
   return `<ellipse cx="${x}" cy="${y}" rx="${radiusX}" ry="${radiusY}" fill="${fill}"/>`;
 }
 
-export function circle(x: number, y: number, radius: number, fill: string): string {
+export function drawCircle(x: number, y: number, radius: number, fill: string): string {
   return `<circle cx="${x}" cy="${y}" r="${radius}" fill="${fill}"/>`;
 }
 
 /** A subpath inside another cuts a hole in it. */
-export function path(data: string, fill: string): string {
+export function fillPath(data: string, fill: string): string {
   return `<path d="${data}" fill="${fill}" fill-rule="evenodd"/>`;
 }
 
-export function stroke(data: string, color: string, width: number): string {
+export function strokePath(data: string, color: string, width: number): string {
   return `<path d="${data}" fill="none" stroke="${color}" stroke-width="${width}" stroke-linecap="round" stroke-linejoin="round"/>`;
 }
 
 /** A full-width band with evenly spaced `colors` from top to bottom. */
-export function gradientBand(top: number, bottom: number, colors: readonly string[]): Markup {
+export function drawGradientBand(top: number, bottom: number, colors: readonly string[]): Markup {
   const id = `band${colors.join('').replaceAll('#', '')}`;
   const stops = colors.map(
     (color, index) => `<stop offset="${index / (colors.length - 1)}" stop-color="${color}"/>`,
   );
   return [
     `<linearGradient id="${id}" x2="0" y2="1">${stops.join('')}</linearGradient>`,
-    rect(0, top, CANVAS_WIDTH, bottom - top, `url(#${id})`),
+    drawRect(0, top, CANVAS_WIDTH, bottom - top, `url(#${id})`),
   ];
 }
 
-export function glow(x: number, y: number, radius: number, color: string): Markup {
+export function drawGlow(x: number, y: number, radius: number, color: string): Markup {
   const id = `glow${color.slice(1)}`;
   const createStop = (offset: number, opacity: number): string =>
     `<stop offset="${offset}" stop-color="${color}" stop-opacity="${opacity}"/>`;
   return [
     `<radialGradient id="${id}">${createStop(0, 0.7)}${createStop(0.45, 0.22)}${createStop(1, 0)}</radialGradient>`,
-    circle(x, y, radius, `url(#${id})`),
+    drawCircle(x, y, radius, `url(#${id})`),
   ];
 }
 
-export function placeAt(x: number, y: number, scale: number, content: Markup): Markup {
+export function transformMarkup(x: number, y: number, scale: number, content: Markup): Markup {
   return [`<g transform="translate(${x} ${y}) scale(${scale})">`, content, '</g>'];
 }
 
-export function rotateBy(degrees: number, content: Markup): Markup {
+export function rotateMarkup(degrees: number, content: Markup): Markup {
   return [`<g transform="rotate(${degrees})">`, content, '</g>'];
 }
 

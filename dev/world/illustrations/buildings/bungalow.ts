@@ -1,14 +1,14 @@
-import { darken, lighten, SHADOW, WHITE } from '../colors';
+import { darkenColor, lightenColor, SHADOW, WHITE } from '../colors';
 import type { Scene } from '../scene';
 import {
   addMirrorImage,
   drawRow,
-  ellipse,
+  drawEllipse,
   type Markup,
-  path,
-  placeAt,
-  rect,
-  stroke,
+  fillPath,
+  transformMarkup,
+  drawRect,
+  strokePath,
   traceBox,
 } from '../svg';
 import { drawDoor, drawRailing, pickGlassColor } from './elements';
@@ -23,27 +23,27 @@ function drawBungalow(scene: Scene, roofOutline: string, thatchColor: string): M
   const { tint, decor } = scene;
   const woodColor = tint(decor.wood);
   return [
-    ellipse(0, 4, 240, 16, SHADOW),
-    drawRow(6, 76, x => rect(x - 6, -40, 12, 44, darken(woodColor, 0.4))),
-    rect(-170, -190, 340, 146, woodColor),
+    drawEllipse(0, 4, 240, 16, SHADOW),
+    drawRow(6, 76, x => drawRect(x - 6, -40, 12, 44, darkenColor(woodColor, 0.4))),
+    drawRect(-170, -190, 340, 146, woodColor),
     addMirrorImage([
-      rect(74, -150, 76, 88, pickGlassColor(scene)),
-      path('M150-150h-34q6 56 26 88h8z', tint(WHITE)),
+      drawRect(74, -150, 76, 88, pickGlassColor(scene)),
+      fillPath('M150-150h-34q6 56 26 88h8z', tint(WHITE)),
     ]),
-    placeAt(
+    transformMarkup(
       0,
       -48,
       1,
       drawDoor(scene, traceBox({ x: -50, y: -106, width: 100, height: 106 }), 106),
     ),
-    rect(-170, -180, 340, 32, SHADOW),
-    path(roofOutline, thatchColor),
-    drawRow(11, 36, x => stroke(`M${x * 0.14}-330L${x}-180`, SHADOW, 3)),
-    stroke('M-226-175q226 22 452 0', lighten(thatchColor, 0.2), 10),
-    rect(-214, -50, 428, 14, lighten(woodColor, 0.25), 3),
+    drawRect(-170, -180, 340, 32, SHADOW),
+    fillPath(roofOutline, thatchColor),
+    drawRow(11, 36, x => strokePath(`M${x * 0.14}-330L${x}-180`, SHADOW, 3)),
+    strokePath('M-226-175q226 22 452 0', lightenColor(thatchColor, 0.2), 10),
+    drawRect(-214, -50, 428, 14, lightenColor(woodColor, 0.25), 3),
     addMirrorImage([
       drawRailing(scene, 140, -52, 140, WHITE),
-      rect(112, -78, 40, 36, tint(decor.primary), 3),
+      drawRect(112, -78, 40, 36, tint(decor.primary), 3),
     ]),
   ];
 }
@@ -55,8 +55,13 @@ export function drawBungalows(scene: Scene): Markup {
   const thatchColor = tint(random.pickOne(['#d9ac62', '#b98a52', '#8a6547', '#c2653f']));
   return [
     addMirrorImage(
-      placeAt(random.nextFloat(330, 400), -56, 0.56, drawBungalow(scene, roofOutline, thatchColor)),
+      transformMarkup(
+        random.nextFloat(330, 400),
+        -56,
+        0.56,
+        drawBungalow(scene, roofOutline, thatchColor),
+      ),
     ),
-    placeAt(0, 0, 1, drawBungalow(scene, roofOutline, thatchColor)),
+    transformMarkup(0, 0, 1, drawBungalow(scene, roofOutline, thatchColor)),
   ];
 }

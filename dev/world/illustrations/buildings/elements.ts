@@ -1,7 +1,7 @@
 import { createArray } from '../../lists';
-import { darken, IRON, LAMPLIGHT, mixColors, SHADOW, WHITE } from '../colors';
+import { darkenColor, IRON, LAMPLIGHT, mixColors, SHADOW, WHITE } from '../colors';
 import type { Scene } from '../scene';
-import { drawRow, glow, type Markup, path, rect, stroke } from '../svg';
+import { drawRow, drawGlow, type Markup, fillPath, drawRect, strokePath } from '../svg';
 
 // Letters are paths, so that the picture needs no font.
 const HOTEL_LETTERS =
@@ -16,8 +16,8 @@ export function pickGlassColor({ random, lighting, tint }: Scene): string {
 /** Centred on the origin. */
 export function drawHotelSign({ lighting, tint, decor }: Scene): Markup {
   return [
-    rect(-80, -22, 160, 44, darken(tint(decor.primary), 0.35), 6),
-    stroke(HOTEL_LETTERS, lighting.areLampsOn ? LAMPLIGHT : WHITE, 4),
+    drawRect(-80, -22, 160, 44, darkenColor(tint(decor.primary), 0.35), 6),
+    strokePath(HOTEL_LETTERS, lighting.areLampsOn ? LAMPLIGHT : WHITE, 4),
   ];
 }
 
@@ -28,18 +28,18 @@ export function drawDoor(
   height: number,
 ): Markup {
   return [
-    lighting.areLampsOn && glow(0, -height / 2, height * 1.5, LAMPLIGHT),
-    path(outline, lighting.areLampsOn ? LAMPLIGHT : '#f3d9a4'),
-    stroke(`${outline}M0 0v${-height}`, darken(tint(decor.wood), 0.4), 6),
+    lighting.areLampsOn && drawGlow(0, -height / 2, height * 1.5, LAMPLIGHT),
+    fillPath(outline, lighting.areLampsOn ? LAMPLIGHT : '#f3d9a4'),
+    strokePath(`${outline}M0 0v${-height}`, darkenColor(tint(decor.wood), 0.4), 6),
   ];
 }
 
 /** Hangs from the origin. */
 export function drawAwning({ tint, decor }: Scene, stripeCount: number): Markup {
   return [
-    rect(-stripeCount * 8, 30, stripeCount * 16, 22, SHADOW),
+    drawRect(-stripeCount * 8, 30, stripeCount * 16, 22, SHADOW),
     drawRow(stripeCount, 18, (x, index) =>
-      path(
+      fillPath(
         `M${x * 0.85 - 8} 0h16L${x + 9} 32a9 9 0 0 1-18 0z`,
         tint(index % 2 === 0 ? decor.primary : WHITE),
       ),
@@ -60,7 +60,7 @@ export function drawRailing(
     gapCount + 1,
     index => `M${left + (index * width) / gapCount} ${baseY}v-24`,
   );
-  return stroke(
+  return strokePath(
     `M${left} ${baseY - 24}h${width}M${left} ${baseY}h${width}${bars.join('')}`,
     tint(color),
     2.5,

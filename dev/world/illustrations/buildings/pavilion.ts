@@ -1,8 +1,15 @@
-import { darken, HIGHLIGHT, SHADOW, WHITE } from '../colors';
+import { darkenColor, HIGHLIGHT, SHADOW, WHITE } from '../colors';
 import { drawParasol } from '../parts/outdoorFurniture';
 import { drawShrub } from '../parts/plants';
 import type { Scene } from '../scene';
-import { drawRow, ellipse, flipHorizontally, type Markup, placeAt, rect } from '../svg';
+import {
+  drawRow,
+  drawEllipse,
+  flipHorizontally,
+  type Markup,
+  transformMarkup,
+  drawRect,
+} from '../svg';
 import { pickGlassColor } from './elements';
 
 const PANE_WIDTH = 68;
@@ -12,14 +19,14 @@ function drawStorey(scene: Scene, paneCount: number, wallColor: string): Markup 
   const halfWidth = (paneCount * PANE_WIDTH) / 2 + 60;
   const glassColor = pickGlassColor(scene);
   return [
-    rect(-halfWidth, -STOREY_HEIGHT, halfWidth * 2, STOREY_HEIGHT, wallColor),
-    drawRow(6, 16, x => rect(x - halfWidth + 52, -STOREY_HEIGHT, 4, STOREY_HEIGHT, SHADOW)),
+    drawRect(-halfWidth, -STOREY_HEIGHT, halfWidth * 2, STOREY_HEIGHT, wallColor),
+    drawRow(6, 16, x => drawRect(x - halfWidth + 52, -STOREY_HEIGHT, 4, STOREY_HEIGHT, SHADOW)),
     drawRow(paneCount, PANE_WIDTH, x => [
-      rect(x + 18, -122, PANE_WIDTH - 6, 118, glassColor),
-      rect(x + 18, -122, scene.random.nextFloat(6, 26), 118, HIGHLIGHT),
+      drawRect(x + 18, -122, PANE_WIDTH - 6, 118, glassColor),
+      drawRect(x + 18, -122, scene.random.nextFloat(6, 26), 118, HIGHLIGHT),
     ]),
-    rect(-halfWidth, -132, halfWidth * 2, 18, SHADOW),
-    rect(-halfWidth - 34, -STOREY_HEIGHT - 2, halfWidth * 2 + 68, 20, scene.tint(WHITE), 3),
+    drawRect(-halfWidth, -132, halfWidth * 2, 18, SHADOW),
+    drawRect(-halfWidth - 34, -STOREY_HEIGHT - 2, halfWidth * 2 + 68, 20, scene.tint(WHITE), 3),
   ];
 }
 
@@ -28,15 +35,15 @@ export function drawPavilion(scene: Scene): Markup {
   const { random, tint, decor } = scene;
   const upperWallColor = tint(random.pickOne([decor.primary, decor.exterior]));
   const pavilion = [
-    ellipse(0, 4, 370, 16, SHADOW),
-    drawRow(8, 90, x => rect(x - 6, -30, 12, 34, darken(tint(decor.wood), 0.4))),
-    rect(-350, -46, 700, 18, tint(WHITE), 3),
-    placeAt(0, -46 - STOREY_HEIGHT, 1, [
-      placeAt(-100, 0, 1, drawStorey(scene, random.nextInteger(2, 3), upperWallColor)),
-      placeAt(190, 0, 0.55, drawParasol(scene)),
-      placeAt(270, 0, 0.5, drawShrub(scene)),
+    drawEllipse(0, 4, 370, 16, SHADOW),
+    drawRow(8, 90, x => drawRect(x - 6, -30, 12, 34, darkenColor(tint(decor.wood), 0.4))),
+    drawRect(-350, -46, 700, 18, tint(WHITE), 3),
+    transformMarkup(0, -46 - STOREY_HEIGHT, 1, [
+      transformMarkup(-100, 0, 1, drawStorey(scene, random.nextInteger(2, 3), upperWallColor)),
+      transformMarkup(190, 0, 0.55, drawParasol(scene)),
+      transformMarkup(270, 0, 0.5, drawShrub(scene)),
     ]),
-    placeAt(0, -46, 1, drawStorey(scene, 7, tint(decor.wood))),
+    transformMarkup(0, -46, 1, drawStorey(scene, 7, tint(decor.wood))),
   ];
   return random.nextBoolean() ? flipHorizontally(pavilion) : pavilion;
 }

@@ -1,14 +1,14 @@
 import { createArray } from '../../lists';
-import { BRASS, darken, lighten, mixColors, SHADOW, WHITE } from '../colors';
+import { BRASS, darkenColor, lightenColor, mixColors, SHADOW, WHITE } from '../colors';
 import type { Scene } from '../scene';
 import {
   addMirrorImage,
   drawRow,
   type Markup,
-  path,
-  placeAt,
-  rect,
-  stroke,
+  fillPath,
+  transformMarkup,
+  drawRect,
+  strokePath,
   tracePointedArch,
 } from '../svg';
 import { drawDoor, drawHotelSign, pickGlassColor } from './elements';
@@ -17,9 +17,9 @@ const FLOOR_HEIGHT = 124;
 
 function drawDome({ tint }: Scene, color: string): Markup {
   return [
-    stroke('M0-150v-30', tint(BRASS), 5),
-    path('M-84 0C-124-84-30-110 0-156C30-110 124-84 84 0z', color),
-    path('M40 0C70-70 16-110 0-156C30-110 124-84 84 0z', SHADOW),
+    strokePath('M0-150v-30', tint(BRASS), 5),
+    fillPath('M-84 0C-124-84-30-110 0-156C30-110 124-84 84 0z', color),
+    fillPath('M40 0C70-70 16-110 0-156C30-110 124-84 84 0z', SHADOW),
   ];
 }
 
@@ -31,11 +31,11 @@ function drawCrenellatedWall(
 ): Markup {
   const merlonCount = Math.floor(width / 30);
   return [
-    rect(-width / 2, -height, width, height, color),
-    rect(-width / 2, -height + 12, width, 22, tint(decor.primary)),
+    drawRect(-width / 2, -height, width, height, color),
+    drawRect(-width / 2, -height + 12, width, 22, tint(decor.primary)),
     drawRow(merlonCount, width / merlonCount, x => [
-      path(`M${x - 11} ${-height + 1}v-10l11-12l11 12v10z`, color),
-      path(`M${x} ${-height + 15}l8 8l-8 8l-8-8z`, tint(WHITE)),
+      fillPath(`M${x - 11} ${-height + 1}v-10l11-12l11 12v10z`, color),
+      fillPath(`M${x} ${-height + 15}l8 8l-8 8l-8-8z`, tint(WHITE)),
     ]),
   ];
 }
@@ -49,10 +49,10 @@ export function drawRiad(scene: Scene): Markup {
   const wallColor = tint(mixColors(decor.exterior, '#eaa877', 0.35));
   const domeColor = tint(random.pickOne([decor.primary, BRASS, WHITE]));
   return [
-    placeAt(0, -height - 44, floorCount === 2 ? 1.1 : 0.8, drawDome(scene, domeColor)),
+    transformMarkup(0, -height - 44, floorCount === 2 ? 1.1 : 0.8, drawDome(scene, domeColor)),
     random.nextBoolean() &&
-      addMirrorImage(placeAt(width / 2 - 60, -height, 0.55, drawDome(scene, domeColor))),
-    drawCrenellatedWall(scene, width, height, darken(wallColor, 0.07)),
+      addMirrorImage(transformMarkup(width / 2 - 60, -height, 0.55, drawDome(scene, domeColor))),
+    drawCrenellatedWall(scene, width, height, darkenColor(wallColor, 0.07)),
     createArray(floorCount, floor =>
       drawRow(bayCount, 88, x => {
         const outline = tracePointedArch({
@@ -61,13 +61,16 @@ export function drawRiad(scene: Scene): Markup {
           width: 48,
           height: 88,
         });
-        return [path(outline, pickGlassColor(scene)), stroke(outline, lighten(wallColor, 0.5), 6)];
+        return [
+          fillPath(outline, pickGlassColor(scene)),
+          strokePath(outline, lightenColor(wallColor, 0.5), 6),
+        ];
       }),
     ),
-    drawCrenellatedWall(scene, 196, height + 44, lighten(wallColor, 0.12)),
-    path(tracePointedArch({ x: -78, y: -226, width: 156, height: 226 }), tint(decor.primary)),
-    stroke(tracePointedArch({ x: -66, y: -208, width: 132, height: 208 }), tint(WHITE), 3),
+    drawCrenellatedWall(scene, 196, height + 44, lightenColor(wallColor, 0.12)),
+    fillPath(tracePointedArch({ x: -78, y: -226, width: 156, height: 226 }), tint(decor.primary)),
+    strokePath(tracePointedArch({ x: -66, y: -208, width: 132, height: 208 }), tint(WHITE), 3),
     drawDoor(scene, tracePointedArch({ x: -50, y: -180, width: 100, height: 180 }), 180),
-    placeAt(0, -262, 0.9, drawHotelSign(scene)),
+    transformMarkup(0, -262, 0.9, drawHotelSign(scene)),
   ];
 }

@@ -1,7 +1,16 @@
 import { createArray } from '../../lists';
-import { darken, lighten, SHADOW } from '../colors';
+import { darkenColor, lightenColor, SHADOW } from '../colors';
 import type { Scene } from '../scene';
-import { circle, drawRow, type Markup, path, placeAt, rect, stroke, traceRoundArch } from '../svg';
+import {
+  drawCircle,
+  drawRow,
+  type Markup,
+  fillPath,
+  transformMarkup,
+  drawRect,
+  strokePath,
+  traceRoundArch,
+} from '../svg';
 import { drawDoor, drawHotelSign, drawRailing, pickGlassColor } from './elements';
 
 const BAY_WIDTH = 112;
@@ -11,9 +20,9 @@ const ARCADE_HEIGHT = 165;
 function drawShutteredWindow(scene: Scene, x: number): Markup {
   const { tint, decor, random } = scene;
   return [
-    rect(x - 40, -84, 80, 70, tint(decor.primary), 3),
-    rect(x - 20, -84, 40, 70, pickGlassColor(scene)),
-    stroke(`M${x - 20}-84h40v70h-40zm20 0v70`, tint(lighten(decor.exterior, 0.7)), 3.5),
+    drawRect(x - 40, -84, 80, 70, tint(decor.primary), 3),
+    drawRect(x - 20, -84, 40, 70, pickGlassColor(scene)),
+    strokePath(`M${x - 20}-84h40v70h-40zm20 0v70`, tint(lightenColor(decor.exterior, 0.7)), 3.5),
     random.nextBoolean() && drawRailing(scene, x, -10, 84),
   ];
 }
@@ -22,14 +31,17 @@ function drawWing(scene: Scene, bayCount: number, floorCount: number, wallColor:
   const halfWidth = (bayCount * BAY_WIDTH) / 2 + 18;
   const height = ARCADE_HEIGHT + floorCount * FLOOR_HEIGHT;
   return [
-    rect(-halfWidth, -height, halfWidth * 2, height, wallColor),
-    rect(-halfWidth, -height, halfWidth * 2, 14, SHADOW),
-    path(`M${-halfWidth - 24} ${-height}l70-54H${halfWidth - 46}l70 54z`, scene.tint('#c65f3e')),
+    drawRect(-halfWidth, -height, halfWidth * 2, height, wallColor),
+    drawRect(-halfWidth, -height, halfWidth * 2, 14, SHADOW),
+    fillPath(
+      `M${-halfWidth - 24} ${-height}l70-54H${halfWidth - 46}l70 54z`,
+      scene.tint('#c65f3e'),
+    ),
     drawRow(bayCount * 5, 22, x =>
-      stroke(`M${x * 1.12} ${-height - 3}L${x * 0.82} ${-height - 50}`, SHADOW, 4),
+      strokePath(`M${x * 1.12} ${-height - 3}L${x * 0.82} ${-height - 50}`, SHADOW, 4),
     ),
     createArray(floorCount, floor =>
-      placeAt(
+      transformMarkup(
         0,
         -ARCADE_HEIGHT - floor * FLOOR_HEIGHT,
         1,
@@ -37,11 +49,14 @@ function drawWing(scene: Scene, bayCount: number, floorCount: number, wallColor:
       ),
     ),
     drawRow(bayCount, BAY_WIDTH, x => [
-      path(
+      fillPath(
         traceRoundArch({ x: x - 44, y: -120, width: 88, height: 120 }),
-        lighten(wallColor, 0.35),
+        lightenColor(wallColor, 0.35),
       ),
-      path(traceRoundArch({ x: x - 36, y: -112, width: 72, height: 112 }), pickGlassColor(scene)),
+      fillPath(
+        traceRoundArch({ x: x - 36, y: -112, width: 72, height: 112 }),
+        pickGlassColor(scene),
+      ),
     ]),
   ];
 }
@@ -49,7 +64,7 @@ function drawWing(scene: Scene, bayCount: number, floorCount: number, wallColor:
 function drawBougainvillea({ random, tint }: Scene): Markup {
   const colors = ['#2f8560', '#d9438a', '#ee6fa8', '#c2337a'];
   return createArray(46, index =>
-    circle(
+    drawCircle(
       random.nextNormal() * (10 + index * 0.55),
       -index * 5 - random.nextFloat(0, 20),
       random.nextFloat(8, 17),
@@ -65,17 +80,22 @@ export function drawVilla(scene: Scene): Markup {
   const edgeX = (bayCount * BAY_WIDTH) / 2;
   const wallColor = tint(decor.exterior);
   return [
-    placeAt(
+    transformMarkup(
       edgeX + 80,
       0,
       1,
-      drawWing(scene, 1, Math.min(3, floorCount + 1), darken(wallColor, 0.1)),
+      drawWing(scene, 1, Math.min(3, floorCount + 1), darkenColor(wallColor, 0.1)),
     ),
     bayCount === 3 &&
-      placeAt(-edgeX - 80, 0, 1, drawWing(scene, 1, floorCount - 1, darken(wallColor, 0.06))),
+      transformMarkup(
+        -edgeX - 80,
+        0,
+        1,
+        drawWing(scene, 1, floorCount - 1, darkenColor(wallColor, 0.06)),
+      ),
     drawWing(scene, bayCount, floorCount, wallColor),
     drawDoor(scene, traceRoundArch({ x: -36, y: -112, width: 72, height: 112 }), 112),
-    placeAt(0, -146, 0.8, drawHotelSign(scene)),
-    placeAt(-edgeX - 10, 0, 1, drawBougainvillea(scene)),
+    transformMarkup(0, -146, 0.8, drawHotelSign(scene)),
+    transformMarkup(-edgeX - 10, 0, 1, drawBougainvillea(scene)),
   ];
 }

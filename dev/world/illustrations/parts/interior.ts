@@ -1,15 +1,15 @@
 import { createArray } from '../../lists';
-import { darken, lighten, setOpacity, SHADOW, WHITE } from '../colors';
+import { darkenColor, lightenColor, setOpacity, SHADOW, WHITE } from '../colors';
 import type { Scene } from '../scene';
 import {
   type Box,
   CANVAS_HEIGHT,
   CANVAS_WIDTH,
-  gradientBand,
+  drawGradientBand,
   type Markup,
-  path,
-  rect,
-  stroke,
+  fillPath,
+  drawRect,
+  strokePath,
   traceBox,
   tracePointedArch,
   traceRoundArch,
@@ -31,8 +31,11 @@ export function drawPlankFloor({ decor }: Scene): Markup {
     return `M${getFloorX(index - 7, FLOOR_Y)} ${FLOOR_Y}L${getFloorX(index - 7, CANVAS_HEIGHT)} ${CANVAS_HEIGHT}`;
   });
   return [
-    gradientBand(FLOOR_Y, CANVAS_HEIGHT, [darken(decor.wood, 0.1), lighten(decor.wood, 0.2)]),
-    stroke(joints.join(''), SHADOW, 2),
+    drawGradientBand(FLOOR_Y, CANVAS_HEIGHT, [
+      darkenColor(decor.wood, 0.1),
+      lightenColor(decor.wood, 0.2),
+    ]),
+    strokePath(joints.join(''), SHADOW, 2),
   ];
 }
 
@@ -45,8 +48,8 @@ export function drawChequeredFloor({ decor }: Scene): Markup {
     });
   });
   return [
-    gradientBand(FLOOR_Y, CANVAS_HEIGHT, ['#e4dacb', WHITE]),
-    path(tiles.join(''), setOpacity(darken(decor.primary, 0.4), 0.65)),
+    drawGradientBand(FLOOR_Y, CANVAS_HEIGHT, ['#e4dacb', WHITE]),
+    fillPath(tiles.join(''), setOpacity(darkenColor(decor.primary, 0.4), 0.65)),
   ];
 }
 
@@ -69,27 +72,34 @@ function traceMullions({ x, y, width, height }: Box): string {
 export function drawWall(scene: Scene, windows: Box[]): Markup {
   const { random, decor } = scene;
   const openings = windows.map(box => traceWindow(scene, box)).join('');
-  const frameColor = random.pickOne([WHITE, darken(decor.wood, 0.45)]);
+  const frameColor = random.pickOne([WHITE, darkenColor(decor.wood, 0.45)]);
   const wall = traceBox({ x: 0, y: 0, width: CANVAS_WIDTH, height: FLOOR_Y });
   return [
     drawBackdrop(scene, 420),
-    path(wall + openings, decor.wall),
-    rect(0, 0, CANVAS_WIDTH, 26, lighten(decor.wall, 0.3)),
-    rect(0, 26, CANVAS_WIDTH, 6, SHADOW),
-    rect(0, FLOOR_Y - 22, CANVAS_WIDTH, 23, lighten(decor.wall, 0.4)),
-    stroke(windows.map(traceMullions).join(''), frameColor, 6),
-    stroke(openings, frameColor, 14),
+    fillPath(wall + openings, decor.wall),
+    drawRect(0, 0, CANVAS_WIDTH, 26, lightenColor(decor.wall, 0.3)),
+    drawRect(0, 26, CANVAS_WIDTH, 6, SHADOW),
+    drawRect(0, FLOOR_Y - 22, CANVAS_WIDTH, 23, lightenColor(decor.wall, 0.4)),
+    strokePath(windows.map(traceMullions).join(''), frameColor, 6),
+    strokePath(openings, frameColor, 14),
   ];
 }
 
 export function drawCurtains({ random, decor }: Scene, { x, y, width }: Box): Markup {
-  const color = random.pickOne([decor.secondary, WHITE, lighten(decor.primary, 0.25)]);
+  const color = random.pickOne([decor.secondary, WHITE, lightenColor(decor.primary, 0.25)]);
   const top = y - 30;
   return [
-    stroke(`M${x - 66} ${top}h${width + 132}`, darken(decor.wood, 0.45), 7),
+    strokePath(`M${x - 66} ${top}h${width + 132}`, darkenColor(decor.wood, 0.45), 7),
     [x - 56, x + width - 22].map(left =>
       createArray(4, fold =>
-        rect(left + fold * 19, top, 21, FLOOR_Y - top - 6, darken(color, (fold % 2) * 0.09), 10),
+        drawRect(
+          left + fold * 19,
+          top,
+          21,
+          FLOOR_Y - top - 6,
+          darkenColor(color, (fold % 2) * 0.09),
+          10,
+        ),
       ),
     ),
   ];

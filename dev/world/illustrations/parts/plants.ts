@@ -1,17 +1,17 @@
 import { createArray } from '../../lists';
-import { darken, lighten, SHADOW } from '../colors';
+import { darkenColor, lightenColor, SHADOW } from '../colors';
 import { FOLIAGE_COLORS } from '../palettes';
 import type { Scene } from '../scene';
 import {
   addMirrorImage,
-  circle,
-  ellipse,
+  drawCircle,
+  drawEllipse,
   type Markup,
-  path,
-  placeAt,
-  rect,
-  rotateBy,
-  stroke,
+  fillPath,
+  transformMarkup,
+  drawRect,
+  rotateMarkup,
+  strokePath,
 } from '../svg';
 
 // Each plant stands on the origin.
@@ -25,13 +25,13 @@ export function drawPalm({ random, tint }: Scene): Markup {
   const leafColor = tint(random.pickOne(FOLIAGE_COLORS));
   const frond = 'M0 0Q70-66 160 22l-30-16l-4 10l-24-22l-6 12l-22-18l-8 12l-20-12Q24-6 0 0z';
   const fronds = [38, 6, -26, -58].map((angle, index) =>
-    rotateBy(angle, path(frond, index % 2 === 0 ? darken(leafColor, 0.2) : leafColor)),
+    rotateMarkup(angle, fillPath(frond, index % 2 === 0 ? darkenColor(leafColor, 0.2) : leafColor)),
   );
   return [
-    path(`M-13 0Q-12-190 ${lean - 6}-340h12Q8-190 13 0z`, tint('#96704e')),
-    placeAt(lean, -340, 1, [
-      rotateBy(lean / 5, addMirrorImage(fronds)),
-      addMirrorImage(circle(9, 12, 10, tint(BARK))),
+    fillPath(`M-13 0Q-12-190 ${lean - 6}-340h12Q8-190 13 0z`, tint('#96704e')),
+    transformMarkup(lean, -340, 1, [
+      rotateMarkup(lean / 5, addMirrorImage(fronds)),
+      addMirrorImage(drawCircle(9, 12, 10, tint(BARK))),
     ]),
   ];
 }
@@ -39,28 +39,28 @@ export function drawPalm({ random, tint }: Scene): Markup {
 function drawBroadleaf({ tint }: Scene, leafColor: string): Markup {
   const color = tint(leafColor);
   return [
-    circle(-48, -165, 62, darken(color, 0.16)),
-    circle(52, -172, 60, darken(color, 0.09)),
-    circle(0, -225, 78, color),
-    circle(-22, -248, 40, lighten(color, 0.12)),
-    stroke('M0 0V-130', tint(BARK), 14),
-    stroke('M0-100l-36-52M0-120l32-52M0-120v-70', tint(BARK), 7),
+    drawCircle(-48, -165, 62, darkenColor(color, 0.16)),
+    drawCircle(52, -172, 60, darkenColor(color, 0.09)),
+    drawCircle(0, -225, 78, color),
+    drawCircle(-22, -248, 40, lightenColor(color, 0.12)),
+    strokePath('M0 0V-130', tint(BARK), 14),
+    strokePath('M0-100l-36-52M0-120l32-52M0-120v-70', tint(BARK), 7),
   ];
 }
 
 function drawCypress({ tint }: Scene): Markup {
   return [
-    path('M0-330C44-240 54-40 10 0h-20C-54-40-44-240 0-330z', tint('#2b6a4f')),
-    path('M0-330C44-240 54-40 10 0H0z', SHADOW),
+    fillPath('M0-330C44-240 54-40 10 0h-20C-54-40-44-240 0-330z', tint('#2b6a4f')),
+    fillPath('M0-330C44-240 54-40 10 0H0z', SHADOW),
   ];
 }
 
 function drawPine({ tint }: Scene): Markup {
   const half = 'M0-330l48 100h-22l48 92h-28l54 102H0z';
   return [
-    rect(-9, -40, 18, 40, tint(BARK)),
-    path('M0-330l48 100h-22l48 92h-28l54 102h-200l54-102h-28l48-92h-22z', tint('#236352')),
-    path(half, SHADOW),
+    drawRect(-9, -40, 18, 40, tint(BARK)),
+    fillPath('M0-330l48 100h-22l48 92h-28l54 102h-200l54-102h-28l48-92h-22z', tint('#236352')),
+    fillPath(half, SHADOW),
   ];
 }
 
@@ -82,9 +82,9 @@ export function drawTree(scene: Scene): Markup {
 export function drawShrub({ random, tint, decor }: Scene): Markup {
   const color = tint(random.pickOne(FOLIAGE_COLORS));
   return [
-    path('M-70 0a32 32 0 0 1 22-48a44 44 0 0 1 82-8a36 36 0 0 1 36 56z', color),
+    fillPath('M-70 0a32 32 0 0 1 22-48a44 44 0 0 1 82-8a36 36 0 0 1 36 56z', color),
     createArray(7, () =>
-      circle(random.nextFloat(-48, 48), random.nextFloat(-52, -10), 5, tint(decor.secondary)),
+      drawCircle(random.nextFloat(-48, 48), random.nextFloat(-52, -10), 5, tint(decor.secondary)),
     ),
   ];
 }
@@ -93,14 +93,14 @@ export function drawLeafFan({ random }: Scene, angles: number[]): Markup {
   const color = random.pickOne(FOLIAGE_COLORS);
   const leafWidth = random.nextFloat(30, 58);
   return angles.map((angle, index) =>
-    rotateBy(
+    rotateMarkup(
       angle + random.nextFloat(-5, 5),
-      placeAt(0, 0, random.nextFloat(0.8, 1.1), [
-        path(
+      transformMarkup(0, 0, random.nextFloat(0.8, 1.1), [
+        fillPath(
           `M0-70q${-leafWidth * 1.4}-80 0-170q${leafWidth * 1.4} 90 0 170z`,
-          darken(color, (index % 3) * 0.12),
+          darkenColor(color, (index % 3) * 0.12),
         ),
-        stroke('M0 0V-190', darken(color, 0.35), 3),
+        strokePath('M0 0V-190', darkenColor(color, 0.35), 3),
       ]),
     ),
   );
@@ -109,9 +109,9 @@ export function drawLeafFan({ random }: Scene, angles: number[]): Markup {
 export function drawPottedPlant(scene: Scene): Markup {
   const potColor = scene.random.pickOne([scene.decor.secondary, '#c9744f', '#f4eee4']);
   return [
-    ellipse(6, 0, 54, 9, SHADOW),
-    placeAt(0, -64, 1, drawLeafFan(scene, [-36, 34, -18, 17, 0])),
-    path('M-46-84h92l-10 72q-2 12-14 12h-44q-12 0-14-12z', potColor),
-    path('M20-84h26l-10 72q-2 12-14 12h-10z', SHADOW),
+    drawEllipse(6, 0, 54, 9, SHADOW),
+    transformMarkup(0, -64, 1, drawLeafFan(scene, [-36, 34, -18, 17, 0])),
+    fillPath('M-46-84h92l-10 72q-2 12-14 12h-44q-12 0-14-12z', potColor),
+    fillPath('M20-84h26l-10 72q-2 12-14 12h-10z', SHADOW),
   ];
 }

@@ -1,15 +1,15 @@
 import { createArray } from '../../lists';
-import { IRON, lighten, setOpacity, WHITE } from '../colors';
+import { IRON, lightenColor, setOpacity, WHITE } from '../colors';
 import type { Scene } from '../scene';
 import {
   CANVAS_WIDTH,
-  circle,
-  glow,
-  gradientBand,
+  drawCircle,
+  drawGlow,
+  drawGradientBand,
   type Markup,
-  path,
-  placeAt,
-  stroke,
+  fillPath,
+  transformMarkup,
+  strokePath,
 } from '../svg';
 
 const CLOUD_OUTLINES = [
@@ -19,7 +19,7 @@ const CLOUD_OUTLINES = [
 
 function drawStars({ random }: Scene, horizonY: number): Markup {
   return createArray(40, () =>
-    circle(
+    drawCircle(
       random.nextFloat(0, CANVAS_WIDTH),
       random.nextFloat(0, horizonY * 0.6),
       random.nextFloat(1, 2.8),
@@ -29,21 +29,21 @@ function drawStars({ random }: Scene, horizonY: number): Markup {
 }
 
 function drawClouds({ random, lighting }: Scene, horizonY: number): Markup {
-  const color = setOpacity(lighten(lighting.sky[2], 0.6), lighting.areLampsOn ? 0.4 : 0.8);
+  const color = setOpacity(lightenColor(lighting.sky[2], 0.6), lighting.areLampsOn ? 0.4 : 0.8);
   return createArray(3, index =>
-    placeAt(
+    transformMarkup(
       index * 420 + random.nextFloat(20, 340),
       random.nextFloat(0.18, 0.55) * horizonY,
       random.nextFloat(0.55, 1.1),
-      path(random.pickOne(CLOUD_OUTLINES), color),
+      fillPath(random.pickOne(CLOUD_OUTLINES), color),
     ),
   );
 }
 
 function drawBirds({ random }: Scene): Markup {
   const wings = 'q10-10 18 2q8-12 18-2';
-  const flock = stroke(`M0 0${wings}M52 26${wings}M70-18${wings}`, setOpacity(IRON, 0.55), 3);
-  return placeAt(random.nextFloat(120, 1000), random.nextFloat(70, 170), 0.9, flock);
+  const flock = strokePath(`M0 0${wings}M52 26${wings}M70-18${wings}`, setOpacity(IRON, 0.55), 3);
+  return transformMarkup(random.nextFloat(120, 1000), random.nextFloat(70, 170), 0.9, flock);
 }
 
 export function drawSky(scene: Scene, horizonY: number, sunX: number): Markup {
@@ -51,10 +51,10 @@ export function drawSky(scene: Scene, horizonY: number, sunX: number): Markup {
   const sunY = horizonY * (1 - lighting.sunElevation);
   const sunRadius = 92 - 66 * lighting.sunElevation;
   return [
-    gradientBand(0, horizonY + 2, lighting.sky),
+    drawGradientBand(0, horizonY + 2, lighting.sky),
     lighting.hasStars && drawStars(scene, horizonY),
-    glow(sunX, sunY, sunRadius * 4, lighting.sun),
-    circle(sunX, sunY, sunRadius, lighting.sun),
+    drawGlow(sunX, sunY, sunRadius * 4, lighting.sun),
+    drawCircle(sunX, sunY, sunRadius, lighting.sun),
     !lighting.hasStars && [
       drawClouds(scene, horizonY),
       random.nextBoolean(0.4) && drawBirds(scene),

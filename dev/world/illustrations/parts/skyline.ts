@@ -1,15 +1,15 @@
 import type { Architecture } from '../../geography/cultures';
 import { createArray } from '../../lists';
-import { LAMPLIGHT, lighten, SHADOW } from '../colors';
+import { LAMPLIGHT, lightenColor, SHADOW } from '../colors';
 import type { Scene } from '../scene';
 import {
   addMirrorImage,
   type Box,
   CANVAS_WIDTH,
   type Markup,
-  path,
-  placeAt,
-  rect,
+  fillPath,
+  transformMarkup,
+  drawRect,
   traceBox,
 } from '../svg';
 
@@ -42,7 +42,10 @@ function drawWindowGrid({ random, lighting }: Scene, building: Box, wallColor: s
     const y = building.y + 14 + Math.floor(index / columnCount) * 28;
     return random.nextBoolean(0.65) ? traceBox({ x, y, width: 9, height: 14 }) : '';
   });
-  return path(outlines.join(''), lighting.areLampsOn ? LAMPLIGHT : lighten(wallColor, 0.5));
+  return fillPath(
+    outlines.join(''),
+    lighting.areLampsOn ? LAMPLIGHT : lightenColor(wallColor, 0.5),
+  );
 }
 
 function drawBuildingRow(scene: Scene, baseY: number, maxHeight: number, haze: number): Markup {
@@ -59,13 +62,13 @@ function drawBuildingRow(scene: Scene, baseY: number, maxHeight: number, haze: n
     const y = baseY - height;
     const color = tint(random.pickOne(isHighRise ? TOWER_COLORS : HOUSE_COLORS), haze);
     buildings.push([
-      rect(x, y, width + 1, height + 2, color),
+      drawRect(x, y, width + 1, height + 2, color),
       hasPitchedRoofs
-        ? path(`M${x - 3} ${y + 1}l18-26h${width - 30}l18 26z`, roofColor)
-        : rect(x + 14, y - 12, width / 2, 13, color),
+        ? fillPath(`M${x - 3} ${y + 1}l18-26h${width - 30}l18 26z`, roofColor)
+        : drawRect(x + 14, y - 12, width / 2, 13, color),
       haze < 0.5 && [
         drawWindowGrid(scene, { x, y, width, height }, color),
-        rect(x + width - 8, y, 8, height, SHADOW),
+        drawRect(x + width - 8, y, 8, height, SHADOW),
       ],
     ]);
     x += width;
@@ -75,10 +78,10 @@ function drawBuildingRow(scene: Scene, baseY: number, maxHeight: number, haze: n
 
 export function drawSkyline(scene: Scene, baseY: number): Markup {
   const { random, tint, architecture } = scene;
-  const landmark = path(random.pickOne(LANDMARKS[architecture]), tint('#5d6796', 0.35));
+  const landmark = fillPath(random.pickOne(LANDMARKS[architecture]), tint('#5d6796', 0.35));
   return [
     drawBuildingRow(scene, baseY, 340, 0.66),
-    placeAt(random.nextFloat(260, 940), baseY, 1, addMirrorImage(landmark)),
+    transformMarkup(random.nextFloat(260, 940), baseY, 1, addMirrorImage(landmark)),
     drawBuildingRow(scene, baseY, 220, 0.22),
   ];
 }

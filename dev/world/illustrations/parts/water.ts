@@ -5,10 +5,10 @@ import {
   type Box,
   CANVAS_HEIGHT,
   CANVAS_WIDTH,
-  gradientBand,
+  drawGradientBand,
   type Markup,
-  path,
-  rect,
+  fillPath,
+  drawRect,
 } from '../svg';
 
 export const WATER_COLORS = {
@@ -21,7 +21,7 @@ export function drawRipples({ random }: Scene, area: Box, count: number): Markup
   return createArray(count, () => {
     const length = random.nextFloat(30, 110);
     const x = area.x + random.nextFloat(0, area.width - length);
-    return rect(x, area.y + random.nextFloat(8, area.height - 8), length, 4, HIGHLIGHT, 2);
+    return drawRect(x, area.y + random.nextFloat(8, area.height - 8), length, 4, HIGHLIGHT, 2);
   });
 }
 
@@ -35,7 +35,7 @@ export function drawWater(
   const { random, lighting, tint } = scene;
   const skyAmount = lighting.ambientAmount * 0.7;
   return [
-    gradientBand(
+    drawGradientBand(
       top,
       CANVAS_HEIGHT,
       colors.map(color => mixColors(tint(color), lighting.sky[1], skyAmount)),
@@ -43,7 +43,7 @@ export function drawWater(
     createArray(8, index => {
       const width = random.nextFloat(70, 190) - index * 7;
       const color = setOpacity(lighting.sun, 0.7 - index * 0.07);
-      return rect(sunX - width / 2, top + 8 + index * 17, width, 6, color, 3);
+      return drawRect(sunX - width / 2, top + 8 + index * 17, width, 6, color, 3);
     }),
     drawRipples(scene, { x: 0, y: top, width: CANVAS_WIDTH, height: CANVAS_HEIGHT - top }, 14),
   ];
@@ -51,8 +51,8 @@ export function drawWater(
 
 export function drawSailingBoat({ tint, decor }: Scene): Markup {
   return [
-    path('M4-22V-170Q70-100 78-22z', tint(WHITE)),
-    path('M-6-22V-146L-66-22z', tint(decor.secondary)),
-    path('M-80-14H88L62 12H-58z', tint(decor.primary)),
+    fillPath('M4-22V-170Q70-100 78-22z', tint(WHITE)),
+    fillPath('M-6-22V-146L-66-22z', tint(decor.secondary)),
+    fillPath('M-80-14H88L62 12H-58z', tint(decor.primary)),
   ];
 }

@@ -1,19 +1,19 @@
 import { createArray } from '../../lists';
-import { BRASS, HIGHLIGHT, lighten, setOpacity, SHADOW, WHITE } from '../colors';
+import { BRASS, HIGHLIGHT, lightenColor, setOpacity, SHADOW, WHITE } from '../colors';
 import { drawCitrusSlice, drawCup, drawDishes, drawPlate } from '../parts/dishes';
 import { drawLeafFan } from '../parts/plants';
 import type { Scene } from '../scene';
 import {
   CANVAS_HEIGHT,
   CANVAS_WIDTH,
-  circle,
+  drawCircle,
   drawRow,
   type Markup,
-  path,
-  placeAt,
-  rect,
-  rotateBy,
-  stroke,
+  fillPath,
+  transformMarkup,
+  drawRect,
+  rotateMarkup,
+  strokePath,
 } from '../svg';
 
 /** Half the side of a square that covers the canvas at any rotation. */
@@ -21,39 +21,41 @@ const TABLE_EXTENT = 760;
 
 function drawTable({ random, decor }: Scene): Markup {
   const fillTable = (color: string): Markup =>
-    rect(-TABLE_EXTENT, -TABLE_EXTENT, TABLE_EXTENT * 2, TABLE_EXTENT * 2, color);
+    drawRect(-TABLE_EXTENT, -TABLE_EXTENT, TABLE_EXTENT * 2, TABLE_EXTENT * 2, color);
   const drawStripes = (width: number, color: string): Markup =>
-    drawRow(13, 120, x => rect(x, -TABLE_EXTENT, width, TABLE_EXTENT * 2, color));
+    drawRow(13, 120, x => drawRect(x, -TABLE_EXTENT, width, TABLE_EXTENT * 2, color));
   const gingham = drawStripes(60, setOpacity(decor.primary, 0.25));
   return random.pickOne([
-    [fillTable(WHITE), gingham, rotateBy(90, gingham)],
-    [fillTable(decor.wood), rotateBy(90, drawStripes(4, SHADOW))],
-    [fillTable(lighten(decor.primary, 0.15)), drawStripes(6, HIGHLIGHT)],
+    [fillTable(WHITE), gingham, rotateMarkup(90, gingham)],
+    [fillTable(decor.wood), rotateMarkup(90, drawStripes(4, SHADOW))],
+    [fillTable(lightenColor(decor.primary, 0.15)), drawStripes(6, HIGHLIGHT)],
     fillTable(decor.wall),
   ]);
 }
 
 function drawCutlery({ decor }: Scene): Markup {
   return [
-    rect(-326, -150, 100, 320, lighten(decor.secondary, 0.3), 6),
-    stroke('M-276 140V-50m-18-66v46q18 30 36 0v-46m-18 0v60', BRASS, 8),
-    path('M252 146V-124q34 30 26 140h-14v130z', BRASS),
+    drawRect(-326, -150, 100, 320, lightenColor(decor.secondary, 0.3), 6),
+    strokePath('M-276 140V-50m-18-66v46q18 30 36 0v-46m-18 0v60', BRASS, 8),
+    fillPath('M252 146V-124q34 30 26 140h-14v130z', BRASS),
   ];
 }
 
 function drawJuice(color: string): Markup {
   return [
-    circle(10, 14, 64, SHADOW),
-    circle(0, 0, 64, setOpacity(WHITE, 0.8)),
-    circle(0, 0, 54, color),
-    placeAt(44, -40, 0.7, drawCitrusSlice(color)),
+    drawCircle(10, 14, 64, SHADOW),
+    drawCircle(0, 0, 64, setOpacity(WHITE, 0.8)),
+    drawCircle(0, 0, 54, color),
+    transformMarkup(44, -40, 0.7, drawCitrusSlice(color)),
   ];
 }
 
 function drawBlossom(): Markup {
   return [
-    createArray(5, index => rotateBy(index * 72, path('M0 0q-34-40 0-56q30 18 0 56z', WHITE))),
-    circle(0, 0, 10, '#f7c440'),
+    createArray(5, index =>
+      rotateMarkup(index * 72, fillPath('M0 0q-34-40 0-56q30 18 0 56z', WHITE)),
+    ),
+    drawCircle(0, 0, 10, '#f7c440'),
   ];
 }
 
@@ -62,23 +64,28 @@ export function drawBreakfast(scene: Scene): Markup {
   const rimColor = random.pickOne([WHITE, decor.primary, decor.secondary]);
   const [mainDish = false, sideDish = false] = drawDishes(scene, 2);
   return [
-    placeAt(
+    transformMarkup(
       CANVAS_WIDTH / 2,
       CANVAS_HEIGHT / 2,
       1,
-      rotateBy(random.nextFloat(-22, 22), [
+      rotateMarkup(random.nextFloat(-22, 22), [
         drawTable(scene),
-        placeAt(-20, 50, 1, [
+        transformMarkup(-20, 50, 1, [
           drawCutlery(scene),
-          placeAt(0, 0, 1.08, [drawPlate(200, rimColor), mainDish]),
+          transformMarkup(0, 0, 1.08, [drawPlate(200, rimColor), mainDish]),
         ]),
-        placeAt(-380, -250, 0.68, [drawPlate(200, rimColor), sideDish]),
-        placeAt(250, -220, 1.1, drawCup(scene, decor.secondary)),
-        placeAt(400, 60, 1, drawJuice(random.pickOne(['#f9a826', '#f2705a']))),
-        placeAt(-40, -270, 0.9, drawBlossom()),
-        placeAt(-450, 130, 0.7, drawBlossom()),
+        transformMarkup(-380, -250, 0.68, [drawPlate(200, rimColor), sideDish]),
+        transformMarkup(250, -220, 1.1, drawCup(scene, decor.secondary)),
+        transformMarkup(400, 60, 1, drawJuice(random.pickOne(['#f9a826', '#f2705a']))),
+        transformMarkup(-40, -270, 0.9, drawBlossom()),
+        transformMarkup(-450, 130, 0.7, drawBlossom()),
       ]),
     ),
-    placeAt(CANVAS_WIDTH + 10, CANVAS_HEIGHT + 20, 1.2, drawLeafFan(scene, [-80, -10, -60, -35])),
+    transformMarkup(
+      CANVAS_WIDTH + 10,
+      CANVAS_HEIGHT + 20,
+      1.2,
+      drawLeafFan(scene, [-80, -10, -60, -35]),
+    ),
   ];
 }

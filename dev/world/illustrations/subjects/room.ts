@@ -1,4 +1,4 @@
-import { darken, lighten, mixColors, setOpacity, SHADOW, WHITE } from '../colors';
+import { darkenColor, lightenColor, mixColors, setOpacity, SHADOW, WHITE } from '../colors';
 import {
   drawNightstand,
   drawPendantLamp,
@@ -14,28 +14,33 @@ import {
   addMirrorImage,
   CANVAS_WIDTH,
   drawRow,
-  ellipse,
+  drawEllipse,
   type Markup,
-  path,
-  placeAt,
-  rect,
-  stroke,
+  fillPath,
+  transformMarkup,
+  drawRect,
+  strokePath,
   traceRoundArch,
 } from '../svg';
 
 // The parts of the bed share an origin: on the floor, at the middle of the headboard.
 
 function drawHeadboard({ random, decor }: Scene): Markup {
-  const color = darken(decor.primary, 0.12);
+  const color = darkenColor(decor.primary, 0.12);
   return random.pickOne([
-    drawRow(8, 52, (x, index) => rect(x - 27, -250, 54, 230, darken(color, (index % 2) * 0.1), 26)),
-    path('M-208-20V-190q0-36 50-40q158-90 316 0q50 4 50 40V-20z', color),
+    drawRow(8, 52, (x, index) =>
+      drawRect(x - 27, -250, 54, 230, darkenColor(color, (index % 2) * 0.1), 26),
+    ),
+    fillPath('M-208-20V-190q0-36 50-40q158-90 316 0q50 4 50 40V-20z', color),
     [
-      rect(-210, -240, 420, 220, darken(decor.wood, 0.2), 46),
-      rect(-196, -226, 392, 200, lighten(decor.wood, 0.35), 36),
-      drawRow(15, 24, x => stroke(`M${x}-218v190`, SHADOW, 3)),
+      drawRect(-210, -240, 420, 220, darkenColor(decor.wood, 0.2), 46),
+      drawRect(-196, -226, 392, 200, lightenColor(decor.wood, 0.35), 36),
+      drawRow(15, 24, x => strokePath(`M${x}-218v190`, SHADOW, 3)),
     ],
-    [rect(-212, -236, 424, 216, color, 14), drawRow(6, 66, x => ellipse(x, -206, 5, 5, SHADOW))],
+    [
+      drawRect(-212, -236, 424, 216, color, 14),
+      drawRow(6, 66, x => drawEllipse(x, -206, 5, 5, SHADOW)),
+    ],
   ]);
 }
 
@@ -47,23 +52,26 @@ function drawBed(scene: Scene): Markup {
   ]);
   return [
     drawHeadboard(scene),
-    ellipse(0, 110, 290, 20, SHADOW),
-    addMirrorImage(rect(214, 90, 18, 22, darken(decor.wood, 0.45), 4)),
-    addMirrorImage([rect(10, -168, 172, 90, '#e9e2d8', 26), rect(16, -150, 160, 74, WHITE, 24)]),
-    path('M-196-90H196L256 10v76q0 14-14 14H-242q-14 0-14-14V10z', WHITE),
-    addMirrorImage(rect(34, -134, 92, 68, cushionColor, 16)),
-    random.nextBoolean() && rect(-52, -104, 104, 44, throwColor, 20),
-    stroke('M-214-54H214', '#e9e2d8', 5),
-    path('M-234-30H234L260 10v62H-260V10z', throwColor),
-    random.nextBoolean() && stroke('M-256 46H256M-256 58H256', setOpacity(WHITE, 0.6), 4),
-    path('M-258 12H258v74q0 14-16 14H-242q-16 0-16-14z', SHADOW),
+    drawEllipse(0, 110, 290, 20, SHADOW),
+    addMirrorImage(drawRect(214, 90, 18, 22, darkenColor(decor.wood, 0.45), 4)),
+    addMirrorImage([
+      drawRect(10, -168, 172, 90, '#e9e2d8', 26),
+      drawRect(16, -150, 160, 74, WHITE, 24),
+    ]),
+    fillPath('M-196-90H196L256 10v76q0 14-14 14H-242q-14 0-14-14V10z', WHITE),
+    addMirrorImage(drawRect(34, -134, 92, 68, cushionColor, 16)),
+    random.nextBoolean() && drawRect(-52, -104, 104, 44, throwColor, 20),
+    strokePath('M-214-54H214', '#e9e2d8', 5),
+    fillPath('M-234-30H234L260 10v62H-260V10z', throwColor),
+    random.nextBoolean() && strokePath('M-256 46H256M-256 58H256', setOpacity(WHITE, 0.6), 4),
+    fillPath('M-258 12H258v74q0 14-16 14H-242q-16 0-16-14z', SHADOW),
   ];
 }
 
 function drawCanopy({ decor }: Scene): Markup {
   return [
-    addMirrorImage(path('M236-440H110Q140-230 222-150L206 0h30z', setOpacity(WHITE, 0.75))),
-    stroke('M-238 0V-440H238V0', darken(decor.wood, 0.4), 12),
+    addMirrorImage(fillPath('M236-440H110Q140-230 222-150L206 0h30z', setOpacity(WHITE, 0.75))),
+    strokePath('M-238 0V-440H238V0', darkenColor(decor.wood, 0.4), 12),
   ];
 }
 
@@ -71,28 +79,30 @@ function drawFeatureWall(scene: Scene): Markup {
   const { random, decor } = scene;
   const paintColor = mixColors(decor.wall, decor.secondary, 0.4);
   const panel = random.pickOne([
-    path(traceRoundArch({ x: -260, y: -540, width: 520, height: 518 }), paintColor),
-    drawRow(21, 26, x => rect(x - 9, -588, 18, 566, lighten(decor.wood, 0.1))),
-    drawRow(9, 64, x => rect(x - 16, -588, 32, 566, mixColors(decor.wall, decor.primary, 0.14))),
-    stroke('M-270-520h540v460h-540zM-254-504h508v428h-508z', lighten(decor.wall, 0.35), 4),
+    fillPath(traceRoundArch({ x: -260, y: -540, width: 520, height: 518 }), paintColor),
+    drawRow(21, 26, x => drawRect(x - 9, -588, 18, 566, lightenColor(decor.wood, 0.1))),
+    drawRow(9, 64, x =>
+      drawRect(x - 16, -588, 32, 566, mixColors(decor.wall, decor.primary, 0.14)),
+    ),
+    strokePath('M-270-520h540v460h-540zM-254-504h508v428h-508z', lightenColor(decor.wall, 0.35), 4),
   ]);
   return [
     panel,
-    drawRow(random.nextInteger(1, 3), 138, x => placeAt(x, -375, 0.95, drawPrint(scene))),
+    drawRow(random.nextInteger(1, 3), 138, x => transformMarkup(x, -375, 0.95, drawPrint(scene))),
   ];
 }
 
 function drawBedWithNightstands(scene: Scene): Markup {
   const { random, landscape } = scene;
   const lamp = random.nextBoolean(0.6)
-    ? placeAt(280, -88, 1, drawTableLamp(scene))
+    ? transformMarkup(280, -88, 1, drawTableLamp(scene))
     : [
-        placeAt(280, -FLOOR_Y, 1, drawPendantLamp(scene, 340)),
-        placeAt(280, -88, 0.7, drawVase(scene)),
+        transformMarkup(280, -FLOOR_Y, 1, drawPendantLamp(scene, 340)),
+        transformMarkup(280, -88, 0.7, drawVase(scene)),
       ];
   return [
-    placeAt(0, 112, 1, drawRug(scene)),
-    addMirrorImage([placeAt(280, 30, 1, drawNightstand(scene)), lamp]),
+    transformMarkup(0, 112, 1, drawRug(scene)),
+    addMirrorImage([transformMarkup(280, 30, 1, drawNightstand(scene)), lamp]),
     random.nextBoolean(landscape === 'city' ? 0.1 : 0.4) && drawCanopy(scene),
     drawBed(scene),
   ];
@@ -104,8 +114,8 @@ function drawRoomWithPanorama(scene: Scene): Markup {
     drawWall(scene, [window]),
     drawPlankFloor(scene),
     drawCurtains(scene, window),
-    placeAt(CANVAS_WIDTH / 2, FLOOR_Y + 24, 0.92, drawBedWithNightstands(scene)),
-    placeAt(1090, 710, 1.1, drawPottedPlant(scene)),
+    transformMarkup(CANVAS_WIDTH / 2, FLOOR_Y + 24, 0.92, drawBedWithNightstands(scene)),
+    transformMarkup(1090, 710, 1.1, drawPottedPlant(scene)),
   ];
 }
 
@@ -115,8 +125,8 @@ function drawRoomWithSideWindow(scene: Scene): Markup {
     drawWall(scene, [window]),
     drawPlankFloor(scene),
     drawCurtains(scene, window),
-    placeAt(470, FLOOR_Y, 1, [drawFeatureWall(scene), drawBedWithNightstands(scene)]),
-    placeAt(scene.random.pickOne([60, 1080]), 720, 1.1, drawPottedPlant(scene)),
+    transformMarkup(470, FLOOR_Y, 1, [drawFeatureWall(scene), drawBedWithNightstands(scene)]),
+    transformMarkup(scene.random.pickOne([60, 1080]), 720, 1.1, drawPottedPlant(scene)),
   ];
 }
 
@@ -127,8 +137,11 @@ function drawRoomBetweenWindows(scene: Scene): Markup {
       [70, 920].map(x => ({ x, y: 110, width: 210, height: 420 })),
     ),
     drawPlankFloor(scene),
-    placeAt(CANVAS_WIDTH / 2, FLOOR_Y, 1, [drawFeatureWall(scene), drawBedWithNightstands(scene)]),
-    placeAt(110, 720, 1, drawPottedPlant(scene)),
+    transformMarkup(CANVAS_WIDTH / 2, FLOOR_Y, 1, [
+      drawFeatureWall(scene),
+      drawBedWithNightstands(scene),
+    ]),
+    transformMarkup(110, 720, 1, drawPottedPlant(scene)),
   ];
 }
 

@@ -34,9 +34,9 @@ export function fitAreaAround(
   aspect = 1,
 ): BBox {
   const createBox = (radius: number): BBox => createBBoxAround(centre, radius, aspect);
-  const isCrowded = (radius: number): boolean => countHotels(createBox(radius)) > MAX_PINS;
-  if (!isCrowded(maxRadiusMetres)) return createBox(maxRadiusMetres);
-  const [radiusMetres] = bisectRadius([MIN_RADIUS_METRES, maxRadiusMetres], isCrowded);
+  const exceedsPinLimit = (radius: number): boolean => countHotels(createBox(radius)) > MAX_PINS;
+  if (!exceedsPinLimit(maxRadiusMetres)) return createBox(maxRadiusMetres);
+  const [radiusMetres] = bisectRadius([MIN_RADIUS_METRES, maxRadiusMetres], exceedsPinLimit);
   return createBox(radiusMetres);
 }
 

@@ -19,8 +19,10 @@ describe('sortHotels', () => {
   });
 
   test('by rating puts the best first and unrated hotels last', () => {
-    const rate = avgRating => ({ avgRating, ratingCount: 5 });
-    expect(listSortedIds('rating', { 1: {}, 2: rate(4), 3: rate(1) })).toEqual([2, 3, 1]);
+    const createRating = avgRating => ({ avgRating, ratingCount: 5 });
+    expect(listSortedIds('rating', { 1: {}, 2: createRating(4), 3: createRating(1) })).toEqual([
+      2, 3, 1,
+    ]);
   });
 
   test('by distance puts the nearest first', () => {

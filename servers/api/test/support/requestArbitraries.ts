@@ -81,13 +81,13 @@ const FORMATTED_TEXT = {
 const anyValue = fc.oneof(anyText, fc.double(), fc.jsonValue({ maxDepth: 2 }));
 const anyBytes = fc.uint8Array({ maxLength: 200 }).map(bytes => Buffer.from(bytes));
 
-const truncate = buffer => fc.nat(buffer.length).map(length => buffer.subarray(0, length));
-const mix = (usual, occasional) => fc.oneof({ weight: 7, arbitrary: usual }, occasional);
+const truncateBuffer = buffer => fc.nat(buffer.length).map(length => buffer.subarray(0, length));
+const mixArbitraries = (usual, occasional) => fc.oneof({ weight: 7, arbitrary: usual }, occasional);
 const formatValue = value => (typeof value === 'string' ? value : JSON.stringify(value));
 
 function createConformingValue(schema, existingIds) {
   if (schema.contentMediaType)
-    return fc.oneof(fc.constant(SMALL_JPEG), truncate(SMALL_JPEG), anyBytes);
+    return fc.oneof(fc.constant(SMALL_JPEG), truncateBuffer(SMALL_JPEG), anyBytes);
   if (schema.enum) return fc.constantFrom(...schema.enum);
   if (schema.pattern) {
     const pattern = new RegExp(schema.pattern);
@@ -100,14 +100,14 @@ function createConformingValue(schema, existingIds) {
   if (schema.type === 'number') return fc.double(bounds);
   if (schema.type === 'array')
     return fc.array(createConformingValue(schema.items, existingIds), { maxLength: 3 });
-  return mix(anyText, fc.constantFrom(...existingIds));
+  return mixArbitraries(anyText, fc.constantFrom(...existingIds));
 }
 
 /** Most fields conform to the schema, so that many requests pass validation and reach the handler. */
 function createFields({ properties, required = [] }, existingIds) {
   const entries = Object.entries(properties).map(([name, schema]) => [
     name,
-    mix(FORMATTED_TEXT[name] ?? createConformingValue(schema, existingIds), anyValue),
+    mixArbitraries(FORMATTED_TEXT[name] ?? createConformingValue(schema, existingIds), anyValue),
   ]);
   return fc
     .subarray(entries.filter(([name]) => !required.includes(name)))
@@ -126,10 +126,12 @@ function createParameters({ parameters = [] }, location, existingIds) {
 }
 
 function formatUrl(pathTemplate, pathParameters, queryParameters) {
-  const encode = value => encodeURIComponent(formatValue(value).toWellFormed());
-  const path = pathTemplate.replaceAll(/\{(\w+)\}/g, (_, name) => encode(pathParameters[name]));
+  const encodeValue = value => encodeURIComponent(formatValue(value).toWellFormed());
+  const path = pathTemplate.replaceAll(/\{(\w+)\}/g, (_, name) =>
+    encodeValue(pathParameters[name]),
+  );
   const query = Object.entries(queryParameters).flatMap(([name, value]) =>
-    [value].flat().map(item => `${name}=${encode(item)}`),
+    [value].flat().map(item => `${name}=${encodeValue(item)}`),
   );
   return `${path}?${query.join('&')}`;
 }
@@ -155,7 +157,7 @@ function createBody({ requestBody }, existingIds) {
     isJson ? Buffer.from(JSON.stringify(fields)) : encodeMultipart(fields),
   );
   return fc.record({
-    contentType: mix(
+    contentType: mixArbitraries(
       fc.constant(isJson ? mediaType : `${mediaType}; boundary=${BOUNDARY}`),
       fc.constantFrom(
         'text/plain',
@@ -165,7 +167,7 @@ function createBody({ requestBody }, existingIds) {
         ';',
       ),
     ),
-    payload: mix(payload, fc.oneof(payload.chain(truncate), anyBytes, fc.json())),
+    payload: mixArbitraries(payload, fc.oneof(payload.chain(truncateBuffer), anyBytes, fc.json())),
   });
 }
 
