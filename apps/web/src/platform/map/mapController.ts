@@ -57,7 +57,7 @@ export function createMapController(
   zoomLabels: ZoomOptions,
   getCallbacks: () => MapCallbacks,
 ): MapController {
-  const baseLayers = new LayerGroup();
+  const baseLayers = new LayerGroup({ visible: false });
   const markerLayer = createMarkerLayer();
   const routeLayers = new LayerGroup();
   const view = new View({ enableRotation: false, maxZoom: MAX_ZOOM, multiWorld: true });
@@ -85,6 +85,17 @@ export function createMapController(
     reportViewport();
   }
 
+  // The shared sources of the base layers would otherwise keep this map alive.
+  function disposeBaseLayers(): void {
+    baseLayers.getLayers().forEach(layer => layer.dispose());
+  }
+
+  // A map below the fold draws no streets until it is scrolled into view.
+  const visibilityObserver = new IntersectionObserver(entries => {
+    if (entries.some(entry => entry.isIntersecting)) baseLayers.setVisible(true);
+  });
+  visibilityObserver.observe(target);
+
   map.on('change:size', () => queueMicrotask(applyPendingCamera));
   map.on('moveend', reportViewport);
   // A new camera is reported at once and a resize keeps the view, so any other change is the user's.
@@ -103,12 +114,17 @@ export function createMapController(
     // Pins do not wait for OpenLayers' vector renderer, which these two load.
     async setColorScheme(colorScheme) {
       const { createBaseLayers } = await import('./baseLayers');
-      baseLayers.setLayers(new Collection([createBaseLayers(colorScheme)]));
+      disposeBaseLayers();
+      baseLayers.setLayers(createBaseLayers(colorScheme));
     },
     async setRoute(...route) {
       const { createRouteLayer } = await import('./routeLayer');
       routeLayers.setLayers(new Collection([createRouteLayer(...route)]));
     },
-    dispose: () => map.dispose(),
+    dispose() {
+      visibilityObserver.disconnect();
+      disposeBaseLayers();
+      map.dispose();
+    },
   };
 }

@@ -7,8 +7,7 @@ import { shallowEqual } from 'react-redux';
 import { createDotElement } from './dotElement';
 import { createMarkerElement, type MarkerElement } from './markerElement';
 
-/** Each pin of a search, as a price and as a dot. */
-const CACHE_SIZE = 2 * MAX_PINS;
+const MAX_CACHE_SIZE = 2 * MAX_PINS;
 
 export interface DrawnMarker {
   marker: MapMarker;
@@ -24,13 +23,22 @@ interface MarkerCache {
   drawMarkers: (markers: MapMarker[], colors: ThemeColors) => DrawnMarker[];
 }
 
+function pruneCache(cache: Map<string, DrawnMarker>): void {
+  if (cache.size <= MAX_CACHE_SIZE) return;
+  for (const [id, { element }] of cache) {
+    if (element.node.parentNode === null) cache.delete(id);
+  }
+}
+
 /** Keeps the elements of removed markers, because a filter hides and shows the same ones repeatedly. */
 export function createMarkerCache(): MarkerCache {
-  const cache = new Map<string, DrawnMarker>();
+  // A pin is a price under one filter and a dot under another.
+  const dotsById = new Map<string, DrawnMarker>();
+  const othersById = new Map<string, DrawnMarker>();
 
   function drawMarker(marker: MapMarker, colors: ThemeColors): DrawnMarker {
-    const key = `${marker.kind}/${marker.id}`;
-    const cached = cache.get(key);
+    const cache = marker.kind === 'dot' ? dotsById : othersById;
+    const cached = cache.get(marker.id);
     if (cached?.colors === colors && shallowEqual(cached.marker, marker)) return cached;
 
     // A changed marker keeps its element, and so the keyboard's focus.
@@ -40,19 +48,13 @@ export function createMarkerCache(): MarkerCache {
     element.drawMarker(marker, colors);
     const coordinate = fromLonLat([marker.lng, marker.lat]);
     const drawn = { marker, colors, element, coordinate, x: NaN, y: NaN };
-    cache.set(key, drawn);
+    cache.set(marker.id, drawn);
     return drawn;
-  }
-
-  function evictRemovedMarkers(): void {
-    for (const [key, { element }] of cache) {
-      if (element.node.parentNode === null) cache.delete(key);
-    }
   }
 
   return {
     drawMarkers(markers, colors) {
-      if (cache.size > CACHE_SIZE) evictRemovedMarkers();
+      [dotsById, othersById].forEach(pruneCache);
       return markers.map(marker => drawMarker(marker, colors));
     },
   };

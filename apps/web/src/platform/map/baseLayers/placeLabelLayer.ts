@@ -4,7 +4,7 @@ import VectorLayer from 'ol/layer/Vector';
 import { fromLonLat } from 'ol/proj';
 import { Fill, Stroke, Style, Text } from 'ol/style';
 import placeLabelsUrl from 'virtual:place-labels-url';
-import { createJsonSource } from './jsonSource';
+import { defineJsonSource } from './jsonSource';
 import { type Palette, REGULAR_FONT, SEMI_BOLD_FONT } from './palette';
 import type { PlaceLabel } from './placeLabel.types';
 
@@ -19,6 +19,8 @@ function readLabelFeatures(labels: PlaceLabel[]): Feature[] {
       new Feature({ geometry: new Point(fromLonLat([lng, lat])), kind, name, minZoom, rank }),
   );
 }
+
+const getLabelSource = defineJsonSource(placeLabelsUrl, '© GeoNames', readLabelFeatures);
 
 export function createPlaceLabelLayer(palette: Palette): VectorLayer {
   const halo = new Stroke({ color: palette.land, width: 2.5 });
@@ -42,7 +44,7 @@ export function createPlaceLabelLayer(palette: Palette): VectorLayer {
   }
 
   return new VectorLayer({
-    source: createJsonSource(placeLabelsUrl, '© GeoNames', readLabelFeatures),
+    source: getLabelSource(),
     declutter: 'placeLabels',
     renderOrder: (first, second) => first.get('rank') - second.get('rank'),
     style: getStyle,

@@ -6,7 +6,7 @@ import VectorLayer from 'ol/layer/Vector';
 import { fromLonLat } from 'ol/proj';
 import { Fill, Stroke, Style } from 'ol/style';
 import worldAtlasUrl from 'world-atlas/countries-50m.json?url';
-import { createJsonSource } from './jsonSource';
+import { defineJsonSource } from './jsonSource';
 import type { Palette } from './palette';
 import { readBorders, readLandPolygons, type WorldAtlas } from './worldAtlas';
 
@@ -23,6 +23,8 @@ function readOutlineFeatures(atlas: WorldAtlas): Feature[] {
   return [...land, ...borders].map(geometry => new Feature(geometry));
 }
 
+const getOutlineSource = defineJsonSource(worldAtlasUrl, 'Natural Earth', readOutlineFeatures);
+
 export function createWorldOutlineLayer(palette: Palette): VectorLayer {
   const landStyle = new Style({ fill: new Fill({ color: palette.land }) });
   const borderStyle = new Style({
@@ -31,7 +33,7 @@ export function createWorldOutlineLayer(palette: Palette): VectorLayer {
   });
   return new VectorLayer({
     background: palette.water,
-    source: createJsonSource(worldAtlasUrl, 'Natural Earth', readOutlineFeatures),
+    source: getOutlineSource(),
     updateWhileAnimating: true,
     updateWhileInteracting: true,
     style: (feature, resolution) => {
