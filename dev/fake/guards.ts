@@ -1,14 +1,9 @@
+import type { Quota } from '@nightpin/api/services/account/accountLimits';
 import { createUnauthorizedError } from '@nightpin/api/services/account/viewer';
-import { ApiError, type ItemType } from '@nightpin/core';
+import { addMilliseconds, ApiError, type ItemType } from '@nightpin/core';
 import type { MemberRecord } from '../world/community/community.types';
 import type { CallContext } from './call.types';
 import { type ItemOf, listItems } from './store';
-
-interface Quota {
-  limit: number;
-  windowMs: number;
-  refusalMessage: string;
-}
 
 export function requireMember({ viewer }: CallContext): MemberRecord {
   if (viewer === null) throw createUnauthorizedError();
@@ -56,5 +51,5 @@ export function requireOwnItem<Type extends ItemType>(
 export function consumeQuota({ store, now }: CallContext, key: string, quota: Quota): void {
   const usages = store.quotaUsages.filter(usage => usage.key === key && usage.expiresAt > now);
   if (usages.length >= quota.limit) throw new ApiError('too_many_requests', quota.refusalMessage);
-  store.quotaUsages.push({ key, expiresAt: new Date(now.getTime() + quota.windowMs) });
+  store.quotaUsages.push({ key, expiresAt: addMilliseconds(now, quota.windowMs) });
 }

@@ -1,12 +1,11 @@
+import { SESSION_IDLE_TIMEOUT_MS } from '@nightpin/api/services/account/accountLimits';
+import { addMilliseconds } from '@nightpin/core';
 import type { MemberRecord } from '../world/community/community.types';
-import { addDays } from '../world/time';
 import type { Store } from './store';
-
-const IDLE_TIMEOUT_DAYS = 30;
 
 export function startSession(store: Store, userId: string, now: Date): string {
   const token = `fake-${Math.random().toString(36).slice(2)}`;
-  store.sessions.set(token, { userId, expiresAt: addDays(now, IDLE_TIMEOUT_DAYS) });
+  store.sessions.set(token, { userId, expiresAt: addMilliseconds(now, SESSION_IDLE_TIMEOUT_MS) });
   return token;
 }
 
@@ -18,6 +17,6 @@ export function authenticateToken(
 ): MemberRecord | null {
   const session = token === null ? undefined : store.sessions.get(token);
   if (!session || session.expiresAt <= now) return null;
-  session.expiresAt = addDays(now, IDLE_TIMEOUT_DAYS);
+  session.expiresAt = addMilliseconds(now, SESSION_IDLE_TIMEOUT_MS);
   return store.members.find(member => member.id === session.userId) ?? null;
 }

@@ -1,3 +1,4 @@
+import { DEFAULT_PAGE_SIZE } from '@nightpin/api/services/listSizes';
 import {
   type Deal,
   DEAL_RADIUS_METRES,
@@ -9,8 +10,6 @@ import type { CallContext, Handlers } from '../call.types';
 import { requireRecord } from '../guards';
 import { createHotelSummarizer, listCurrentDeals } from '../queries/hotels';
 import type { Store } from '../store';
-
-const PAGE_SIZE = 20;
 
 function createScopeTest({ hotels }: Store, scope: DealScope): (deal: Deal) => boolean {
   if ('interests' in scope) {
@@ -31,7 +30,7 @@ export function createDealHandlers(context: CallContext): Handlers<'listDeals'> 
       const deals = listCurrentDeals(context, currency).filter(createScopeTest(store, scope));
       const summarizeHotel = createHotelSummarizer(context, currency);
       const start = Number(cursor ?? 0);
-      const end = start + PAGE_SIZE;
+      const end = start + DEFAULT_PAGE_SIZE;
       const items = deals.slice(start, end).map(deal => {
         const hotel = summarizeHotel(requireRecord(store.hotels, deal.hotelId, 'hotel'));
         const distance = 'near' in scope ? getDistanceMetres(scope.near, hotel) : null;

@@ -1,9 +1,8 @@
+import { FAVOURITES_PAGE_SIZE } from '@nightpin/api/services/listSizes';
 import type { CallContext, Handlers } from '../call.types';
 import { requireMember, requireRecord } from '../guards';
 import { createHotelSummarizer } from '../queries/hotels';
 import { selectPage } from '../queries/pages';
-
-const PAGE_SIZE = 100;
 
 export function createFavouriteHandlers(
   context: CallContext,
@@ -17,7 +16,7 @@ export function createFavouriteHandlers(
       return selectPage(rows, {
         cursor,
         order: 'newestFirst',
-        pageSize: PAGE_SIZE,
+        pageSize: FAVOURITES_PAGE_SIZE,
         getSortKey: ({ addedAt, hotelId }) => ({ timestamp: addedAt, id: hotelId }),
         mapRow: ({ addedAt, hotelId }) => ({
           hotelId,

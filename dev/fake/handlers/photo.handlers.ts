@@ -1,6 +1,6 @@
+import { PHOTOS_PER_MEMBER } from '@nightpin/api/services/account/accountLimits';
 import { mapPhoto } from '@nightpin/api/services/community/content.mapper';
 import { parseUserText } from '@nightpin/api/services/community/userText';
-import { DAY_MS, MAX_PHOTOS_PER_DAY } from '@nightpin/core';
 import type { CallContext, Handlers } from '../call.types';
 import { buildPhoto } from '../factories';
 import { consumeQuota, requireAuthor, requireOwnItem } from '../guards';
@@ -9,12 +9,6 @@ import { selectPhotos } from '../queries/community';
 import { toContentRow } from '../queries/content';
 import { deleteItems, listItems } from '../store';
 import { createItemFields } from './itemFields';
-
-const PHOTOS_PER_MEMBER = {
-  limit: MAX_PHOTOS_PER_DAY,
-  windowMs: DAY_MS,
-  refusalMessage: `You can add up to ${MAX_PHOTOS_PER_DAY} photos a day. Please try again tomorrow.`,
-};
 
 export function createPhotoHandlers(
   context: CallContext,

@@ -1,5 +1,9 @@
+import {
+  CODE_LIFETIME_MINUTES,
+  CODES_PER_ADDRESS,
+  MAX_CODE_ATTEMPTS,
+} from '@nightpin/api/services/account/accountLimits';
 import { parseAddress } from '@nightpin/api/services/account/address';
-import { CODE_LIFETIME_MINUTES } from '@nightpin/api/services/account/codeDelivery';
 import { addMilliseconds, ApiError, MINUTE_MS, SIGN_IN_CODE_LENGTH } from '@nightpin/core';
 import type { MemberRecord } from '../../world/community/community.types';
 import type { CallContext, Handlers } from '../call.types';
@@ -8,13 +12,6 @@ import { consumeQuota, requireMember } from '../guards';
 import { toUser } from '../queries/members';
 import { startSession } from '../sessions';
 import { generateId } from '../store';
-
-const MAX_CODE_ATTEMPTS = 5;
-const CODES_PER_ADDRESS = {
-  limit: 5,
-  windowMs: 60 * MINUTE_MS,
-  refusalMessage: 'Too many codes were requested. Please try again in an hour.',
-};
 
 function generateCode(): string {
   return String(Math.floor(Math.random() * 10 ** SIGN_IN_CODE_LENGTH)).padStart(

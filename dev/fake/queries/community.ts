@@ -1,4 +1,5 @@
 import { mapPhoto, mapReview } from '@nightpin/api/services/community/content.mapper';
+import { OVERVIEW_PHOTO_COUNT, OVERVIEW_REVIEW_COUNT } from '@nightpin/api/services/listSizes';
 import {
   type CommunityOverview,
   type Page,
@@ -15,9 +16,6 @@ import type { CallContext } from '../call.types';
 import { listItems, type Store } from '../store';
 import { getItemSortKey, hasTarget, isVisible, toContentRow } from './content';
 import { selectPage } from './pages';
-
-const OVERVIEW_REVIEW_COUNT = 5;
-const OVERVIEW_PHOTO_COUNT = 10;
 
 /** Returns a function that counts a target's published reviews for ratings 1 to 5. */
 export function createBreakdownLookup(

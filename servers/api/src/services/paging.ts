@@ -1,7 +1,7 @@
 import { ApiError, type Page } from '@nightpin/core';
 import type { RowRange, SortKey } from '../db/keyset';
+import { DEFAULT_PAGE_SIZE } from './listSizes';
 
-const DEFAULT_PAGE_SIZE = 20;
 const CURSOR_PATTERN = /^(\d{1,13})-(\d{1,15})$/;
 
 export function formatCursor({ timestamp, id }: SortKey): string {

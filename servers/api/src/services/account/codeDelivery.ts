@@ -1,8 +1,7 @@
 import { ApiError } from '@nightpin/core';
 import type { Dependencies } from '../../dependencies';
+import { CODE_LIFETIME_MINUTES } from './accountLimits';
 import type { Address } from './address';
-
-export const CODE_LIFETIME_MINUTES = 10;
 
 export type DeliveryDependencies = Pick<Dependencies, 'mailSender' | 'smsSender' | 'settings'>;
 

@@ -7,6 +7,7 @@ import {
 import type { Dependencies } from '../../dependencies';
 import type { CatalogueServices } from '../catalogue';
 import { getTarget } from '../community/contentAccess';
+import { FAVOURITES_PAGE_SIZE } from '../listSizes';
 import { createPage, getRowRange } from '../paging';
 import { runMemberTransaction } from './memberTransaction';
 import type { Viewer } from './viewer';
@@ -21,8 +22,6 @@ export interface FavouriteService {
   removeFavourite: (viewer: Viewer, hotelId: string) => Promise<void>;
 }
 
-const PAGE_SIZE = 100;
-
 export function createFavouriteService({
   db,
   clock,
@@ -30,7 +29,7 @@ export function createFavouriteService({
 }: Pick<Dependencies, 'db' | 'clock'> & { catalogue: CatalogueServices }): FavouriteService {
   return {
     async listFavourites(viewer, { currency, cursor }) {
-      const range = getRowRange(cursor, PAGE_SIZE);
+      const range = getRowRange(cursor, FAVOURITES_PAGE_SIZE);
       const rows = await listFavouriteRows(db, viewer.id, range);
       const page = createPage(rows, range, row => ({ timestamp: row.addedAt, id: row.hotelId }));
       const hotelIds = page.items.map(row => row.hotelId);

@@ -6,14 +6,7 @@ import {
   insertQuotaUsage,
   lockQuota,
 } from '../../db/repositories/account/quota.repository';
-
-/** Allows each subject `limit` usages in any period of `windowMs`. */
-export interface Quota {
-  name: string;
-  limit: number;
-  windowMs: number;
-  refusalMessage: string;
-}
+import type { Quota } from './accountLimits';
 
 function hashKey(quota: Quota, subject: string): Buffer {
   return createHash('sha256').update(`${quota.name}:${subject}`).digest();

@@ -1,4 +1,4 @@
-import { addMilliseconds, ApiError, DAY_MS, HOUR_MS, type Session } from '@nightpin/core';
+import { addMilliseconds, ApiError, HOUR_MS, type Session } from '@nightpin/core';
 import {
   deleteSession,
   extendSession,
@@ -8,6 +8,7 @@ import {
 import { claimCodeAttempt, deleteCode } from '../../db/repositories/account/signInCode.repository';
 import { findOrCreateUser } from '../../db/repositories/account/user.repository';
 import type { Dependencies } from '../../dependencies';
+import { MAX_CODE_ATTEMPTS, SESSION_IDLE_TIMEOUT_MS } from './accountLimits';
 import { type AddressFields, parseAddress } from './address';
 import { generateToken, hashCode, hashToken } from './credentials';
 import { mapUser } from './user.mapper';
@@ -20,9 +21,7 @@ export interface SessionService {
   endSession: (token: string) => Promise<void>;
 }
 
-const MAX_CODE_ATTEMPTS = 5;
-const IDLE_TIMEOUT_MS = 30 * DAY_MS;
-/** Spares most requests a write. */
+/** A shorter extension is skipped, so that most requests cause no write. */
 const MIN_EXTENSION_MS = HOUR_MS;
 
 function createInvalidCodeError(): ApiError {
@@ -56,7 +55,7 @@ export function createSessionService({
         await insertSession(transaction, {
           tokenHash: hashToken(token),
           userId: user.id,
-          expiresAt: addMilliseconds(now, IDLE_TIMEOUT_MS),
+          expiresAt: addMilliseconds(now, SESSION_IDLE_TIMEOUT_MS),
         });
         return { token, user: mapUser(user) };
       });
@@ -68,7 +67,7 @@ export function createSessionService({
       const now = clock.getNow();
       if (!session || session.expiresAt <= now) return null;
 
-      const expiresAt = addMilliseconds(now, IDLE_TIMEOUT_MS);
+      const expiresAt = addMilliseconds(now, SESSION_IDLE_TIMEOUT_MS);
       if (expiresAt >= addMilliseconds(session.expiresAt, MIN_EXTENSION_MS)) {
         await extendSession(db, tokenHash, expiresAt);
       }

@@ -1,24 +1,16 @@
-import { addMilliseconds, ApiError, HOUR_MS, MINUTE_MS } from '@nightpin/core';
+import { addMilliseconds, ApiError, MINUTE_MS } from '@nightpin/core';
 import { deleteQuotaUsage } from '../../db/repositories/account/quota.repository';
 import { replaceCode } from '../../db/repositories/account/signInCode.repository';
 import type { Dependencies } from '../../dependencies';
+import { CODE_LIFETIME_MINUTES, CODES_PER_ADDRESS, CODES_PER_CLIENT } from './accountLimits';
 import { type AddressFields, parseAddress } from './address';
-import { CODE_LIFETIME_MINUTES, type DeliveryDependencies, getCodeSender } from './codeDelivery';
+import { type DeliveryDependencies, getCodeSender } from './codeDelivery';
 import { generateCode, hashCode } from './credentials';
-import { consumeQuota, type Quota } from './quota';
+import { consumeQuota } from './quota';
 
 export interface SignInCodeService {
   requestCode: (fields: AddressFields, clientIp: string) => Promise<void>;
 }
-
-const CODES_PER_ADDRESS: Quota = {
-  name: 'codes-per-address',
-  limit: 5,
-  windowMs: HOUR_MS,
-  refusalMessage: 'Too many codes were requested. Please try again in an hour.',
-};
-
-const CODES_PER_CLIENT: Quota = { ...CODES_PER_ADDRESS, name: 'codes-per-client', limit: 60 };
 
 export function createSignInCodeService(
   dependencies: Pick<Dependencies, 'db' | 'clock'> & DeliveryDependencies,

@@ -2,6 +2,7 @@ import { type CommunityOverview, summarizeRatings, type Target } from '@nightpin
 import { getOverviewRow } from '../../db/repositories/community/overview.repository';
 import type { Dependencies } from '../../dependencies';
 import type { Viewer } from '../account/viewer';
+import { OVERVIEW_PHOTO_COUNT, OVERVIEW_REVIEW_COUNT } from '../listSizes';
 import { getRowRange } from '../paging';
 import { mapPhoto, mapReview } from './content.mapper';
 import { createContentPage } from './contentPage';
@@ -10,12 +11,9 @@ export interface OverviewService {
   getOverview: (target: Target, viewer: Viewer | null) => Promise<CommunityOverview>;
 }
 
-const REVIEW_COUNT = 5;
-const PHOTO_COUNT = 10;
-
 export function createOverviewService({ pool }: Pick<Dependencies, 'pool'>): OverviewService {
-  const reviewRange = getRowRange(undefined, REVIEW_COUNT);
-  const photoRange = getRowRange(undefined, PHOTO_COUNT);
+  const reviewRange = getRowRange(undefined, OVERVIEW_REVIEW_COUNT);
+  const photoRange = getRowRange(undefined, OVERVIEW_PHOTO_COUNT);
 
   return {
     async getOverview(target, viewer) {

@@ -1,17 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import {
-  DAY_MS,
-  MAX_PHOTO_EDGE_PX,
-  MAX_PHOTOS_PER_DAY,
-  type Photo,
-  type PhotoFields,
-} from '@nightpin/core';
+import { MAX_PHOTO_EDGE_PX, type Photo, type PhotoFields } from '@nightpin/core';
 import { getContentRow, insertItem } from '../../db/repositories/community/contentItem.repository';
 import { attachFile } from '../../db/repositories/community/detachedFile.repository';
 import { findUploadedPhoto } from '../../db/repositories/community/photo.repository';
 import type { Dependencies } from '../../dependencies';
+import { PHOTOS_PER_MEMBER } from '../account/accountLimits';
 import { runAuthorTransaction } from '../account/memberTransaction';
-import { assertQuotaAvailable, consumeQuota, type Quota } from '../account/quota';
+import { assertQuotaAvailable, consumeQuota } from '../account/quota';
 import type { Viewer } from '../account/viewer';
 import type { ImageSize } from '../images/imageProcessing';
 import type { ImageStorage, StoredImage } from '../images/imageStorage.service';
@@ -26,13 +21,6 @@ export interface PhotoUploadService {
 type Upload = Required<PhotoFields>;
 
 const PHOTO_SIZE: ImageSize = { width: MAX_PHOTO_EDGE_PX, height: MAX_PHOTO_EDGE_PX };
-
-const PHOTOS_PER_MEMBER: Quota = {
-  name: 'photos-per-member',
-  limit: MAX_PHOTOS_PER_DAY,
-  windowMs: DAY_MS,
-  refusalMessage: `You can add up to ${MAX_PHOTOS_PER_DAY} photos a day. Please try again tomorrow.`,
-};
 
 export function createPhotoUploadService({
   db,
