@@ -3,8 +3,8 @@ import { buildApp } from '@nightpin/api/app';
 import { loadSettings, type Settings } from '@nightpin/api/config/settings';
 import { connectDatabase } from '@nightpin/api/db/database';
 import type { Adapters } from '@nightpin/api/dependencies';
-import { OperatorError } from '@nightpin/api/operatorError';
 import type { App } from '@nightpin/api/routes/routes.types';
+import { startListening } from '@nightpin/api/startListening';
 import { pino } from 'pino';
 import pretty from 'pino-pretty';
 import { createOutbox, type Outbox } from '../outbox/outbox';
@@ -44,16 +44,6 @@ async function createDevAdapters(settings: Settings, outbox: Outbox): Promise<Ad
     router: createSampleRouter(real.router),
     basemap: createSampleBasemap(real.basemap),
   };
-}
-
-async function startListening(app: App, { HOST, PORT }: Settings): Promise<string> {
-  await app.ready();
-  try {
-    return await app.listen({ host: HOST, port: PORT });
-  } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
-    throw new OperatorError(`The API cannot listen on ${HOST}:${PORT} (${code}).`);
-  }
 }
 
 /** Creates the database if necessary, loads the sample world and starts the API on stand-ins. */

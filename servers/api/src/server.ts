@@ -2,31 +2,21 @@ import { resolve } from 'node:path';
 import closeWithGrace from 'close-with-grace';
 import { createAdapters } from './adapters';
 import { buildApp } from './app';
-import { loadSettings, type Settings } from './config/settings';
+import { loadSettings } from './config/settings';
 import { connectDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createServerPoolConfig } from './db/serverPool';
 import { SHUTDOWN_TIMEOUT_MS } from './limits';
 import { createLogger } from './logger';
-import { OperatorError, runMain } from './operatorError';
+import { runMain } from './operatorError';
 import { WEB_APP_DIRECTORY } from './paths';
-import type { App } from './routes/routes.types';
+import { startListening } from './startListening';
 
 /** Uses its own connection, because a migration may outlast the timeouts of the server's pool. */
 async function applyMigrations(databaseUrl: string): Promise<void> {
   const { db } = await connectDatabase(databaseUrl);
   await migrateDatabase(db);
   await db.destroy();
-}
-
-async function startListening(app: App, { HOST, PORT }: Settings): Promise<void> {
-  await app.ready();
-  try {
-    await app.listen({ host: HOST, port: PORT });
-  } catch (error) {
-    const { code } = error as NodeJS.ErrnoException;
-    throw new OperatorError(`Cannot listen on HOST ${HOST} and PORT ${PORT} (${code}).`);
-  }
 }
 
 async function startServer(): Promise<void> {
