@@ -1,6 +1,6 @@
 import { createRouteError } from '@nightpin/api/adapters/router/routeErrors';
 import type { TravelMode } from '@nightpin/core';
-import PriorityQueue from 'tinyqueue';
+import FlatQueue from 'flatqueue';
 import { getDistance, type Point } from '../geometry/segments';
 import type { Street } from '../plan/plan.types';
 import type { StreetPlan } from '../plan/streetPlan';
@@ -10,7 +10,6 @@ import { createStreetGraph, type Entrance } from './streetGraph';
 interface SearchNode {
   entrance: Entrance;
   cost: number;
-  estimatedTotalCost: number;
   previous: SearchNode | null;
 }
 
@@ -39,15 +38,12 @@ export function findPath(plan: StreetPlan, from: Point, to: Point, mode: TravelM
   const speeds = SPEEDS[mode];
   const offStreetSpeed = speeds.residential / OFF_STREET_FACTOR;
   const visited = new Set<Entrance>();
-  const queue = new PriorityQueue<SearchNode>(
-    [],
-    (first, second) => first.estimatedTotalCost - second.estimatedTotalCost,
-  );
+  const queue = new FlatQueue<SearchNode>();
 
   function enqueueEntrance(entrance: Entrance, cost: number, previous: SearchNode | null): void {
     if (visited.has(entrance)) return;
     const estimatedTotalCost = cost + getDistance(entrance.point, to) / speeds.highway;
-    queue.push({ entrance, cost, estimatedTotalCost, previous });
+    queue.push({ entrance, cost, previous }, estimatedTotalCost);
   }
 
   function expandNode(node: SearchNode): void {
