@@ -27,7 +27,6 @@ function runSearch(search: MapSearch): AppThunk<Promise<void>> {
     dispatch(searchSucceeded({ result, searchedFilter: filter, destination: search.destination }));
     if (search.movesCamera && !getState().map.hasUserMoved) {
       dispatch(cameraMoved(result.bbox));
-      dispatch(filterChanged({ bbox: result.bbox }));
     }
   };
 }

@@ -2,6 +2,7 @@ import { DEFAULT_FILTER, type HotelFilter } from '@nightpin/core';
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { StoredState } from '../../storage/storedState.schemas';
 import { toggleItem } from '../../utils/toggleItem';
+import { cameraMoved } from './map.slice';
 
 export type FilterState = StoredState['filter'];
 
@@ -18,6 +19,10 @@ export const filterSlice = createSlice({
       state.stars = toggleItem(state.stars, action.payload);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(cameraMoved, (state, action) => {
+      state.bbox = action.payload;
+    }),
   selectors: {
     selectSortOrder: state => state.sort,
     /** Keeps its identity while only the area or the order changes. */

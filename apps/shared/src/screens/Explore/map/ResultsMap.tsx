@@ -2,6 +2,7 @@ import { type Cluster, createBBoxAround, getBBoxCentre, getDistanceMetres } from
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import { useMapScale } from '../../../components/map/useMapScale';
 import { useEnvironment } from '../../../contexts/EnvironmentContext';
 import { useMapFrame } from '../../../hooks/useMapFrame';
@@ -12,6 +13,7 @@ import { userMovedMap } from '../../../store/explore/map.slice';
 import { selectResult } from '../../../store/explore/results.slice';
 import { selectionChanged } from '../../../store/explore/selection.slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import type { AppState } from '../../../store/store.types';
 import { getUncoveredBBox } from '../../../utils/mercator.utils';
 import { getClusterId, getCorners, mergeOverlappingClusters } from './clusterMarkers';
 import { useResultMarkers } from './useResultMarkers';
@@ -23,13 +25,18 @@ export const ResultsMap = memo(function ResultsMap() {
   const { t } = useTranslation();
   const { MapView } = useEnvironment().platform;
   const navigation = useNavigation();
+  const store = useStore<AppState>();
   const dispatch = useAppDispatch();
   const { insets } = useMapFrame();
   const result = useAppSelector(selectResult);
   const cameraTarget = useAppSelector(state => state.map.cameraTarget);
   const [scale, updateScale] = useMapScale();
 
-  const camera = useMemo(() => cameraTarget && { ...cameraTarget, insets }, [cameraTarget, insets]);
+  // A new layout, as after turning the phone, fits the last viewed area rather than the last target.
+  const camera = useMemo(
+    () => cameraTarget && { bbox: store.getState().filter.bbox ?? cameraTarget.bbox, insets },
+    [cameraTarget, insets, store],
+  );
   const clusters = useMemo(
     () => (result && scale ? mergeOverlappingClusters(result.clusters, scale) : []),
     [result, scale],
