@@ -1,8 +1,9 @@
 import { join } from 'node:path';
 import { createServer } from 'vite';
+import { openPreviewSheet } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { dragWithTouch, swipeFavouriteAway } from '../support/gestures';
-import { getButton, getItems, getMarkers, getTab, getText } from '../support/locators';
+import { getButton, getMarkers, getTab, getText } from '../support/locators';
 
 test.use({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
@@ -24,8 +25,7 @@ test('the dev server runs the app on the fake API, with the sheet and the swipe 
 }) => {
   await page.goto('/');
 
-  await getMarkers(page, 'price').first().press('Enter');
-  await expect(getItems(page, 'hotel-preview')).toBeInViewport({ ratio: 1 });
+  await openPreviewSheet(page, getMarkers(page, 'price').first());
   await getButton(page, /^Save .* to favourites$/).tap();
   await getTab(page, 'Favourites').tap();
   await swipeFavouriteAway(page, dragWithTouch);

@@ -12,6 +12,7 @@ test('Hotel detail shows the stars, room rates, facilities, rating, tips and add
   await page.goto(HOTEL_PATH);
 
   await expect(page.getByRole('img', { name: '4 stars' })).toBeVisible();
+  await expect(getButton(page, /^1 Market Street, Paris/)).toBeVisible();
   for (const text of [
     '€120 – €150',
     '€180',
@@ -19,7 +20,6 @@ test('Hotel detail shows the stars, room rates, facilities, rating, tips and add
     'Pool',
     '8.6/10 Guestbook (120)',
     'Ask for a courtyard room.',
-    '1 Market Street, Paris',
   ]) {
     await expect(getText(page, text)).toBeVisible();
   }

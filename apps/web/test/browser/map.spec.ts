@@ -1,6 +1,6 @@
-import { expectPinLabels, getAreaPath, searchFor } from '../support/actions';
+import { expectPinLabels, getAreaPath, openPreviewSheet, searchFor } from '../support/actions';
 import { LUMIERE, PARIS, TOKYO } from '../support/catalogue';
-import { DESKTOP } from '../support/devices';
+import { DESKTOP, PHONE } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { dragWithMouse, dragWithTouch, getCentre } from '../support/gestures';
 import {
@@ -51,6 +51,20 @@ test('a pan searches only after "Search this area"', async ({ page }) => {
   expect(searches).toHaveLength(1);
 });
 
+test('turning the phone keeps the area that the user moved to', async ({ page }) => {
+  await page.goto(PARIS_MAP_PATH);
+  await expect(getMarkers(page, 'user')).toBeInViewport();
+  await dragWithTouch(page, { x: 30, y: 100 }, { y: 700 });
+  await getButton(page, 'Search this area').tap();
+  await expect(getText(page, '0 hotels')).toBeVisible();
+
+  await page.setViewportSize({ width: PHONE.viewport.height, height: PHONE.viewport.width });
+
+  await expect(page.getByRole('banner')).toBeVisible();
+  await expect(getMarkers(page, 'user')).toBeAttached();
+  await expect(getMarkers(page, 'user')).not.toBeInViewport();
+});
+
 test('the location button searches around the user', async ({ page }) => {
   await page.goto(getAreaPath('/', TOKYO));
   await expect(getText(page, '3 hotels')).toBeVisible();
@@ -70,6 +84,16 @@ test('a pin opens the preview, and the preview opens the hotel', async ({ page }
   await preview.tap();
 
   await expect(getScreenTitle(page, LUMIERE.name)).toBeVisible();
+});
+
+test('a drag downwards closes the preview', async ({ page }) => {
+  await page.goto(PARIS_MAP_PATH);
+  await openPreviewSheet(page, getPin(page, LUMIERE.name));
+
+  await dragWithTouch(page, await getCentre(getItems(page, 'hotel-preview')), { y: 130 });
+
+  await expect(getItems(page, 'hotel-preview')).toHaveCount(0);
+  await expect(getPin(page, LUMIERE.name)).toBeVisible();
 });
 
 test('the preview steps through three hotels at one position', async ({ page }) => {

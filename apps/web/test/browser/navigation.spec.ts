@@ -1,5 +1,5 @@
-import { HOTEL_PATH, searchFor } from '../support/actions';
-import { LUMIERE } from '../support/catalogue';
+import { getAreaPath, HOTEL_PATH, searchFor } from '../support/actions';
+import { LUMIERE, ROME } from '../support/catalogue';
 import { expect, test } from '../support/fixtures';
 import {
   getButton,
@@ -34,6 +34,19 @@ test('Back leads from a linked hotel to the map', async ({ page }) => {
   await getButton(page, 'Back').tap();
 
   await expect(getPin(page, LUMIERE.name)).toBeInViewport();
+});
+
+test('Back returns to the same position in the List', async ({ page }) => {
+  const row = getButton(page, /^Residence 2-100 /);
+  await page.goto(`${getAreaPath('/list', ROME)}&sort=price`);
+  await getItems(page, 'hotel-row').first().hover();
+  const { height } = await getItems(page, 'hotel-row').first().boundingBox();
+  await page.mouse.wheel(0, 20 * height);
+  await row.tap();
+
+  await getButton(page, 'Back').tap();
+
+  await expect(row).toBeInViewport();
 });
 
 test("the browser's Back and Forward retrace the screens", async ({ page }) => {

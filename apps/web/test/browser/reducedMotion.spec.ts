@@ -1,4 +1,4 @@
-import { getAreaPath } from '../support/actions';
+import { getAreaPath, openPreviewSheet } from '../support/actions';
 import { MAISON, PARIS } from '../support/catalogue';
 import { expect, test } from '../support/fixtures';
 import { getButton, getItems, getPin } from '../support/locators';
@@ -37,6 +37,9 @@ test('with reduced motion, the map jumps when it is zoomed or panned', async ({ 
 });
 
 test('with reduced motion, the preview appears without sliding', async ({ page }) => {
+  await openPreviewSheet(page, getPin(page, MAISON.name));
+  await getButton(page, 'Close preview').tap();
+  await expect(getItems(page, 'hotel-preview')).toHaveCount(0);
   const positionCount = countDrawnPositions(getItems(page, 'hotel-preview'));
 
   await getPin(page, MAISON.name).tap();

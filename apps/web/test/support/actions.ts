@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { LUMIERE } from './catalogue';
-import { getButton, getField, getMarkers } from './locators';
+import { getButton, getField, getItems, getMarkers } from './locators';
 
 export const HOTEL_PATH = `/hotel/${LUMIERE.id}`;
 export const HOTEL_TARGET = { targetType: 'hotel', targetId: LUMIERE.id };
@@ -14,6 +14,17 @@ export async function searchFor(page, text) {
   await getButton(page, /^Search: /).click();
   await page.getByRole('searchbox').fill(text);
   await page.keyboard.press('Enter');
+}
+
+/** A preview is a static card until the sheet's script has loaded, so this reopens it until then. */
+export async function openPreviewSheet(page, pin) {
+  await expect(async () => {
+    if (await getItems(page, 'hotel-preview').isVisible())
+      await getButton(page, 'Close preview').press('Enter');
+    await pin.press('Enter');
+    await expect(getItems(page, 'hotel-preview')).toBeInViewport({ ratio: 1 });
+    expect(await page.getByTestId('preview-sheet').count()).toBe(1);
+  }).toPass();
 }
 
 /** Waits until the map's price labels are `labels`, in any order. */

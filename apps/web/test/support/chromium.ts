@@ -3,6 +3,23 @@ import { delimiter, join } from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // These start processes for every new context, which costs a second of CPU time in each test.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, and its navigation and input depend on these.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
+export const CHROMIUM_ARGUMENTS = [
+  '--disable-gpu',
+  `--disable-features=${DISABLED_FEATURES.join(',')}`,
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+];
+
 /** Returns the path of the installed browser, or exits with one line. */
 export function findChromium() {
   const { CHROMIUM_PATH, PATH = '' } = process.env;

@@ -14,7 +14,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
 export function PreviewSheet({ bottomInset, onClose, children }: PreviewProps): ReactNode {
   const styles = usePreviewStyles();
   return (
-    <View style={styles.frame}>
+    <View testID="preview-sheet" style={styles.frame}>
       <BottomSheet
         detached
         enablePanDownToClose
