@@ -6,24 +6,19 @@ import {
   getDistanceMetres,
   type HotelSummary,
   type PlaceDetail,
-  type PlaceSummary,
   type Position,
-  sortPlaces,
-  summarizeRatings,
+  sortHotels,
   WORLD_BBOX,
 } from '@nightpin/core';
-import {
-  createGuideRepository,
-  type RatedPlaceRow,
-} from '../../db/repositories/catalogue/guide.repository';
+import { createGuideRepository } from '../../db/repositories/catalogue/guide.repository';
 import type { Dependencies } from '../../dependencies';
 import type { Viewer } from '../account/viewer';
 import type { CommunityServices } from '../community';
 import type { SearchService } from '../search/search.service';
+import { createCityReader } from './cityReader';
 import { listTopRows } from './hotelIndex/topRowsQuery';
 import { type CreateReplyContext, readHotelSummary, type ReplyContext } from './hotelSummary';
 
-const TOP_PLACE_COUNT = 10;
 const NEARBY_HOTEL_COUNT = 6;
 const NEARBY_HOTEL_RADIUS_METRES = 25_000;
 
@@ -38,20 +33,13 @@ interface GuideDependencies extends Pick<Dependencies, 'pool'> {
   community: Pick<CommunityServices, 'overview'>;
 }
 
-function toPlaceSummary({ ratingBreakdown, ...place }: RatedPlaceRow): PlaceSummary {
-  return { ...place, ...summarizeRatings(ratingBreakdown ?? []) };
-}
-
-function isRestaurant(place: PlaceSummary): boolean {
-  return place.kind === 'restaurant';
-}
-
 function listNearbyHotels({ lat, lng }: Position, context: ReplyContext): HotelSummary[] {
   const origin = { lat, lng };
   const query = { bbox: WORLD_BBOX, currency: context.currency, filter: DEFAULT_FILTER, origin };
-  return listTopRows(context.snapshot, query, 'distance', NEARBY_HOTEL_COUNT)
+  const hotels = listTopRows(context.snapshot, query, 'distance', NEARBY_HOTEL_COUNT)
     .map(row => readHotelSummary(row, context))
     .filter(hotel => getDistanceMetres(origin, hotel) <= NEARBY_HOTEL_RADIUS_METRES);
+  return sortHotels(hotels, 'distance', origin);
 }
 
 export function createGuideService({
@@ -61,16 +49,15 @@ export function createGuideService({
   community,
 }: GuideDependencies): GuideService {
   const repository = createGuideRepository(pool);
+  const findCity = createCityReader(repository);
   return {
     async getCity(id, currency, viewer) {
-      const [row, suggestion, overview] = await Promise.all([
-        repository.findCity(id, TOP_PLACE_COUNT),
+      const [city, suggestion, overview] = await Promise.all([
+        findCity(id),
         search.describeCity(id),
         community.overview.getOverview({ targetType: 'city', targetId: id }, viewer),
       ]);
-      if (!row || !suggestion) throw new ApiError('not_found', 'We could not find that city.');
-      const { places: placeRows, ...city } = row;
-      const places = sortPlaces(placeRows.map(toPlaceSummary));
+      if (!city || !suggestion) throw new ApiError('not_found', 'We could not find that city.');
       return {
         ...city,
         ...overview,
@@ -78,8 +65,6 @@ export function createGuideService({
         context: suggestion.context,
         bbox: suggestion.bbox,
         wholeArea: suggestion.wholeArea,
-        topPlaces: places.filter(place => !isRestaurant(place)).slice(0, TOP_PLACE_COUNT),
-        topRestaurants: places.filter(isRestaurant).slice(0, TOP_PLACE_COUNT),
       };
     },
 

@@ -83,6 +83,49 @@ describe('a city guide', () => {
   });
 });
 
+describe('a city guide with many places, once read,', () => {
+  async function insertAndReadCity() {
+    const { id: cityId } = await insertCity(server.db);
+    const places = [];
+    for (let count = 0; count < 60; count++) places.push(await insertPlace(server.db, { cityId }));
+    const best = await insertRatedPlace({ cityId }, [4]);
+    await publishAndGet(`/cities/${cityId}`);
+    const listTopIds = async () => listIds((await getJson(server, `/cities/${cityId}`)).topPlaces);
+    return { places, best, listTopIds };
+  }
+
+  test('keeps its ranking', async () => {
+    const { places, best, listTopIds } = await insertAndReadCity();
+    expect(await listTopIds()).toEqual(listIds([best, ...places.slice(0, 9)]));
+  });
+
+  test('follows a review that was uncommitted during the previous read', async () => {
+    const { places, listTopIds } = await insertAndReadCity();
+    await server.db.transaction().execute(async transaction => {
+      await insertRatings(transaction, 'place', places[40].id, [5]);
+      await listTopIds();
+    });
+    expect((await listTopIds())[0]).toBe(places[40].id);
+  });
+
+  test('follows a deleted review', async () => {
+    const { places, best, listTopIds } = await insertAndReadCity();
+    await server.db.deleteFrom('contentItems').where('targetId', '=', best.id).execute();
+    expect(await listTopIds()).toEqual(listIds(places.slice(0, 10)));
+  });
+
+  test('follows an import', async () => {
+    const { best, listTopIds } = await insertAndReadCity();
+    await server.db
+      .updateTable('places')
+      .set({ retired: true })
+      .where('id', '=', best.id)
+      .execute();
+    await server.publishCatalogue();
+    expect(await listTopIds()).not.toContain(best.id);
+  });
+});
+
 describe('a place', () => {
   test('has its city and its ratings', async () => {
     const city = await insertCity(server.db);

@@ -1,5 +1,6 @@
 import type { CityGuide, CommunityRating, PlaceDetail, PlaceSummary } from '@nightpin/core';
 import type { Pool } from 'pg';
+import type { CatalogueState } from './catalogueChange.repository';
 
 type PlaceRow = Omit<PlaceSummary, keyof CommunityRating>;
 type PlaceDetailRow = PlaceRow & Pick<PlaceDetail, 'cityName' | 'credit'>;
@@ -8,16 +9,23 @@ export interface RatedPlaceRow extends PlaceRow {
   ratingBreakdown: number[] | null;
 }
 
-interface CityRow extends Pick<
+export interface CityRow extends Pick<
   CityGuide,
   'id' | 'name' | 'country' | 'lat' | 'lng' | 'description' | 'tips' | 'credit'
 > {
-  /** Every reviewed place, and the first `unratedPlaceLimit` others of each kind. */
-  places: RatedPlaceRow[];
+  /** Every reviewed place, and the first `unratedLimit` others of each kind; null if unchanged. */
+  places: { count: number; candidates: RatedPlaceRow[] } | null;
+  state: CatalogueState;
+}
+
+interface PlaceOptions {
+  unratedLimit: number;
+  /** The places are not read if neither they nor their ratings have changed since this state. */
+  knownState?: CatalogueState;
 }
 
 export interface GuideRepository {
-  findCity: (id: string, unratedPlaceLimit: number) => Promise<CityRow | undefined>;
+  findCity: (id: string, options: PlaceOptions) => Promise<CityRow | undefined>;
   findPlace: (id: string) => Promise<PlaceDetailRow | undefined>;
 }
 
@@ -46,8 +54,17 @@ const FIND_CITY = {
     select id, name, country, lat, lng, description, to_json(tips) as tips,
       (select credit from sources
        where sources.name = coalesce(cities.guide_source, cities.source)),
-      (select coalesce(json_agg(candidates), '[]') from candidates) as places
-    from cities
+      case when version = $3 and not exists (
+        select from rating_summaries
+        where changed_in >= pg_snapshot_xmin($4) and changed_in < pg_snapshot_xmax(pg_current_snapshot())
+          and not pg_visible_in_snapshot(changed_in, $4)
+          and (select city_id from places where target_type = 'place' and id = target_id) = $1
+      ) then null else json_build_object(
+        'count', (select count(*) from city_places),
+        'candidates', (select coalesce(json_agg(candidates), '[]') from candidates)
+      ) end as places,
+      json_build_object('version', version, 'transactionSnapshot', pg_current_snapshot()) as state
+    from cities, (select version from catalogue_version limit 1) as catalogue
     where id = $1`,
 };
 
@@ -63,8 +80,9 @@ const FIND_PLACE = {
 
 export function createGuideRepository(pool: Pool): GuideRepository {
   return {
-    async findCity(id, unratedPlaceLimit) {
-      return (await pool.query<CityRow>({ ...FIND_CITY, values: [id, unratedPlaceLimit] })).rows[0];
+    async findCity(id, { unratedLimit, knownState }) {
+      const values = [id, unratedLimit, knownState?.version, knownState?.transactionSnapshot];
+      return (await pool.query<CityRow>({ ...FIND_CITY, values })).rows[0];
     },
     async findPlace(id) {
       return (await pool.query<PlaceDetailRow>({ ...FIND_PLACE, values: [id] })).rows[0];
