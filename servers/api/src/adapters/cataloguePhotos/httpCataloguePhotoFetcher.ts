@@ -4,6 +4,7 @@ import { isAllowedPhotoUrl } from './photoHosts';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 const MAX_REDIRECTS = 3;
+const PLAIN_ORIGIN = /^https?:\/\/[\w.:-]+\//;
 /** JPEG, PNG, GIF, WebP and AVIF. SVG is left out: a small file can take minutes to render. */
 const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP|.{4}ftypavif)/s;
 
@@ -26,8 +27,15 @@ export function createHttpCataloguePhotoFetcher(
   allowedHosts: readonly string[],
   { timeoutMs = DEFAULT_TIMEOUT_MS } = {},
 ): CataloguePhotoFetcher {
+  // Loading the catalogue checks a URL of every hotel, mostly with the origin of the previous one.
+  let lastCheck = { prefix: '', isAllowed: false };
+
   function isAllowed(url: string): boolean {
-    return isAllowedPhotoUrl(url, allowedHosts);
+    const prefix = PLAIN_ORIGIN.exec(url)?.[0] ?? url;
+    if (prefix !== lastCheck.prefix) {
+      lastCheck = { prefix, isAllowed: isAllowedPhotoUrl(prefix, allowedHosts) };
+    }
+    return lastCheck.isAllowed;
   }
 
   async function fetchPhoto(firstUrl: string): Promise<Buffer> {

@@ -48,7 +48,8 @@ export function createHotelService({
   function summarizeRow(row: HotelWithRoomsRow, context: ReplyContext): HotelSummary {
     const rates = resolveRates(row, row.rooms, context.snapshot.exchangeRates);
     const rating = summarizeRatings(row.ratingBreakdown ?? []);
-    const record = toHotelRecord({ ...row, ...rates }, rating, cataloguePhotoFetcher);
+    const photoUrl = row.photoUrls.find(url => cataloguePhotoFetcher.isAllowed(url)) ?? null;
+    const record = toHotelRecord({ ...row, ...rates, photoUrl }, rating);
     return toHotelSummary(record, context.snapshot.table.findRow(Number(record.id)), context);
   }
 

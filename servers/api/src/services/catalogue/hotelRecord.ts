@@ -1,5 +1,4 @@
 import type { CommunityRating, HotelSummary } from '@nightpin/core';
-import type { CataloguePhotoFetcher } from '../../adapters/cataloguePhotos/cataloguePhotoFetcher.types';
 import type { HotelRow } from '../../db/repositories/catalogue/hotelRow';
 import { getCataloguePhotoKey } from '../cataloguePhotos/cataloguePhotoPath';
 
@@ -8,13 +7,8 @@ export interface HotelRecord extends Omit<HotelSummary, 'displayPrice' | 'photoU
   photoKey: string | null;
 }
 
-export function toHotelRecord(
-  row: HotelRow,
-  rating: CommunityRating,
-  photoFetcher: Pick<CataloguePhotoFetcher, 'isAllowed'>,
-): HotelRecord {
-  const { firstPhotoUrl, externalScore: score, externalScale: scale } = row;
-  const hasPhoto = firstPhotoUrl !== null && photoFetcher.isAllowed(firstPhotoUrl);
+export function toHotelRecord(row: HotelRow, rating: CommunityRating): HotelRecord {
+  const { photoUrl, externalScore: score, externalScale: scale } = row;
   return {
     id: row.id,
     name: row.name,
@@ -26,7 +20,7 @@ export function toHotelRecord(
     currency: row.currency,
     minRate: row.minRate,
     maxRate: row.maxRate,
-    photoKey: hasPhoto ? getCataloguePhotoKey(firstPhotoUrl) : null,
+    photoKey: photoUrl === null ? null : getCataloguePhotoKey(photoUrl),
     avgRating: rating.avgRating,
     ratingCount: rating.ratingCount,
     externalRating:

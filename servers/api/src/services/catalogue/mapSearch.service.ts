@@ -52,7 +52,8 @@ function listRowsBesideClusters(
   const loneRows = clusters.flatMap(({ hotelId }) =>
     hotelId === null ? [] : (snapshot.table.findRow(Number(hotelId)) ?? []),
   );
-  return [...new Set([...topRows, ...loneRows])];
+  // In the table's order neighbours are adjacent, which compresses better.
+  return [...new Set(new Uint32Array([...topRows, ...loneRows]).sort())];
 }
 
 export function createMapSearchService({

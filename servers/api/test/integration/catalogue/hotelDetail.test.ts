@@ -62,6 +62,17 @@ test('only photos from allowed hosts are listed, as paths on this server', async
   ]);
 });
 
+test('a list row has the first photo that is on an allowed host', async () => {
+  const photoUrls = ['elsewhere.test/1', 'photos.nightpin.test/2', 'photos.nightpin.test/3'].map(
+    path => `https://${path}.jpg`,
+  );
+  const hotel = await insertHotel(server.db, { photoUrls, lat: -60, lng: -60 });
+  const detail = await getHotel(hotel);
+  await server.publishCatalogue();
+  const { hotels } = await getJson(server, '/hotels', { bbox: '-61,-61,-59,-59' });
+  expect(hotels[0].photoUrls).toEqual([detail.photoUrls[0]]);
+});
+
 test('the community rating and the external rating stay apart', async () => {
   const hotel = await insertHotel(server.db, {
     externalRating: 6.1,

@@ -1,4 +1,5 @@
 import type { Pool, PoolClient } from 'pg';
+import type { FieldReader } from '../../binaryCopy';
 
 export interface CatalogueState {
   version: number;
@@ -7,14 +8,18 @@ export interface CatalogueState {
 }
 
 export interface HotelRatingRow {
-  hotelId: string;
+  hotelId: number;
   breakdown: number[];
 }
 
 export const SELECT_HOTEL_RATINGS = `
-  select target_id as "hotelId", to_json(breakdown) as breakdown
+  select target_id::float8 as "hotelId", breakdown
   from rating_summaries
   where target_type = 'hotel'`;
+
+export function readHotelRatingRow(fields: FieldReader): HotelRatingRow {
+  return { hotelId: fields.readDouble(), breakdown: fields.readArray(() => fields.readInteger()) };
+}
 
 export async function readCatalogueState(client: Pool | PoolClient): Promise<CatalogueState> {
   const { rows } = await client.query<CatalogueState>(

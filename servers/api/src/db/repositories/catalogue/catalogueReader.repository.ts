@@ -1,24 +1,23 @@
-import { Readable } from 'node:stream';
-import type { ExchangeRates, Interest, RateRange } from '@nightpin/core';
-import type { Pool, PoolClient, QueryResultRow } from 'pg';
+import { setImmediate } from 'node:timers/promises';
+import type { ExchangeRates } from '@nightpin/core';
+import type { Pool, PoolClient } from 'pg';
+import { type FieldReader, streamQuery } from '../../binaryCopy';
 import {
   type CatalogueState,
   type HotelRatingRow,
   readCatalogueState,
+  readHotelRatingRow,
   SELECT_HOTEL_RATINGS,
 } from './catalogueChange.repository';
-import { HOTEL_ROW_COLUMNS, type HotelRow } from './hotelRow';
-
-export interface DealRow {
-  id: string;
-  hotelId: string;
-  title: string;
-  discountPct: number;
-  dealRate: number;
-  interests: Interest[];
-  startsAtMs: number;
-  endsAtMs: number;
-}
+import { HOTEL_ROW_COLUMNS, type HotelRow, readHotelRow } from './hotelRow';
+import {
+  type DealRow,
+  readDealRow,
+  readRoomRatesRow,
+  type RoomRatesRow,
+  selectDeals,
+  selectRoomRates,
+} from './offerRows';
 
 type Batches<Row> = AsyncIterable<Row[]>;
 
@@ -28,16 +27,11 @@ export interface CatalogueReader {
   readExchangeRates: () => Promise<ExchangeRates>;
   countHotels: () => Promise<number>;
   /** In the order of their ids. */
-  streamHotels: () => Batches<HotelRow>;
-  streamRoomRates: (date: string) => Batches<{ hotelId: string; rooms: RateRange[] }>;
+  streamHotels: (isPhotoAllowed: (url: string) => boolean) => Batches<HotelRow>;
+  streamRoomRates: (date: string) => Batches<RoomRatesRow>;
   streamRatings: () => Batches<HotelRatingRow>;
   /** Active deals that last into `date` or beyond; biggest discount first, then by id. */
   streamDeals: (date: string) => Batches<DealRow>;
-}
-
-export interface ReadOptions {
-  batchSize: number;
-  signal?: AbortSignal;
 }
 
 const SELECT_HOTELS = `
@@ -47,41 +41,17 @@ const SELECT_HOTELS = `
   where not hotels.retired
   order by hotels.id`;
 
-const SELECT_ROOM_RATES = `
-  select hotel_id as "hotelId",
-    json_agg(json_build_object('currency', currency, 'minRate', min, 'maxRate', max)) as rooms
-  from (
-    select hotel_id, currency, min(nightly_rate), max(nightly_rate)
-    from room_rates
-    where $1::date between valid_from and valid_to
-    group by hotel_id, currency
-  ) as ranges
-  group by hotel_id`;
-
-const SELECT_DEALS = `
-  select id, hotel_id as "hotelId", title, discount_pct as "discountPct", deal_rate as "dealRate",
-    to_json(interests) as interests,
-    floor(extract(epoch from starts_at) * 1000)::float8 as "startsAtMs",
-    floor(extract(epoch from ends_at) * 1000)::float8 as "endsAtMs"
-  from deals
-  where active and ends_at > $1::timestamp at time zone 'UTC'
-  order by discount_pct desc, id`;
-
-function createReader(client: PoolClient, { batchSize, signal }: ReadOptions): CatalogueReader {
-  async function* fetchBatches(query: string, values: string[]): Batches<QueryResultRow> {
-    await client.query(`declare catalogue_rows no scroll cursor for ${query}`, values);
-    for (;;) {
-      signal?.throwIfAborted();
-      const { rows } = await client.query(`fetch ${batchSize} from catalogue_rows`);
-      if (rows.length === 0) break;
+function createReader(client: PoolClient, signal?: AbortSignal): CatalogueReader {
+  async function* streamRows<Row>(
+    query: string,
+    readRow: (fields: FieldReader) => Row,
+  ): Batches<Row> {
+    for await (const rows of streamQuery(client, query, readRow)) {
       yield rows;
+      // Lets requests be served between batches, however fast they arrive.
+      await setImmediate();
+      signal?.throwIfAborted();
     }
-    await client.query('close catalogue_rows');
-  }
-
-  // The stream reads ahead, so PostgreSQL prepares the next batch while this one is indexed.
-  function streamRows<Row>(query: string, values: string[] = []): Batches<Row> {
-    return Readable.from(fetchBatches(query, values), { highWaterMark: 2 });
   }
 
   return {
@@ -94,23 +64,24 @@ function createReader(client: PoolClient, { batchSize, signal }: ReadOptions): C
       const text = 'select count(*) from hotels where not retired';
       return Number((await client.query<{ count: string }>(text)).rows[0]?.count);
     },
-    streamHotels: () => streamRows(SELECT_HOTELS),
-    streamRoomRates: date => streamRows(SELECT_ROOM_RATES, [date]),
-    streamRatings: () => streamRows(SELECT_HOTEL_RATINGS),
-    streamDeals: date => streamRows(SELECT_DEALS, [date]),
+    streamHotels: isPhotoAllowed =>
+      streamRows(SELECT_HOTELS, fields => readHotelRow(fields, isPhotoAllowed)),
+    streamRoomRates: date => streamRows(selectRoomRates(date), readRoomRatesRow),
+    streamRatings: () => streamRows(SELECT_HOTEL_RATINGS, readHotelRatingRow),
+    streamDeals: date => streamRows(selectDeals(date), readDealRow),
   };
 }
 
 /** Runs `read` on one consistent view of the database, even while an import commits. */
 export async function readCatalogue<Result>(
   pool: Pool,
-  options: ReadOptions,
   read: (reader: CatalogueReader) => Promise<Result>,
+  signal?: AbortSignal,
 ): Promise<Result> {
   const client = await pool.connect();
   try {
     await client.query('begin isolation level repeatable read read only');
-    return await read(createReader(client, options));
+    return await read(createReader(client, signal));
   } finally {
     // Closing the connection ends the transaction, whatever state it is in.
     client.release(true);

@@ -1,15 +1,14 @@
 import type { HotelDetail, RoomRateRange } from '@nightpin/core';
 import type { Pool } from 'pg';
-import { HOTEL_ROW_COLUMNS, type HotelRow } from './hotelRow';
+import { HOTEL_ROW_COLUMNS, type StoredHotelRow } from './hotelRow';
 
-export interface HotelWithRoomsRow extends HotelRow {
+export interface HotelWithRoomsRow extends StoredHotelRow {
   /** The rate range of each room type on the requested date, cheapest first. */
   rooms: Omit<RoomRateRange, 'displayPrice'>[];
   ratingBreakdown: number[] | null;
 }
 
 export interface HotelDetailRow extends HotelWithRoomsRow {
-  photoUrls: string[];
   updatedAt: Date;
   details: Pick<
     HotelDetail,
@@ -60,7 +59,6 @@ const FIND_HOTEL = {
   name: 'catalogue_find_hotel',
   text: `
     select ${HOTEL_WITH_ROOMS_COLUMNS},
-      to_json(hotels.photo_urls) as "photoUrls",
       hotels.updated_at as "updatedAt",
       json_build_object(
         'facilities', hotels.facilities, 'tips', hotels.tips, 'description', hotels.description,

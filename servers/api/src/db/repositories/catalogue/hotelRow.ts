@@ -1,4 +1,5 @@
 import type { StoredRates } from '@nightpin/core';
+import type { FieldReader } from '../../binaryCopy';
 
 /** The stored columns behind a pin, a list row or a preview. */
 export interface HotelRow extends StoredRates {
@@ -9,22 +10,51 @@ export interface HotelRow extends StoredRates {
   cityId: string | null;
   cityName: string | null;
   stars: number | null;
-  firstPhotoUrl: string | null;
+  /** The first photo on an allowed host. */
+  photoUrl: string | null;
   externalScore: number | null;
   externalScale: number | null;
   externalCount: number | null;
   externalSource: string;
 }
 
-/** Selects a `HotelRow` from `hotels` joined to `cities`. One known rate serves as both ends. */
+export interface StoredHotelRow extends Omit<HotelRow, 'photoUrl'> {
+  photoUrls: string[];
+}
+
+/** A `StoredHotelRow` from `hotels` joined to `cities`. One known rate serves as both ends. */
 export const HOTEL_ROW_COLUMNS = `
   hotels.id, hotels.name, hotels.lat, hotels.lng, hotels.stars, hotels.currency,
   cities.id as "cityId",
   cities.name as "cityName",
   coalesce(hotels.min_rate, hotels.max_rate) as "minRate",
   coalesce(hotels.max_rate, hotels.min_rate) as "maxRate",
-  hotels.photo_urls[1] as "firstPhotoUrl",
+  hotels.photo_urls as "photoUrls",
   hotels.external_rating as "externalScore",
   hotels.external_rating_scale as "externalScale",
   hotels.external_rating_count as "externalCount",
   coalesce(hotels.external_rating_source, hotels.source) as "externalSource"`;
+
+/** Reads `HOTEL_ROW_COLUMNS`, in their order. */
+export function readHotelRow(
+  fields: FieldReader,
+  isPhotoAllowed: (url: string) => boolean,
+): HotelRow {
+  return {
+    id: String(fields.readBigint()),
+    name: fields.readText(),
+    lat: fields.readDouble(),
+    lng: fields.readDouble(),
+    stars: fields.skipNull() ? null : fields.readSmallint(),
+    currency: fields.skipNull() ? null : fields.readText(),
+    cityId: fields.skipNull() ? null : String(fields.readBigint()),
+    cityName: fields.skipNull() ? null : fields.readText(),
+    minRate: fields.skipNull() ? null : fields.readDouble(),
+    maxRate: fields.skipNull() ? null : fields.readDouble(),
+    photoUrl: fields.findText(isPhotoAllowed),
+    externalScore: fields.skipNull() ? null : fields.readDouble(),
+    externalScale: fields.skipNull() ? null : fields.readDouble(),
+    externalCount: fields.skipNull() ? null : fields.readInteger(),
+    externalSource: fields.readText(),
+  };
+}

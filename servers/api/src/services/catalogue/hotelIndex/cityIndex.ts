@@ -22,7 +22,7 @@ export async function buildCityIndex(
   table: HotelTable,
   prices: Record<DisplayCurrency, PriceIndex>,
 ): Promise<CityIndex> {
-  const listRowsOfCode = await groupIndexes(table.rowCount, table.cities.values.length, row =>
+  const listRowsOfCode = await groupIndexes(table.rowCount, table.cities.codeCount, row =>
     table.getCityCode(row),
   );
   const cache = new Map<string, CityStatistics>();

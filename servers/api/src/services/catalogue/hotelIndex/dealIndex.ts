@@ -14,8 +14,7 @@ import { groupIndexes } from './groupIndexes';
 import type { HotelTable } from './hotelTable';
 
 /** An active deal, which may not have started yet or may have ended. */
-export interface IndexedDeal extends Omit<DealRow, 'id' | 'hotelId'> {
-  id: number;
+export interface IndexedDeal extends Omit<DealRow, 'hotelId'> {
   /** The hotel's row in the table. */
   row: number;
 }
@@ -51,12 +50,16 @@ async function loadDeals(
   table: HotelTable,
 ): Promise<IndexedDeal[]> {
   const deals: IndexedDeal[] = [];
+  // Deals with the same interests share one array.
+  const interestLists = new Map<string, Interest[]>();
   for await (const batch of batches) {
     for (const deal of batch) {
-      const row = table.findRow(Number(deal.hotelId));
+      const row = table.findRow(deal.hotelId);
       if (row === undefined) continue;
-      const { title, discountPct, dealRate, interests, startsAtMs, endsAtMs } = deal;
-      const id = Number(deal.id);
+      const { id, title, discountPct, dealRate, startsAtMs, endsAtMs } = deal;
+      const interestKey = deal.interests.join();
+      const interests = interestLists.get(interestKey) ?? deal.interests;
+      interestLists.set(interestKey, interests);
       deals.push({ id, row, title, discountPct, dealRate, interests, startsAtMs, endsAtMs });
     }
   }

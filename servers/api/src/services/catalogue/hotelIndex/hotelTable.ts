@@ -7,6 +7,7 @@ import {
 } from '@nightpin/core';
 import type { HotelRecord } from '../hotelRecord';
 import { findFirstIndex } from './binarySearch';
+import { CityDictionary } from './cityDictionary';
 import { Dictionary } from './dictionary';
 import { createHotelColumns, type HotelColumns, reorderColumns } from './hotelColumns';
 import { TextBuffer } from './textBuffer';
@@ -26,7 +27,7 @@ function toNullable(value = NaN): number | null {
 export class HotelTable {
   readonly rowCount: number;
   readonly currencies = new Dictionary<string>();
-  readonly cities = new Dictionary<{ id: string; name: string | null }>();
+  readonly cities = new CityDictionary();
   private readonly externalSources = new Dictionary<Pick<ExternalRating, 'source' | 'scale'>>();
   private readonly texts = new TextBuffer();
   private readonly columns: HotelColumns;
@@ -52,9 +53,7 @@ export class HotelTable {
     columns.textOffset[row] = this.texts.appendText(
       (record.photoKey ?? '') + TEXT_SEPARATOR + record.name,
     );
-    if (cityId !== null) {
-      columns.cityCode[row] = this.cities.encode(cityId, { id: cityId, name: record.cityName });
-    }
+    if (cityId !== null) columns.cityCode[row] = this.cities.encode(cityId, record.cityName ?? '');
     if (externalRating) {
       const sourceKey = `${externalRating.scale} ${externalRating.source}`;
       columns.externalSourceCode[row] = this.externalSources.encode(sourceKey, externalRating);

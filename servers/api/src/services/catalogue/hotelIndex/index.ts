@@ -3,10 +3,7 @@ import {
   listRatingChanges,
   readCatalogueState,
 } from '../../../db/repositories/catalogue/catalogueChange.repository';
-import {
-  readCatalogue,
-  type ReadOptions,
-} from '../../../db/repositories/catalogue/catalogueReader.repository';
+import { readCatalogue } from '../../../db/repositories/catalogue/catalogueReader.repository';
 import type { Dependencies } from '../../../dependencies';
 import { getRateDate } from '../rateDate';
 import { countRows } from './boxQuery';
@@ -14,9 +11,6 @@ import { startPolling } from './polling';
 import { applyRatingChanges, type CatalogueSnapshot, loadSnapshot } from './snapshot';
 
 const REFRESH_INTERVAL_MS = 1_000;
-const STARTUP_BATCH_SIZE = 1_000;
-// Requests wait while a batch is parsed and indexed.
-const RELOAD_BATCH_SIZE = 200;
 
 /** This process's read cache of the catalogue. */
 export interface HotelIndex {
@@ -38,13 +32,16 @@ export async function createHotelIndex({
   logger,
   cataloguePhotoFetcher,
 }: Pick<Dependencies, 'pool' | 'clock' | 'logger' | 'cataloguePhotoFetcher'>): Promise<HotelIndex> {
-  function loadCurrentSnapshot(options: ReadOptions): Promise<CatalogueSnapshot> {
-    return readCatalogue(pool, options, reader =>
-      loadSnapshot(reader, getRateDate(clock.getNow()), cataloguePhotoFetcher),
+  function loadCurrentSnapshot(signal?: AbortSignal): Promise<CatalogueSnapshot> {
+    const rateDate = getRateDate(clock.getNow());
+    return readCatalogue(
+      pool,
+      reader => loadSnapshot(reader, rateDate, cataloguePhotoFetcher),
+      signal,
     );
   }
 
-  let snapshot = await loadCurrentSnapshot({ batchSize: STARTUP_BATCH_SIZE });
+  let snapshot = await loadCurrentSnapshot();
 
   async function applyChanges(signal: AbortSignal): Promise<void> {
     const state = await readCatalogueState(pool);
@@ -55,7 +52,7 @@ export async function createHotelIndex({
       snapshot.state = state;
     } else {
       logger.info('reloading the catalogue');
-      snapshot = await loadCurrentSnapshot({ batchSize: RELOAD_BATCH_SIZE, signal });
+      snapshot = await loadCurrentSnapshot(signal);
       const { version } = snapshot.state;
       logger.info({ version, hotelCount: snapshot.table.rowCount }, 'catalogue reloaded');
     }

@@ -2,17 +2,21 @@ import {
   applyExchangeRates,
   type DisplayCurrency,
   type ExchangeRates,
+  getMaxPriceBucket,
   getPerUsd,
   type HotelFilter,
   overlapsPriceRange,
+  PRICE_STOPS,
   PriceAggregate,
 } from '@nightpin/core';
 import type { HotelTable } from './hotelTable';
+import { PriceFloors } from './priceFloors';
 import { isLeaf, type Quadtree, type TreeNode } from './quadtree';
 import { forEachInSlices } from './timeSlicing';
 
 // Smaller nodes are too many to keep histograms for, and are quick to scan.
 const MIN_AGGREGATED_NODE_SIZE = 512;
+const EMPTY_BUCKET_PRICES = PRICE_STOPS.map(() => Infinity);
 
 interface PriceSources {
   table: HotelTable;
@@ -29,6 +33,7 @@ export class PriceIndex {
   private readonly perUsdByCode: Float64Array;
   private readonly lowestPrices: Float64Array;
   private readonly highestPrices: Float64Array;
+  private readonly floors: PriceFloors;
   private readonly aggregates = new Map<TreeNode, PriceAggregate>();
 
   private constructor({ table, tree, exchangeRates }: PriceSources, currency: DisplayCurrency) {
@@ -40,12 +45,14 @@ export class PriceIndex {
     );
     this.lowestPrices = new Float64Array(tree.nodes.length);
     this.highestPrices = new Float64Array(tree.nodes.length);
+    this.floors = new PriceFloors(tree.nodes.length);
   }
 
   static async build(sources: PriceSources, currency: DisplayCurrency): Promise<PriceIndex> {
     const index = new PriceIndex(sources, currency);
     await forEachInSlices(sources.tree.nodes.toReversed(), node => {
-      index.storeBounds(node);
+      if (isLeaf(node)) index.storeLeafBounds(node);
+      else index.storeParentBounds(node);
       if (node.positions.count >= MIN_AGGREGATED_NODE_SIZE) index.storeAggregate(node);
     });
     return index;
@@ -56,9 +63,9 @@ export class PriceIndex {
     return this.convertRate(row, this.table.getMinRate(row));
   }
 
-  /** Infinity when no hotel of the node has a comparable price. */
-  getLowestPrice(node: TreeNode): number {
-    return this.lowestPrices[node.index] ?? Infinity;
+  /** No hotel of the node whose range reaches `priceMin` has a lower minimum price. */
+  getMinPriceBound(node: TreeNode, priceMin: number): number {
+    return Math.max(this.getLowestPrice(node), this.floors.getFloor(node, priceMin));
   }
 
   /** False without a comparable price. */
@@ -86,6 +93,11 @@ export class PriceIndex {
     return this.convertRate(row, this.table.getMaxRate(row));
   }
 
+  /** Infinity when no hotel of the node has a comparable price. */
+  private getLowestPrice(node: TreeNode): number {
+    return this.lowestPrices[node.index] ?? Infinity;
+  }
+
   private getHighestPrice(node: TreeNode): number {
     return this.highestPrices[node.index] ?? -Infinity;
   }
@@ -97,19 +109,29 @@ export class PriceIndex {
     return applyExchangeRates(rate, this.perUsdByCode[code] ?? NaN, this.displayPerUsd);
   }
 
-  private storeBounds(node: TreeNode): void {
-    let lowest = Math.min(...node.children.map(child => this.getLowestPrice(child)));
-    let highest = Math.max(...node.children.map(child => this.getHighestPrice(child)));
-    if (isLeaf(node)) {
-      for (let row = node.start; row < node.end; row++) {
-        const minPrice = this.getMinPrice(row);
-        const maxPrice = this.getMaxPrice(row);
-        if (minPrice < lowest) lowest = minPrice;
-        if (maxPrice > highest) highest = maxPrice;
-      }
+  private storeLeafBounds(node: TreeNode): void {
+    const lowestByBucket = EMPTY_BUCKET_PRICES.slice();
+    let lowest = Infinity;
+    let highest = -Infinity;
+    for (let row = node.start; row < node.end; row++) {
+      const minPrice = this.getMinPrice(row);
+      if (Number.isNaN(minPrice)) continue;
+      const maxPrice = this.getMaxPrice(row);
+      const bucket = getMaxPriceBucket(maxPrice);
+      if (minPrice < (lowestByBucket[bucket] ?? Infinity)) lowestByBucket[bucket] = minPrice;
+      if (minPrice < lowest) lowest = minPrice;
+      if (maxPrice > highest) highest = maxPrice;
     }
     this.lowestPrices[node.index] = lowest;
     this.highestPrices[node.index] = highest;
+    this.floors.storeLeaf(node, lowestByBucket);
+  }
+
+  private storeParentBounds(node: TreeNode): void {
+    const { index, children } = node;
+    this.lowestPrices[index] = Math.min(...children.map(child => this.getLowestPrice(child)));
+    this.highestPrices[index] = Math.max(...children.map(child => this.getHighestPrice(child)));
+    for (const child of children) this.floors.addChild(node, child);
   }
 
   private storeAggregate(node: TreeNode): void {

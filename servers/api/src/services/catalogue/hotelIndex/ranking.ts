@@ -1,6 +1,7 @@
 import {
   EARTH_RADIUS_METRES,
   getDistanceMetres,
+  type HotelFilter,
   type Position,
   type PositionAggregate,
   type SortOrder,
@@ -12,8 +13,10 @@ import type { TreeNode } from './quadtree';
 /** An order of hotels by ascending key. An unknown value has the key Infinity. */
 export interface Ranking {
   getKey: (row: number) => number;
+  /** At most the row's key, and cheap to compute. */
+  getRowLowerBound: (row: number) => number;
   /** No hotel of the node has a lower key. */
-  getLowerBound: (node: TreeNode) => number;
+  getNodeLowerBound: (node: TreeNode) => number;
 }
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -40,28 +43,86 @@ function toKey(value: number): number {
   return Number.isNaN(value) ? Infinity : value;
 }
 
+// Rankings are classes because V8 inlines methods into the scan of a leaf, but not closures.
+
+class PriceRanking implements Ranking {
+  private readonly prices: PriceIndex;
+  private readonly priceMin: number;
+
+  constructor(prices: PriceIndex, priceMin: number) {
+    this.prices = prices;
+    this.priceMin = priceMin;
+  }
+
+  getKey(row: number): number {
+    return toKey(this.prices.getMinPrice(row));
+  }
+
+  getRowLowerBound(row: number): number {
+    return this.getKey(row);
+  }
+
+  getNodeLowerBound(node: TreeNode): number {
+    return this.prices.getMinPriceBound(node, this.priceMin);
+  }
+}
+
+class RatingRanking implements Ranking {
+  private readonly table: HotelTable;
+
+  constructor(table: HotelTable) {
+    this.table = table;
+  }
+
+  getKey(row: number): number {
+    return toKey(-this.table.getRatingScore(row));
+  }
+
+  getRowLowerBound(row: number): number {
+    return this.getKey(row);
+  }
+
+  getNodeLowerBound(node: TreeNode): number {
+    return -node.ratingScoreBound;
+  }
+}
+
+class DistanceRanking implements Ranking {
+  private readonly table: HotelTable;
+  private readonly origin: Position;
+
+  constructor(table: HotelTable, { lat, lng }: Position) {
+    this.table = table;
+    this.origin = { lat, lng };
+  }
+
+  getKey(row: number): number {
+    return getDistanceMetres(this.origin, this.table.getPosition(row));
+  }
+
+  getRowLowerBound(row: number): number {
+    const latDelta = Math.abs(this.table.getLat(row) - this.origin.lat);
+    return latDelta * RADIANS_PER_DEGREE * EARTH_RADIUS_METRES - DISTANCE_MARGIN_METRES;
+  }
+
+  getNodeLowerBound(node: TreeNode): number {
+    return getDistanceLowerBound(this.origin, node.positions);
+  }
+}
+
 /** The order of core's `sortHotels`, over rows and nodes. */
 export function createRanking(
   order: SortOrder,
   table: HotelTable,
   prices: PriceIndex,
-  origin: Position,
+  { origin, filter }: { origin: Position; filter: HotelFilter },
 ): Ranking {
   switch (order) {
     case 'price':
-      return {
-        getKey: row => toKey(prices.getMinPrice(row)),
-        getLowerBound: node => prices.getLowestPrice(node),
-      };
+      return new PriceRanking(prices, filter.priceMin);
     case 'rating':
-      return {
-        getKey: row => toKey(-table.getRatingScore(row)),
-        getLowerBound: node => -node.ratingScoreBound,
-      };
+      return new RatingRanking(table);
     case 'distance':
-      return {
-        getKey: row => getDistanceMetres(origin, table.getPosition(row)),
-        getLowerBound: node => getDistanceLowerBound(origin, node.positions),
-      };
+      return new DistanceRanking(table, origin);
   }
 }

@@ -41,19 +41,19 @@ async function loadTable(
   photoFetcher: CataloguePhotoFetcher,
 ): Promise<HotelTable> {
   const table = new HotelTable(await reader.countHotels());
-  for await (const batch of reader.streamHotels()) {
-    for (const hotel of batch) table.appendRecord(toHotelRecord(hotel, NO_RATING, photoFetcher));
+  for await (const batch of reader.streamHotels(photoFetcher.isAllowed)) {
+    for (const hotel of batch) table.appendRecord(toHotelRecord(hotel, NO_RATING));
   }
   for await (const batch of reader.streamRoomRates(rateDate)) {
     for (const { hotelId, rooms } of batch) {
-      const row = table.findRow(Number(hotelId));
+      const row = table.findRow(hotelId);
       if (row === undefined) continue;
       table.writeRates(row, resolveRates(table.readRates(row), rooms, exchangeRates));
     }
   }
   for await (const batch of reader.streamRatings()) {
     for (const { hotelId, breakdown } of batch) {
-      const row = table.findRow(Number(hotelId));
+      const row = table.findRow(hotelId);
       if (row !== undefined) table.writeRating(row, summarizeRatings(breakdown));
     }
   }
@@ -83,7 +83,7 @@ export function applyRatingChanges(
   changes: HotelRatingRow[],
 ): Promise<void> {
   return forEachInSlices(changes, ({ hotelId, breakdown }) => {
-    const row = table.findRow(Number(hotelId));
+    const row = table.findRow(hotelId);
     if (row === undefined) return;
     table.writeRating(row, summarizeRatings(breakdown));
     raiseRatingScoreBounds(tree.roots, row, table.getRatingScore(row));

@@ -1,28 +1,31 @@
-const INITIAL_BYTES = 64 * 1024;
+const PAGE_BYTES = 2 ** 20;
 const MAX_BYTES_PER_CODE_UNIT = 3;
 const LENGTH_BYTES = 4;
 
-/** Keeps strings as length-prefixed UTF-8 outside the JavaScript heap. */
+/** Keeps strings as length-prefixed UTF-8 outside the JavaScript heap. Growing copies nothing. */
 export class TextBuffer {
-  private bytes = Buffer.alloc(INITIAL_BYTES);
-  private byteCount = 0;
+  private readonly pages: Buffer[] = [];
+  private lastPageByteCount = 0;
 
   /** Returns the offset to read the text at. */
   appendText(text: string): number {
-    const offset = this.byteCount;
-    const requiredBytes = offset + LENGTH_BYTES + text.length * MAX_BYTES_PER_CODE_UNIT;
-    if (requiredBytes > this.bytes.length) {
-      const grown = Buffer.alloc(requiredBytes * 2);
-      this.bytes.copy(grown);
-      this.bytes = grown;
+    const maxBytes = LENGTH_BYTES + text.length * MAX_BYTES_PER_CODE_UNIT;
+    let page = this.pages.at(-1);
+    if (!page || this.lastPageByteCount + maxBytes > PAGE_BYTES) {
+      page = Buffer.alloc(Math.max(PAGE_BYTES, maxBytes));
+      this.pages.push(page);
+      this.lastPageByteCount = 0;
     }
-    const length = this.bytes.write(text, offset + LENGTH_BYTES);
-    this.byteCount = this.bytes.writeUInt32LE(length, offset) + length;
-    return offset;
+    const start = this.lastPageByteCount;
+    const length = page.write(text, start + LENGTH_BYTES);
+    this.lastPageByteCount = page.writeUInt32LE(length, start) + length;
+    return (this.pages.length - 1) * PAGE_BYTES + start;
   }
 
   readText(offset: number): string {
-    const start = offset + LENGTH_BYTES;
-    return this.bytes.toString('utf8', start, start + this.bytes.readUInt32LE(offset));
+    const page = this.pages[Math.floor(offset / PAGE_BYTES)];
+    if (!page) throw new RangeError(`No text at offset ${offset}`);
+    const start = (offset % PAGE_BYTES) + LENGTH_BYTES;
+    return page.toString('utf8', start, start + page.readUInt32LE(start - LENGTH_BYTES));
   }
 }

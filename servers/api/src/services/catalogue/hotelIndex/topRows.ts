@@ -1,39 +1,55 @@
-import { findFirstIndex } from './binarySearch';
-
 interface Entry {
   key: number;
   id: number;
   row: number;
 }
 
-function isBefore(key: number, id: number, entry: Entry | undefined): boolean {
-  return entry === undefined || key < entry.key || (key === entry.key && id < entry.id);
+function isBefore(key: number, id: number, entry: Entry): boolean {
+  return key < entry.key || (key === entry.key && id < entry.id);
 }
+
+const UNFILLED_ENTRY: Entry = { key: Infinity, id: Infinity, row: -1 };
 
 /** Keeps the `limit` rows with the lowest keys. Ties go by id. */
 export class TopRows {
-  private readonly limit: number;
-  private readonly entries: Entry[] = [];
-  /** The last entry, once there are `limit` of them. */
-  private cutoff: Entry | undefined;
+  /** A binary heap whose root is the last entry of the order. */
+  private readonly heap: Entry[];
 
   constructor(limit: number) {
-    this.limit = limit;
+    this.heap = new Array<Entry>(limit).fill(UNFILLED_ENTRY);
+  }
+
+  /** No row with a higher key can be accepted. */
+  getMaxKey(): number {
+    return this.getEntry(0).key;
   }
 
   canAccept(key: number, id: number): boolean {
-    return isBefore(key, id, this.cutoff);
+    return isBefore(key, id, this.getEntry(0));
   }
 
+  /** Replaces the last row. `canAccept` must be true for the new one. */
   addRow(key: number, id: number, row: number): void {
-    const { entries, limit } = this;
-    const position = findFirstIndex(entries.length, index => isBefore(key, id, entries[index]));
-    entries.splice(position, 0, { key, id, row });
-    if (entries.length > limit) entries.pop();
-    if (entries.length === limit) this.cutoff = entries[limit - 1];
+    const { heap } = this;
+    let index = 0;
+    for (let childIndex = 1; childIndex < heap.length; childIndex = 2 * index + 1) {
+      const left = this.getEntry(childIndex);
+      const hasRight = childIndex + 1 < heap.length;
+      if (hasRight && isBefore(left.key, left.id, this.getEntry(childIndex + 1))) childIndex++;
+      const child = this.getEntry(childIndex);
+      if (!isBefore(key, id, child)) break;
+      heap[index] = child;
+      index = childIndex;
+    }
+    heap[index] = { key, id, row };
   }
 
+  /** In no particular order. */
   listRows(): number[] {
-    return this.entries.map(entry => entry.row);
+    return this.heap.filter(entry => entry !== UNFILLED_ENTRY).map(entry => entry.row);
+  }
+
+  private getEntry(index: number): Entry {
+    return this.heap[index] ?? UNFILLED_ENTRY;
   }
 }

@@ -25,6 +25,7 @@ export interface TopRowsQuery {
 /**
  * The first `limit` matching rows in `order`, by best-first search: nodes are opened in the order
  * of their lower bounds, and a node that cannot improve on the rows found so far stays closed.
+ * The returned rows are not sorted.
  */
 export function listTopRows(
   snapshot: CatalogueSnapshot,
@@ -34,7 +35,7 @@ export function listTopRows(
 ): number[] {
   const { table, tree } = snapshot;
   const prices = snapshot.prices[currency];
-  const ranking = createRanking(order, table, prices, origin);
+  const ranking = createRanking(order, table, prices, { origin, filter });
   const acceptsAnyPrice = isFullPriceRange(filter);
   const topRows = new TopRows(limit);
   const queue = new FlatQueue<TreeNode>();
@@ -42,13 +43,14 @@ export function listTopRows(
   function enqueueNode(node: TreeNode): void {
     if (!intersectsNode(bbox, node)) return;
     if (!acceptsAnyPrice && !prices.isNodeInRange(node, filter)) return;
-    const lowerBound = ranking.getLowerBound(node);
+    const lowerBound = ranking.getNodeLowerBound(node);
     if (topRows.canAccept(lowerBound, node.positions.lowestId)) queue.push(node, lowerBound);
   }
 
   function scanLeaf(node: TreeNode): void {
     const isInBox = containsNode(bbox, node);
     for (let row = node.start; row < node.end; row++) {
+      if (ranking.getRowLowerBound(row) > topRows.getMaxKey()) continue;
       if (!acceptsAnyPrice && !prices.isRowInRange(row, filter)) continue;
       if (!isInBox && !containsPosition(bbox, table.getPosition(row))) continue;
       const key = ranking.getKey(row);
