@@ -85,6 +85,14 @@ export function createMapController(
     reportViewport();
   }
 
+  // Otherwise "Search this area", pressed while the map still glides, would search the previous area.
+  function stopGliding(): void {
+    if (!view.getAnimating()) return;
+    view.cancelAnimations();
+    reportViewport();
+  }
+  document.addEventListener('pointerdown', stopGliding);
+
   // The shared sources of the base layers would otherwise keep this map alive.
   function disposeBaseLayers(): void {
     baseLayers.getLayers().forEach(layer => layer.dispose());
@@ -122,6 +130,7 @@ export function createMapController(
       routeLayers.setLayers(new Collection([createRouteLayer(...route)]));
     },
     dispose() {
+      document.removeEventListener('pointerdown', stopGliding);
       visibilityObserver.disconnect();
       disposeBaseLayers();
       map.dispose();
