@@ -76,7 +76,9 @@ export function synchronizeDestinations(db: Database, areas: Area[]): Promise<vo
       from areas
       union all
       select city.id::text, 'city', city.name, city.country,
-        concat_ws(', ', nullif(nullif(region.name, city.name), country.name), country.name),
+        concat_ws(', ',
+          case when region.name not in (city.name, city.name || ' City', country.name) then region.name end,
+          country.name),
         city.lat, city.lng, city.population,
         -- Capitals rank higher than their size, and districts of a city lower.
         log(city.population + ${BASE_POPULATION}::float8) + case city.feature_code
@@ -102,12 +104,15 @@ export function synchronizeNames(db: Database, areas: Area[]): Promise<void> {
         select id::text, alternate_names from cities
       ),
       names as (
-        select normalize_search_text(spelling) collate "C" as name, id, kind, prominence,
-          not bool_or(name in (spelling, spelling || ' City')) as is_alternate
+        select search_name as name, id, kind, prominence, is_alternate
         from sources
-        join search_destinations using (id),
-          unnest(name || array_remove(alternate_names, name)) spelling
-        group by 1, id, kind, prominence
+        join search_destinations using (id), lateral (
+          select normalize_search_text(spelling) collate "C" as search_name,
+            not bool_or(name in (spelling, spelling || ' City')) as is_alternate
+          from unnest(name || array_remove(alternate_names, name)) spelling
+          -- The offset stops the filter below from being pushed down and normalising each name twice.
+          group by 1 offset 0
+        ) spellings
       )
       select name,
         greatest(0, least(
