@@ -7,9 +7,11 @@ import areaAliases from './areaAliases.json' with { type: 'json' };
 export type AreaNames = Pick<Area, 'name' | 'alternateNames' | 'codes'>;
 
 const ALIASES: Partial<Record<string, string[]>> = areaAliases;
+/** GeoNames reassigned these countries' region codes after the bundled cities were published. */
+const RENUMBERED_COUNTRIES = ['VN'];
 const COUNTRY_NAME_LOCALES = 'ar de es fr it ja ko nl pl pt ru sv tr zh'.split(' ');
 const ADMINISTRATIVE_PREFIX =
-  /^(State|Province|Provincia|Canton|Region|County|Département|Departamento) (of|de|di|du) (the )?/;
+  /^(State|Province|Provincia|Canton|Region|County|Municipality|Département|Departamento) (of|de|di|du) (the )?/;
 const ADMINISTRATIVE_SUFFIX =
   / (County|Province|Region|District|Department|Governorate|Prefecture|Parish|State)$/;
 const INCOMPLETE_NAME =
@@ -52,6 +54,7 @@ export async function loadDivisionNames(): Promise<Map<string, AreaNames>> {
   );
   const names = new Map<string, AreaNames>();
   for (const { code, name: officialName } of divisions.flat()) {
+    if (RENUMBERED_COUNTRIES.includes(code.slice(0, 2))) continue;
     const codes = [code.slice(3), isoCodes.get(`${code.slice(0, 2)} ${officialName}`) ?? ''];
     const shortName = shortenName(officialName);
     // Counties keep the term: too many are named Lake or Washington.

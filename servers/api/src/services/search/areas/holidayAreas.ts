@@ -48,6 +48,7 @@ export const HOLIDAY_AREAS: Partial<Record<string, HolidayArea[]>> = {
   TH: [
     { names: ['Phuket'], bbox: [98.25, 7.74, 98.46, 8.21] },
     { names: ['Koh Samui', 'Ko Samui', 'Samui'], bbox: [99.91, 9.4, 100.1, 9.6] },
+    { names: ['Koh Phi Phi', 'Ko Phi Phi', 'Phi Phi Islands'], bbox: [98.74, 7.66, 98.81, 7.8] },
   ],
   ID: [{ names: ['Lombok'], bbox: [115.81, -8.96, 116.73, -8.2] }],
   MY: [{ names: ['Langkawi'], bbox: [99.63, 6.15, 99.95, 6.48] }],
