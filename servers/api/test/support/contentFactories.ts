@@ -62,7 +62,3 @@ export async function listAllItems(client, url) {
   }
   return items;
 }
-
-export function getIds(items) {
-  return items.map(item => item.id);
-}

@@ -1,7 +1,8 @@
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { runInParallel, signIn } from '../../support/apiClient';
 import { insertHotel } from '../../support/catalogueFactories';
-import { getIds, listAllItems } from '../../support/contentFactories';
+import { listIds } from '../../support/catalogueRequests';
+import { listAllItems } from '../../support/contentFactories';
 import { createTestServer } from '../../support/testServer';
 
 const server = await createTestServer();
@@ -52,5 +53,5 @@ test('the pages list every favourite once, newest first', async () => {
   }));
   await server.db.insertInto('favourites').values(rows).execute();
   const favourites = await listAllItems(member, '/me/favourites');
-  expect(favourites.map(favourite => favourite.hotelId)).toEqual(getIds(hotels).reverse());
+  expect(favourites.map(favourite => favourite.hotelId)).toEqual(listIds(hotels).reverse());
 });

@@ -1,10 +1,10 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { signIn, signInModerator } from '../../support/apiClient';
 import { insertCity } from '../../support/catalogueFactories';
+import { listIds } from '../../support/catalogueRequests';
 import {
   createHotelTarget,
   createUploadForm,
-  getIds,
   getListUrl,
   postComment,
   postPhoto,
@@ -98,7 +98,7 @@ describe('a suspension', () => {
   });
 
   test('is listed for moderators', async () => {
-    expect(getIds(await moderator.listItems('/moderation/suspensions'))).toEqual([author.id]);
+    expect(listIds(await moderator.listItems('/moderation/suspensions'))).toEqual([author.id]);
   });
 
   test("is shown on the author's queue entries", async () => {

@@ -1,9 +1,9 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { createClient, signIn, signInMembers } from '../../support/apiClient';
 import { insertCity, insertPlace } from '../../support/catalogueFactories';
+import { listIds } from '../../support/catalogueRequests';
 import {
   createHotelTarget,
-  getIds,
   getListUrl,
   listAllItems,
   postComment,
@@ -31,19 +31,19 @@ describe('paging through 23 reviews with one timestamp', () => {
   });
 
   test('lists each once, newest first', async () => {
-    expect(getIds(await listAllItems(guest, url))).toEqual(expectedIds);
+    expect(listIds(await listAllItems(guest, url))).toEqual(expectedIds);
   });
 
   test("continues from the reviews on the hotel's page", async () => {
     const { reviews } = await guest.call('GET', `/hotels/${target.targetId}`);
     const remainingReviews = await guest.listItems(`${url}&cursor=${reviews.next}`);
-    expect(getIds([...reviews.items, ...remainingReviews])).toEqual(expectedIds);
+    expect(listIds([...reviews.items, ...remainingReviews])).toEqual(expectedIds);
   });
 
   test('repeats none when a review arrives between two pages', async () => {
     const { next } = await guest.call('GET', url);
     const lateReview = await postReview(lateAuthor, target);
-    expect(getIds(await guest.listItems(`${url}&cursor=${next}`))).toEqual(expectedIds.slice(20));
+    expect(listIds(await guest.listItems(`${url}&cursor=${next}`))).toEqual(expectedIds.slice(20));
     await lateAuthor.call('DELETE', `/reviews/${lateReview.id}`);
   });
 

@@ -1,8 +1,8 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createClient, signIn, signInMembers, signInModerator } from '../../support/apiClient';
+import { listIds } from '../../support/catalogueRequests';
 import {
   createHotelTarget,
-  getIds,
   getListUrl,
   listAllItems,
   postComment,
@@ -135,7 +135,7 @@ describe('reports', () => {
     const comments = [];
     for (let index = 0; index < 22; index++) comments.push(await postComment(author, review));
     for (const comment of comments) await postReports([moderator], 'comment', comment);
-    expect(getIds(await listQueue())).toEqual(getIds(comments));
+    expect(listIds(await listQueue())).toEqual(listIds(comments));
   });
 });
 

@@ -3,11 +3,11 @@ import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vit
 import { buildApp } from '../../../src/app';
 import { createImageStorage } from '../../../src/services/images/imageStorage.service';
 import { countStatuses, createClient, runInParallel, signIn } from '../../support/apiClient';
+import { listIds } from '../../support/catalogueRequests';
 import {
   createHotelTarget,
   createImage,
   createUploadForm,
-  getIds,
   getListUrl,
   listStoredFiles,
   postPhoto,
@@ -74,7 +74,7 @@ describe('a retry with the same uploadId', () => {
 
   test('stores one photo, even in parallel', async () => {
     const photos = await runInParallel(4, postRetriedPhoto);
-    expect(new Set(getIds(photos)).size).toBe(1);
+    expect(new Set(listIds(photos)).size).toBe(1);
     expect(await listStoredFiles(server)).toEqual([`${photos[0].fileId}.jpg`]);
   });
 

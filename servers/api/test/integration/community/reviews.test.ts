@@ -2,9 +2,9 @@ import { checkTextLength } from '@nightpin/core';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { createClient, runInParallel, signInMembers } from '../../support/apiClient';
 import { insertCity, insertHotel, insertPlace } from '../../support/catalogueFactories';
+import { listIds } from '../../support/catalogueRequests';
 import {
   createHotelTarget,
-  getIds,
   getListUrl,
   postComment,
   postReview,
@@ -110,7 +110,7 @@ describe('a comment', () => {
 
   test('is listed after older ones', async () => {
     const comments = [await postComment(commenter, review), await postComment(author, review)];
-    expect(getIds(await listComments())).toEqual(getIds(comments));
+    expect(listIds(await listComments())).toEqual(listIds(comments));
   });
 
   test('is counted on its review', async () => {
@@ -135,7 +135,7 @@ describe('a comment', () => {
   test('is deleted with its review', async () => {
     const { id } = await postComment(commenter, review);
     await author.call('DELETE', `/reviews/${review.id}`);
-    expect(getIds(await commenter.listItems('/me/content'))).not.toContain(id);
+    expect(listIds(await commenter.listItems('/me/content'))).not.toContain(id);
   });
 
   test('cannot be posted under another comment', async () => {

@@ -27,7 +27,7 @@ beforeEach(async () => {
 afterAll(() => deployment.close());
 
 /** Sends `callCount` calls at once, spread over `targetServers`, and counts the replies by status. */
-async function countStatuses(callCount, sendCall, targetServers = servers) {
+async function countParallelStatuses(callCount, sendCall, targetServers = servers) {
   const calls = Array.from({ length: callCount }, (_, index) =>
     sendCall(targetServers[index % targetServers.length]),
   );
@@ -58,34 +58,41 @@ describe('several processes', () => {
     await callApi(servers[0], 'POST /auth/code', { body: { email } });
     const body = { email, code: deployment.inbox.getCode(email) };
     const createSession = server => callApi(server, 'POST /auth/session', { body });
-    expect(await countStatuses(2, createSession, servers.slice(1))).toEqual({ 200: 1, 422: 1 });
+    expect(await countParallelStatuses(2, createSession, servers.slice(1))).toEqual({
+      200: 1,
+      422: 1,
+    });
   });
 
   test('a session works in every process until it ends in one', async () => {
     const token = await deployment.signIn(servers[0]);
     const getAccount = server => callApi(server, 'GET /me', { token });
-    expect(await countStatuses(3, getAccount)).toEqual({ 200: 3 });
+    expect(await countParallelStatuses(3, getAccount)).toEqual({ 200: 3 });
     await callApi(servers[1], 'DELETE /auth/session', { token });
-    expect(await countStatuses(3, getAccount)).toEqual({ 401: 3 });
+    expect(await countParallelStatuses(3, getAccount)).toEqual({ 401: 3 });
   });
 
   test('they share the quota of sign-in codes', async () => {
     const body = { email: 'grace@example.com' };
     const requestCode = server => callApi(server, 'POST /auth/code', { body });
-    expect(await countStatuses(9, requestCode)).toEqual({ 204: 5, 429: 4 });
+    expect(await countParallelStatuses(9, requestCode)).toEqual({ 204: 5, 429: 4 });
   });
 
   test('they share the quota of photos', async () => {
     const options = { token: await deployment.signIn(servers[0]), body: createUploadForm(target) };
     const uploadPhoto = server => callApi(server, 'POST /photos', options);
-    const counts = await countStatuses(MAX_PHOTOS_PER_DAY + 4, uploadPhoto);
+    const counts = await countParallelStatuses(MAX_PHOTOS_PER_DAY + 4, uploadPhoto);
     expect(counts).toEqual({ 201: MAX_PHOTOS_PER_DAY, 429: 4 });
   });
 
   test('they share the rate limit', async () => {
     const variables = { RATE_LIMIT_PER_MINUTE: '20' };
     const limitedServers = await Promise.all([1, 2].map(() => deployment.startServer(variables)));
-    const counts = await countStatuses(36, server => callApi(server, 'GET /about'), limitedServers);
+    const counts = await countParallelStatuses(
+      36,
+      server => callApi(server, 'GET /about'),
+      limitedServers,
+    );
     expect(counts).toEqual({ 200: 20, 429: 16 });
   });
 

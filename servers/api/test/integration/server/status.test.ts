@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { getJson } from '../../support/catalogueRequests';
 import { createTestServer } from '../../support/testServer';
 
 let server;
@@ -7,8 +8,6 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 
-const getJson = async path => (await server.app.inject(path)).json();
-
 test.each(['/health', '/health/live', '/health/ready'])('GET %s answers 200', async path => {
   const reply = await server.app.inject(path);
   expect([reply.statusCode, reply.json()]).toEqual([200, { status: 'ok' }]);
@@ -16,7 +15,7 @@ test.each(['/health', '/health/live', '/health/ready'])('GET %s answers 200', as
 
 describe('GET /about', () => {
   test('the contact address defaults to the address in MAIL_FROM', async () => {
-    expect((await getJson('/about')).contactEmail).toBe('hello@nightpin.test');
+    expect((await getJson(server, '/about')).contactEmail).toBe('hello@nightpin.test');
   });
 
   test('each credit is listed once', async () => {
@@ -26,11 +25,11 @@ describe('GET /about', () => {
       { name: 'uncredited', credit: null },
     ];
     await server.db.insertInto('sources').values(sources).execute();
-    expect((await getJson('/about')).credits).toEqual(['Hotel data by Example']);
+    expect((await getJson(server, '/about')).credits).toEqual(['Hotel data by Example']);
   });
 
   test('phone sign-in is offered with an SMS sender', async () => {
-    expect((await getJson('/about')).signInChannels).toEqual(['email', 'phone']);
+    expect((await getJson(server, '/about')).signInChannels).toEqual(['email', 'phone']);
   });
 
   test('phone sign-in is not offered without an SMS sender', async () => {
@@ -52,24 +51,24 @@ describe('the API reference', () => {
   });
 
   test('a protected call shows the bearer token, and a public call does not', async () => {
-    const { paths } = await getJson('/docs/json');
+    const { paths } = await getJson(server, '/docs/json');
     expect(paths['/me'].get.security).toEqual([{ bearerToken: [] }]);
     expect(paths['/about'].get.security).toBeUndefined();
   });
 
   test('a call shows the error reply', async () => {
-    const { paths } = await getJson('/docs/json');
+    const { paths } = await getJson(server, '/docs/json');
     const { schema } = paths['/about'].get.responses.default.content['application/json'];
     expect(schema.required).toEqual(['code', 'message']);
   });
 
   test('a parameter with a default is shown as optional', async () => {
-    const { parameters } = (await getJson('/docs/json')).paths['/hotels'].get;
+    const { parameters } = (await getJson(server, '/docs/json')).paths['/hotels'].get;
     expect(parameters.find(({ name }) => name === 'currency').required).toBe(false);
   });
 
   test('an upload shows its parts', async () => {
-    const { paths } = await getJson('/docs/json');
+    const { paths } = await getJson(server, '/docs/json');
     const { schema } = paths['/photos'].post.requestBody.content['multipart/form-data'];
     expect(schema.required).toEqual(['targetType', 'targetId', 'file']);
   });
