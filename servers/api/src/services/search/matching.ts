@@ -2,17 +2,16 @@ import type pg from 'pg';
 import { listDestinationsByName } from '../../db/repositories/search/destinations.repository';
 import type { DirectMatches } from '../../db/repositories/search/directMatches.repository';
 import {
-  getPopularity,
   isStrongMatch,
+  isWellKnown,
   MAX_SUGGESTIONS,
   scoreDestination,
   scoreVenue,
 } from './ranking';
 import type { Candidate, Query, SearchOptions } from './search.types';
-import { matchNearbyVenues, matchVenueWords } from './venueMatching';
+import { isInArea, matchNearbyVenues, matchVenueWords } from './venueMatching';
 
-const MIN_LEADING_NAME_LENGTH = 4;
-const MIN_LEADING_POPULARITY = 5;
+const MIN_OUTER_NAME_LENGTH = 4;
 
 /** Scores `matches`, and adds the results of the costlier lookups where they can help. */
 export async function extendMatches(
@@ -23,7 +22,7 @@ export async function extendMatches(
   const { words } = matches;
   const query = { ...options, words };
   const destinations = matches.destinations.map(scoreDestination);
-  const venues = matches.venues.map(venue => scoreVenue(venue, words));
+  const venues = [...matches.hotels, ...matches.places].map(venue => scoreVenue(venue, words));
   const strongCount = [...destinations, ...venues].filter(isStrongMatch).length;
 
   if (strongCount === 0 && venues.length < MAX_SUGGESTIONS) {
@@ -35,15 +34,26 @@ export async function extendMatches(
   return [...destinations, ...venues];
 }
 
-/** "Barcelona old town": a well-known destination that the query begins with. */
-export async function matchLeadingDestination(
+/** "Barcelona old town", "downtown Chicago": a well-known destination at either end of the query. */
+export async function matchOuterDestination(
   pool: pg.Pool,
   { words, kind }: Query,
 ): Promise<Candidate[]> {
+  const text = words.join(' ');
   const names = words
-    .map((_, index) => words.slice(0, index).join(' '))
-    .filter(name => name.length >= MIN_LEADING_NAME_LENGTH);
-  return (await listDestinationsByName(pool, names, kind))
-    .map(target => ({ target, score: getPopularity(target) }))
-    .filter(({ score }) => score >= MIN_LEADING_POPULARITY);
+    .flatMap((_, index) => [words.slice(0, index).join(' '), words.slice(index + 1).join(' ')])
+    .filter(name => name.length >= MIN_OUTER_NAME_LENGTH);
+  const destinations = (await listDestinationsByName(pool, names, kind)).filter(isWellKnown);
+  const areas = destinations.filter(destination => destination.kind !== 'city');
+  // "Paris downtown Texas" does not ask for the Paris in France.
+  const cities = destinations.filter(city => {
+    const qualifiers = areas.filter(
+      ({ matchedName }) => matchedName !== city.matchedName && text.endsWith(matchedName),
+    );
+    return (
+      city.kind === 'city' &&
+      (qualifiers.length === 0 || qualifiers.some(area => isInArea(city, area)))
+    );
+  });
+  return (cities.length > 0 ? cities : areas).map(scoreDestination);
 }

@@ -22,6 +22,7 @@ const PHRASE_BONUS = 0.2;
 const NAMED_AREA_WEIGHT = 0.025;
 const GUESSED_AREA_PENALTY = 1;
 const MIN_STRONG_SCORE = 4;
+const MIN_WELL_KNOWN_POPULARITY = { ownName: 5, alternateName: 6 };
 const MAX_PROXIMITY_BONUS = 0.4;
 const HALF_PROXIMITY_METRES = 100_000;
 
@@ -83,6 +84,28 @@ export function isPlausibleMatch({ score }: Candidate): boolean {
   return score >= VENUE_SCORES.hotel;
 }
 
+/** A town of 100,000 by its own name, or a city of a million by any. */
+export function isWellKnown(match: DestinationMatch): boolean {
+  return (
+    getPopularity(match) >=
+    MIN_WELL_KNOWN_POPULARITY[match.isAlternate ? 'alternateName' : 'ownName']
+  );
+}
+
+function getLatinInitial(text: string): string | undefined {
+  return /[a-z]/.exec(text.normalize('NFD').toLowerCase())?.[0];
+}
+
+/**
+ * GeoNames lists former names and codes among a city's translations: Dayton was once Venice.
+ * Unlike them, a translation usually keeps the initial.
+ */
+function isDoubtfulAlias({ target }: Candidate, rank: number, typedInitial?: string): boolean {
+  if (target.kind !== 'city' || !target.isAlternate) return false;
+  if (!typedInitial || typedInitial === getLatinInitial(target.name)) return false;
+  return target.isComplete ? rank > 0 : !isWellKnown(target);
+}
+
 function scoreProximity(position: Position, near?: Position): number {
   if (!near) return 0;
   return MAX_PROXIMITY_BONUS / (1 + getDistanceMetres(position, near) / HALF_PROXIMITY_METRES);
@@ -104,12 +127,17 @@ export function rankCandidates(
       .normalize()
       .toLowerCase()
       .match(/(?![a-z])\p{Script=Latin}/gu) ?? [];
+  const typedInitial = getLatinInitial(typedText);
   const sorted = candidates
     .map(({ target, score }) => ({
       target,
       score: score + scoreAccents(target.name, typedAccents) + scoreProximity(target, near),
     }))
     .sort((a, b) => b.score - a.score || (a.target.id < b.target.id ? -1 : 1));
-  const targets = new Map(sorted.map(({ target }) => [`${target.kind} ${target.id}`, target]));
+  const credible = sorted.filter(
+    (candidate, rank) => !isDoubtfulAlias(candidate, rank, typedInitial),
+  );
+  const ranked = credible.length > 0 ? credible : sorted;
+  const targets = new Map(ranked.map(({ target }) => [`${target.kind} ${target.id}`, target]));
   return [...targets.values()].slice(0, MAX_SUGGESTIONS);
 }

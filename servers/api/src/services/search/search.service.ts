@@ -1,13 +1,10 @@
 import type { Suggestion } from '@nightpin/core';
 import { LRUCache } from 'lru-cache';
 import { findDestination } from '../../db/repositories/search/destinations.repository';
-import {
-  type DirectMatches,
-  findDirectMatches,
-} from '../../db/repositories/search/directMatches.repository';
 import type { Dependencies } from '../../dependencies';
 import type { HotelIndex } from '../catalogue/hotelIndex';
-import { extendMatches, matchLeadingDestination } from './matching';
+import { createMatchCache } from './matchCache';
+import { extendMatches, matchOuterDestination } from './matching';
 import { isPlausibleMatch, rankCandidates } from './ranking';
 import type { Candidate, SearchOptions, Target } from './search.types';
 import { getSuggestionAreas, type HotelCounter } from './suggestionAreas';
@@ -23,10 +20,9 @@ interface SearchDependencies extends Pick<Dependencies, 'pool'> {
   hotelIndex: HotelCounter & Pick<HotelIndex, 'getVersion'>;
 }
 
-const MAX_CACHED_QUERIES = 3_000;
 const MAX_CACHED_SUGGESTIONS = 15_000;
-/** "Hotels in Rome" and "Rome hotels" ask for Rome. */
-const LODGING_PHRASE = /^\s*hotels? (in|near) +(?=\S)|(?<=\S) +hotels\s*$/i;
+/** "Hotels in Rome", "hotels Rome" and "Rome hotels" ask for Rome. */
+const LODGING_PHRASE = /^\s*(hotels? +(in|near)|hotels) +(?=\S)|(?<=\S) +hotels\s*$/i;
 
 function createSuggestion(hotelIndex: HotelCounter, target: Target): Suggestion {
   const { kind, id, name, country, context, lat, lng } = target;
@@ -35,7 +31,7 @@ function createSuggestion(hotelIndex: HotelCounter, target: Target): Suggestion 
 
 export function createSearchService({ pool, hotelIndex }: SearchDependencies): SearchService {
   // Keys hold the catalogue version from before the read, so no entry outlives an import.
-  const matchCache = new LRUCache<string, DirectMatches>({ max: MAX_CACHED_QUERIES });
+  const matchCache = createMatchCache(pool);
   const suggestionCache = new LRUCache<string, Suggestion>({ max: MAX_CACHED_SUGGESTIONS });
 
   function getSuggestion(version: number, target: Target): Suggestion {
@@ -50,23 +46,22 @@ export function createSearchService({ pool, hotelIndex }: SearchDependencies): S
     text: string,
     options: SearchOptions,
   ): Promise<Candidate[]> {
-    const key = `${version} ${options.kind} ${text.trim()}`;
-    const matches = matchCache.get(key) ?? (await findDirectMatches(pool, text, options.kind));
-    matchCache.set(key, matches);
+    const matches = await matchCache.findMatches(version, text, options.kind);
     if (matches.words.length === 0) return [];
 
     const candidates = await extendMatches(pool, matches, options);
     if (candidates.some(isPlausibleMatch)) return candidates;
     const query = { ...options, words: matches.words };
     candidates.push(...(await matchWithTypo(pool, query)));
-    return candidates.length > 0 ? candidates : matchLeadingDestination(pool, query);
+    return candidates.length > 0 ? candidates : matchOuterDestination(pool, query);
   }
 
   return {
     async listSuggestions({ query, ...options }) {
       const version = hotelIndex.getVersion();
-      const candidates = await findCandidates(version, query.replace(LODGING_PHRASE, ''), options);
-      return rankCandidates(candidates, query, options.near).map(target =>
+      const text = query.replace(LODGING_PHRASE, '');
+      const candidates = await findCandidates(version, text, options);
+      return rankCandidates(candidates, text, options.near).map(target =>
         getSuggestion(version, target),
       );
     },

@@ -1,5 +1,8 @@
 import type { Position, SuggestionKind } from '@nightpin/core';
-import type { Destination } from '../../db/repositories/search/destinations.repository';
+import type {
+  Destination,
+  DestinationMatch,
+} from '../../db/repositories/search/destinations.repository';
 import type { Venue } from '../../db/repositories/search/venues.repository';
 
 export interface SearchOptions {
@@ -15,7 +18,7 @@ export interface Query extends SearchOptions {
 export type Target = Destination | Venue;
 
 export interface Candidate {
-  target: Target;
+  target: DestinationMatch | Venue;
   /** Logarithmic: one point is worth ten times the population. */
   score: number;
 }

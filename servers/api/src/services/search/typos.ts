@@ -12,6 +12,8 @@ const MIN_CORRECTED_LENGTH = 4;
 /** A longer text has too many edits to look up. */
 const MAX_EDITED_LENGTH = 40;
 const MAX_TRIED_CORRECTIONS = 5;
+/** A postcode is not a misspelling of another number. */
+const NUMBER = /^[\d ]+$/;
 
 async function findRarestWordIndex(pool: pg.Pool, words: string[]): Promise<number> {
   const knownFrequencies = await getWordFrequencies(pool, words);
@@ -59,7 +61,7 @@ async function matchMisspeltWord(pool: pg.Pool, query: Query): Promise<Candidate
 export async function matchWithTypo(pool: pg.Pool, query: Query): Promise<Candidate[]> {
   const { words, kind } = query;
   const text = words.join(' ');
-  if (text.length < MIN_CORRECTED_LENGTH) return [];
+  if (text.length < MIN_CORRECTED_LENGTH || NUMBER.test(text)) return [];
   if (text.length > MAX_EDITED_LENGTH) return matchMisspeltWord(pool, query);
   const edits = listSingleEdits(text);
   const [destinations, venues] = await Promise.all([

@@ -1,4 +1,4 @@
-import { type BBox, createBBoxAround } from '@nightpin/core';
+import { type BBox, containsPosition, createBBoxAround } from '@nightpin/core';
 import type pg from 'pg';
 import {
   type Destination,
@@ -29,6 +29,13 @@ function getSurroundings(area: Destination): BBox {
   return area.bbox ?? createBBoxAround(area, getCityRadiusMetres(area) + SUBURB_METRES);
 }
 
+export function isInArea(destination: Destination, area: Destination): boolean {
+  if (destination.kind === 'country' || destination.country !== area.country) return false;
+  return (
+    area.kind === 'country' || (area.bbox !== null && containsPosition(area.bbox, destination))
+  );
+}
+
 async function matchInAreas(pool: pg.Pool, queries: AreaQuery[]): Promise<Candidate[]> {
   const candidates = await Promise.all(
     queries.slice(0, MAX_AREA_QUERIES).map(async ({ area, words, kind }) => {
@@ -39,7 +46,7 @@ async function matchInAreas(pool: pg.Pool, queries: AreaQuery[]): Promise<Candid
   return candidates.flat();
 }
 
-/** "Ritz, London", "london ritz". */
+/** "Ritz, London", "london ritz", and the city in "Italy, Rome". */
 async function matchInNamedArea(pool: pg.Pool, { words, kind }: Query): Promise<Candidate[]> {
   if (words.length < 2) return [];
   const splits = words.slice(1).flatMap((_, index) => {
@@ -48,6 +55,14 @@ async function matchInNamedArea(pool: pg.Pool, { words, kind }: Query): Promise<
   });
   const venueWordsByAreaName = new Map(splits);
   const areas = await listDestinationsByName(pool, [...venueWordsByAreaName.keys()]);
+  const innerAreas = areas.filter(inner => {
+    const otherName = venueWordsByAreaName.get(inner.matchedName)?.join(' ');
+    return (
+      (kind ?? inner.kind) === inner.kind &&
+      areas.some(outer => outer.matchedName === otherName && isInArea(inner, outer))
+    );
+  });
+  if (innerAreas.length > 0) return innerAreas.map(scoreDestination);
   return matchInAreas(
     pool,
     areas

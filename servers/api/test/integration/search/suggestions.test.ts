@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { insertCity, insertHotel, insertPlace } from '../../support/catalogueFactories';
+import { expectExactNarrowing } from '../../support/narrowing';
 import { formatSuggestion, getTopSuggestion, listSuggestions } from '../../support/searchClient';
 import { createTestServer } from '../../support/testServer';
 
@@ -12,6 +13,9 @@ const CITIES = {
   springfieldIllinois: ['Springfield', 'US', 'IL', 39.8, -89.64, 116_000],
   waiyevo: ['Waiyevo', 'FJ', '03', -16.79, -179.98, 600],
 };
+
+/** More words with one initial than a lookup reads or completes. */
+const SIMILAR_WORDS = [...'abcdefghijklm'].map(letter => `A${letter}`);
 
 let server;
 
@@ -36,6 +40,11 @@ beforeAll(async () => {
   for (const city of [...Array(20).fill(cities.paris), cities.springfieldIllinois]) {
     await insertHotel(db, { name: 'Ibis Budget', ...locateIn(city) });
   }
+  for (const word of SIMILAR_WORDS) {
+    await insertHotel(db, { name: `The Quay ${word}x`, ...locateIn(cities.waiyevo) });
+    await insertPlace(db, { name: `${word}pier Z${word}x`, ...locateIn(cities.waiyevo) });
+  }
+  await insertHotel(db, { name: '1001 Nights', ...locateIn(cities.london) });
   await insertPlace(db, { name: 'Musée du Louvre', ...locateIn(cities.paris) });
   await insertPlace(db, { name: 'Hôtel de Ville', ...locateIn(cities.paris) });
   await insertHotel(db, { name: 'Louvre Suites', ...locateIn(cities.paris) });
@@ -101,13 +110,43 @@ describe('hotels and places', () => {
   });
 });
 
+it('narrows the matches of each keystroke to those of a new lookup', async () => {
+  await expectExactNarrowing(server, [
+    'Ibis Budget',
+    'Musee du Louvre',
+    'louvre suites',
+    "St. John's Inn",
+    'ritzy',
+    'st johns inn',
+    'Paris Texas',
+    'louv musee',
+    'Quay Amx',
+    ...SIMILAR_WORDS.map(word => `${word}pier Z${word}x`),
+  ]);
+});
+
+it('keeps a place listed at the first letter of its next word', async () => {
+  for (const word of SIMILAR_WORDS) {
+    const suggestions = await listSuggestions(server, `${word}pier z`);
+    expect(suggestions.map(({ name }) => name)).toEqual([`${word}pier Z${word}x`]);
+  }
+});
+
+it('does not correct a postcode to a number in a name', async () => {
+  expect(await listSuggestions(server, '10001')).toEqual([]);
+});
+
 describe('extra words', () => {
-  it.each(['hotels in London', 'London hotels', 'London old town'])(
-    'reads "%s" as London',
-    async query => {
-      expect(await getTopSuggestion(server, query)).toMatchObject({ kind: 'city', name: 'London' });
-    },
-  );
+  it.each([
+    'hotels in London',
+    'hotels London',
+    'London hotels',
+    'London old town',
+    'downtown London',
+    'England, London',
+  ])('reads "%s" as London', async query => {
+    expect(await getTopSuggestion(server, query)).toMatchObject({ kind: 'city', name: 'London' });
+  });
 });
 
 describe('kind', () => {

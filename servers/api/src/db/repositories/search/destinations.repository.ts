@@ -17,12 +17,17 @@ export interface DestinationMatch extends Destination {
   isAlternate: boolean;
 }
 
+export interface PrefixMatch extends DestinationMatch {
+  /** The destination's names that matched, in the form in which they are indexed. */
+  names: { name: string; isAlternate: boolean }[];
+}
+
 interface NamedDestination extends DestinationMatch {
   matchedName: string;
 }
 
-const MAX_ALPHABETICAL_NAMES = 16;
-const MAX_PROMINENT_NAMES = 32;
+const MAX_SCANNED_NAMES = 32;
+const MAX_NAMES_PER_EDIT = 16;
 const MAX_MATCHES = 12;
 const MAX_NAMESAKES = 3;
 /** How many tiers a completely typed name gains when the matches to be ranked are chosen. */
@@ -43,9 +48,9 @@ function selectDestination(id: string): string {
 }
 
 /** The names equal to `prefix` come first. */
-function selectAlphabeticalNames(prefix: string): string {
+function selectAlphabeticalNames(prefix: string, limit: number): string {
   return `${SELECT_NAMES} and ${startsWith('name', prefix)}
-    order by name, tier limit ${MAX_ALPHABETICAL_NAMES}`;
+    order by name, tier limit ${limit}`;
 }
 
 /** Reads the tiers from the highest, and stops when it has enough names. */
@@ -54,53 +59,74 @@ function selectProminentNames(prefix: string): string {
     select names.* from unnest('{${INDEXED_TIERS}}'::smallint[]) current_tier, lateral (
       ${SELECT_NAMES} and tier = current_tier and tier < ${LOWEST_NAME_TIER}
         and name ~>=~ ${prefix} and name ~<~ (${prefix} || ${HIGHEST_CHARACTER})
-      order by name using ~<~ limit ${MAX_PROMINENT_NAMES}
-    ) names limit ${MAX_PROMINENT_NAMES}`;
+      order by name using ~<~ limit ${MAX_SCANNED_NAMES}
+    ) names limit ${MAX_SCANNED_NAMES}`;
 }
 
-/** Tries each split of `words` into a name and the areas around it: "portland | maine usa". */
+/**
+ * Tries each split of `words` into a name and the areas around it: "portland | maine usa". A row
+ * whose last word only begins a code or a foreign name is not a match yet.
+ */
 function selectQualifiedNames(words: string): string {
   const lastWord = `${words}[cardinality(${words})]`;
   return `
-    select names.*, ${lastWord} = any(areas.words) as is_complete
-    from generate_series(1, cardinality(${words}) - 1) split,
+    select names.*, ${lastWord} = any(areas.words) as is_complete,
+      strpos(areas.names, ' ' || ${lastWord}) > 0 as begins_area_name
+    from unnest(array(select generate_series(1, cardinality(${words}) - 1))) split,
       lateral (${SELECT_NAMES} and name = array_to_string(${words}[:split], ' ') order by tier) names,
       lateral (
         select string_to_array(string_agg(area.qualifier_words, ' '), ' ') as words,
-          string_agg(area.name, ' ') as names
+          ' ' || normalize_search_text(string_agg(area.name, ' ')) as names
         from search_destinations destination
         join search_destinations area on area.id = any(destination.area_ids)
-        where destination.id = destination_id
+        where destination.id = destination_id limit 1
       ) areas
     where areas.words @> trim_array(${words}[split + 1:], 1)
-      and (${lastWord} = any(areas.words)
-        or strpos(' ' || normalize_search_text(areas.names), ' ' || ${lastWord}) > 0)`;
+      and strpos(array_to_string(areas.names || areas.words, ' '), ' ' || ${lastWord}) > 0`;
 }
 
 /** Keeps the best of each destination's `names`, and reads the best destinations. */
 function selectMatches(names: string): string {
   return `
-    select destination.*, is_complete as "isComplete", is_alternate as "isAlternate"
+    select destination.*, is_complete as "isComplete", is_alternate as "isAlternate", names
     from (
       select * from (
-        select distinct on (destination_id) destination_id, is_complete, is_alternate, tier
-        from (${names}) names order by destination_id, is_complete desc, is_alternate
+        select distinct on (destination_id) destination_id, is_complete, is_alternate,
+          json_agg(json_build_object('name', name, 'isAlternate', is_alternate))
+            over same_destination as names,
+          min(tier - case
+            when not is_complete then 0
+            when is_alternate then ${COMPLETE_ALTERNATE_NAME_TIERS}
+            else ${COMPLETE_NAME_TIERS}
+          end) over same_destination as best_tier
+        from (${names}) names
+        window same_destination as (partition by destination_id)
+        order by destination_id, is_complete desc, is_alternate
       ) best_names
-      order by tier - case
-        when not is_complete then 0
-        when is_alternate then ${COMPLETE_ALTERNATE_NAME_TIERS}
-        else ${COMPLETE_NAME_TIERS}
-      end
-      limit ${MAX_MATCHES}
+      order by best_tier, is_complete, destination_id limit ${MAX_MATCHES}
     ) match, lateral (${selectDestination('match.destination_id')}) destination`;
 }
 
-/** SQL for the `DestinationMatch` rows of a query, given as `text` and as an array of `words`. */
+/**
+ * SQL for one row: the `matches` of a query, given as `text` and as an array of `words`, and
+ * whether they include those of every continuation (`is_exhaustive`).
+ */
 export function selectDestinationMatches(text: string, words: string): string {
-  return selectMatches(`
-    select *, name = ${text} as is_complete
-    from ((${selectAlphabeticalNames(text)}) union all (${selectProminentNames(text)})) names
-    union all ${selectQualifiedNames(words)}`);
+  const isTruncated = `(select count(*) from alphabetical_names) = ${MAX_SCANNED_NAMES}`;
+  const matches = selectMatches(`
+    select *, name = ${text} as is_complete from alphabetical_names
+    union all
+    select *, name = ${text} from (${selectProminentNames(text)}) names where ${isTruncated}
+    union all
+    select name, tier, destination_id, is_alternate, is_complete from qualified_names
+    where is_complete or begins_area_name`);
+  return `
+    with alphabetical_names as (${selectAlphabeticalNames(text, MAX_SCANNED_NAMES)}),
+    qualified_names as (${selectQualifiedNames(words)})
+    select coalesce(json_agg(match), '[]') as matches,
+      count(*) < ${MAX_MATCHES} and not ${isTruncated} and not exists (select from qualified_names)
+        as is_exhaustive
+    from (${matches}) match`;
 }
 
 const selectById = prepareLookup<Destination>('destination', selectDestination('$1'));
@@ -109,7 +135,8 @@ const selectByAnyPrefix = prepareLookup<DestinationMatch>(
   'destinations_by_any_prefix',
   selectMatches(`
     select names.*, name = prefix as is_complete
-    from unnest((select $1::text[])) prefix, lateral (${selectAlphabeticalNames('prefix')}) names`),
+    from unnest((select $1::text[])) prefix,
+      lateral (${selectAlphabeticalNames('prefix', MAX_NAMES_PER_EDIT)}) names`),
 );
 
 const selectByName = prepareLookup<NamedDestination>(

@@ -1,31 +1,47 @@
 import type { SuggestionKind } from '@nightpin/core';
 import type pg from 'pg';
-import { type DestinationMatch, selectDestinationMatches } from './destinations.repository';
+import { type PrefixMatch, selectDestinationMatches } from './destinations.repository';
 import { prepareLookup } from './lookupSql';
-import { selectVenueMatches, type Venue } from './venues.repository';
+import { selectHotelMatches, selectPlaceMatches, type Venue } from './venues.repository';
 
 export interface DirectMatches {
   /** The query's words, in the form in which names are indexed. */
   words: string[];
-  destinations: DestinationMatch[];
-  venues: Venue[];
+  destinations: PrefixMatch[];
+  hotels: Venue[];
+  /** The names that `hotels` were chosen from, each from where the query matched it. */
+  scannedHotelNames: string[];
+  places: Venue[];
+  /** No other destination or place can match once more is typed. */
+  isExhaustive: boolean;
 }
 
-const MIN_VENUE_QUERY_BYTES = 3;
+const NO_MATCHES: DirectMatches = {
+  words: [],
+  destinations: [],
+  hotels: [],
+  scannedHotelNames: [],
+  places: [],
+  isExhaustive: false,
+};
 
-const selectDirectMatches = prepareLookup<DirectMatches>(
+const selectDirectMatches = prepareLookup<{ matches: DirectMatches }>(
   'direct_matches',
-  `select to_json(query.words) as words,
-    (select coalesce(json_agg(destination), '[]')
-      from (${selectDestinationMatches('query.text', 'query.words')}) destination) as destinations,
-    case when octet_length(query.text) < ${MIN_VENUE_QUERY_BYTES} then '[]' else
-      (select coalesce(json_agg(venue), '[]')
-        from (${selectVenueMatches('query.text', 'query.words')}) venue)
-    end as venues
+  `select json_build_object(
+    'words', query.words,
+    'destinations', destinations.matches,
+    'hotels', hotels.matches,
+    'scannedHotelNames', hotels.scanned_names,
+    'places', places.matches,
+    'isExhaustive', destinations.is_exhaustive and places.is_exhaustive
+  ) as matches
   from (
     select text, string_to_array(text, ' ') as words
     from normalize_search_text((select $1::text)) text where text <> '' limit 1
-  ) query`,
+  ) query,
+    lateral (${selectDestinationMatches('query.text', 'query.words')}) destinations,
+    lateral (${selectHotelMatches('query.text')}) hotels,
+    lateral (${selectPlaceMatches('query.text', 'query.words')}) places`,
 );
 
 /** Answers most keystrokes in one round trip. */
@@ -34,6 +50,6 @@ export async function findDirectMatches(
   typedText: string,
   kind?: SuggestionKind,
 ): Promise<DirectMatches> {
-  const [matches] = await selectDirectMatches(pool, [typedText, kind]);
-  return matches ?? { words: [], destinations: [], venues: [] };
+  const [row] = await selectDirectMatches(pool, [typedText, kind]);
+  return row?.matches ?? NO_MATCHES;
 }

@@ -2,7 +2,7 @@ import { type BBox, type Position, splitAtAntimeridian, type SuggestionKind } fr
 import type pg from 'pg';
 import type { VenueKind } from '../../tables/search.tables';
 import { isRequestedKind, prepareLookup, startsWith } from './lookupSql';
-import { selectCompletions } from './vocabulary.repository';
+import { MAX_COMPLETIONS, selectCompletions } from './vocabulary.repository';
 
 /** A hotel or a place. */
 export interface Venue extends Position {
@@ -15,7 +15,11 @@ export interface Venue extends Position {
   cityProminence: number;
 }
 
-const MAX_VENUES = 8;
+export const MAX_VENUES = 8;
+/** Travellers leave out the first word of Hotel Adlon and The Savoy. */
+export const HOTEL_NAME_PREFIXES = ['', 'hotel ', 'the '];
+
+const MIN_QUERY_BYTES = 3;
 const MAX_SCANNED_VENUES = 200;
 const VENUE_KINDS = ['hotel', 'place'] as const;
 
@@ -30,6 +34,10 @@ const IS_IN_AREA = `point(lng, lat) <@ ${AREA} and ${TERMS} && array(
     unnest(array(select generate_series(floor(${SOUTH})::integer, floor(${NORTH})::integer))) cell_lat
 )`;
 
+function isLongEnough(text: string): string {
+  return `octet_length(${text}) >= ${MIN_QUERY_BYTES}`;
+}
+
 function selectActiveVenues(kind: VenueKind): string {
   return `
     select '${kind}' as kind, id, name, search_name, lat, lng, city_id
@@ -38,17 +46,24 @@ function selectActiveVenues(kind: VenueKind): string {
 
 function selectWithPrefix(kind: VenueKind, prefixes: string): string {
   return `
-    select venues.* from unnest(${prefixes}) prefix, lateral (
+    select venues.*, prefix from unnest(${prefixes}) prefix, lateral (
       ${selectActiveVenues(kind)} and ${startsWith('search_name', 'prefix')}
       order by search_name limit ${MAX_VENUES}
     ) venues`;
 }
 
-/** Names that have all of `words`, in any order. The last word may be incomplete. */
-function selectWithWords(kind: VenueKind, words: string, condition = 'true'): string {
+function selectLastWordCompletions(kind: VenueKind, words: string): string {
+  return selectCompletions(`${kind}s`, `(${words})[cardinality(${words})]`);
+}
+
+/** Names that have all of `words`, in any order, with one of `completions` for the last. */
+function selectWithWords(
+  kind: VenueKind,
+  words: string,
+  { condition = 'true', completions = selectLastWordCompletions(kind, words) } = {},
+): string {
   return `${selectActiveVenues(kind)} and ${condition}
-    and ${TERMS} @> trim_array(${words}, 1)
-    and ${TERMS} && ${selectCompletions(`${kind}s`, `(${words})[cardinality(${words})]`)}
+    and ${TERMS} @> trim_array(${words}, 1) and ${TERMS} && ${completions}
     limit ${MAX_SCANNED_VENUES}`;
 }
 
@@ -62,7 +77,7 @@ function selectShortest(venues: string, tieBreaker = 'id'): string {
 function selectWithCity(...venues: string[]): string {
   return `
     select venue.kind, venue.id::text, venue.name, search_name as "searchName", venue.lat, venue.lng,
-      city.country, concat_ws(', ', city.name, city.context) as context,
+      city.country, concat_ws(', ', nullif(city.name, city.context), city.context) as context,
       coalesce(city.prominence, 0) as "cityProminence"
     from (${venues.join(' union all ')}) venue
     left join lateral (
@@ -71,14 +86,44 @@ function selectWithCity(...venues: string[]): string {
     ) city on true`;
 }
 
-/** SQL for `Venue` rows: the hotels that begin with `text`, and the places that have its `words`. */
-export function selectVenueMatches(text: string, words: string): string {
-  // Travellers leave out the first word of Hotel Adlon and The Savoy.
-  const hotels = selectWithPrefix(
-    'hotel',
-    `array[${text}, 'hotel ' || ${text}, 'the ' || ${text}]`,
-  );
-  return selectWithCity(selectShortest(hotels), selectShortest(selectWithWords('place', words)));
+/**
+ * SQL for one row: the `matches` among hotels that begin with `text`, and the `scanned_names` that
+ * they were chosen from, each without its prefix.
+ */
+export function selectHotelMatches(text: string): string {
+  const prefixes = HOTEL_NAME_PREFIXES.map(prefix => `'${prefix}' || ${text}`);
+  return `
+    with scanned as (
+      ${selectWithPrefix('hotel', `array[${prefixes.join()}]`)} where ${isLongEnough(text)}
+    )
+    select coalesce(json_agg(hotel), '[]') as matches,
+      array(select substr(search_name, length(prefix) - length(${text}) + 1) from scanned)
+        as scanned_names
+    from (${selectWithCity(selectShortest('table scanned'))}) hotel`;
+}
+
+/**
+ * SQL for one row: the `matches` among places of an array of `words`, and whether they include
+ * those of every continuation (`is_exhaustive`).
+ */
+export function selectPlaceMatches(text: string, words: string): string {
+  const isTruncated = `cardinality(completions) > ${MAX_COMPLETIONS}`;
+  const hasEarlierWord = `cardinality(${words}) > 1`;
+  const places = selectWithWords('place', words, {
+    condition: `${isLongEnough(text)}
+      and strpos(' ' || search_name, ' ' || ${words}[cardinality(${words})]) > 0`,
+    // "Clock" is not among the completions of "c", so the first word finds "astronomical c".
+    completions: `case when ${isTruncated} and ${hasEarlierWord} then ${words}[:1] else completions end`,
+  });
+  return `
+    select matches,
+      ${isLongEnough(text)} and count < ${MAX_VENUES} and (${hasEarlierWord} or not ${isTruncated})
+        as is_exhaustive
+    from (select ${selectLastWordCompletions('place', words)} as completions limit 1) last_word,
+      lateral (
+        select coalesce(json_agg(place), '[]') as matches, count(*)
+        from (${selectWithCity(selectShortest(places))}) place
+      ) places`;
 }
 
 const selectByAnyPrefix = prepareLookup<Venue>(
@@ -110,7 +155,7 @@ const selectInArea = prepareLookup<Venue>(
   selectWithCity(
     ...VENUE_KINDS.map(kind =>
       selectShortest(
-        selectWithWords(kind, WORDS, IS_IN_AREA),
+        selectWithWords(kind, WORDS, { condition: IS_IN_AREA }),
         `point(lng, lat) <-> center(${AREA})`,
       ),
     ),

@@ -2,7 +2,7 @@ import type pg from 'pg';
 import type { VenueTable } from '../../tables/search.tables';
 import { prepareLookup, startsWith } from './lookupSql';
 
-const MAX_COMPLETIONS = 12;
+export const MAX_COMPLETIONS = 12;
 const MAX_SCANNED_WORDS = 200;
 
 const selectFrequencies = prepareLookup<{ word: string; frequency: number }>(
