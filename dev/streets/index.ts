@@ -7,7 +7,7 @@ import { findSampleRoute } from './routing/findSampleRoute';
 import { LAND_TILE_ZOOM } from './terrain/land';
 import { renderTile } from './tiles/renderTile';
 
-const SAMPLE_CREDIT = 'Sample streets';
+const SAMPLE_STREETS_CREDIT = 'Sample streets';
 const MAX_ZOOM = 15;
 
 const getStreetPlan = memoize(loadStreetPlan);
@@ -20,7 +20,10 @@ export function createSampleRouter(realRouter: Router): Router {
         return await realRouter.findRoute(from, to, mode);
       } catch (error) {
         if (!(error instanceof ApiError && error.code === 'route_no_coverage')) throw error;
-        return { ...findSampleRoute(await getStreetPlan(), from, to, mode), credit: SAMPLE_CREDIT };
+        return {
+          ...findSampleRoute(await getStreetPlan(), from, to, mode),
+          credit: SAMPLE_STREETS_CREDIT,
+        };
       }
     },
   };
@@ -30,7 +33,9 @@ export function createSampleRouter(realRouter: Router): Router {
 export function createSampleBasemap(realBasemap: Basemap | null): Basemap {
   return {
     maxZoom: realBasemap?.maxZoom ?? MAX_ZOOM,
-    attribution: realBasemap ? `${realBasemap.attribution} ${SAMPLE_CREDIT}` : SAMPLE_CREDIT,
+    attribution: realBasemap
+      ? `${realBasemap.attribution} ${SAMPLE_STREETS_CREDIT}`
+      : SAMPLE_STREETS_CREDIT,
     // The generator may have been edited since the last start.
     version: `sample-${Date.now()}`,
     async readTile(z, x, y) {

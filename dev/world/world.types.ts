@@ -26,7 +26,7 @@ export interface Destination extends Town {
   priceFactor: number;
   /** A resort has a large share of four- and five-star hotels. */
   isResort: boolean;
-  /** Positions besides the centre around which hotels gather. */
+  /** Secondary centres of hotel density. */
   hotspots: Position[];
 }
 

@@ -13,7 +13,7 @@ import type { FakeCity } from '../fakeWorld.types';
 import type { Store } from '../store';
 import { createHotelCounter } from './hotels';
 
-/** Something that search can find. `cityIds` are the cities whose hotels its area covers. */
+/** A search candidate. `cityIds` are the cities whose hotels its area covers. */
 export interface Searchable extends Omit<Suggestion, 'bbox' | 'wholeArea'> {
   cityIds: string[];
 }

@@ -16,7 +16,7 @@ export type SampleCurrency = keyof typeof UNITS_PER_USD;
 /** Plausible values, not quotes of any day. */
 export const SAMPLE_EXCHANGE_RATES: ExchangeRates = new Map(Object.entries(UNITS_PER_USD));
 
-/** Rounds as a price list does: to whole units and at most three significant digits. */
+/** Rounds to whole units and at most three significant digits. */
 export function roundPrice(amount: number): number {
   const step = 10 ** Math.max(0, Math.floor(Math.log10(amount)) - 2);
   return Math.max(1, Math.round(amount / step) * step);

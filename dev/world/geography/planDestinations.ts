@@ -78,7 +78,7 @@ export function planDestinations(
   isOnLand: LandTest,
 ): DestinationPlan {
   const fullFeaturedCount = FEATURED_DESTINATIONS.reduce((sum, item) => sum + item.hotelCount, 0);
-  // The square root keeps the featured destinations well stocked in a small world.
+  // The square root gives featured destinations a larger share of a small `totalCount`.
   const scale = Math.sqrt(totalCount / FULL_HOTEL_COUNT);
   const featuredCount = Math.min(totalCount, Math.round(fullFeaturedCount * scale));
   const otherTowns = towns.filter(

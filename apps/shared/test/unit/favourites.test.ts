@@ -69,7 +69,7 @@ test('no sequence of toggles, restarts, outages, sign-ins and sign-outs loses a 
         let isOffline = false;
 
         async function signInMember(memberId) {
-          // Keeps clear of the hourly limit on sign-in codes.
+          // Avoids the hourly quota of sign-in codes.
           nowMs += HOUR_MS;
           await signInAs(store, backend, memberId);
           expectedIds.guest.forEach(id => expectedIds[memberId].add(id));

@@ -42,7 +42,7 @@ export function fitAreaAround(
 
 /**
  * The box that opens at a position. It widens, up to 25 km, until it holds a few hotels, and then
- * gives up the empty space around them.
+ * shrinks to fit them.
  */
 export function chooseAreaAround(countHotels: CountHotels, centre: Position, aspect = 1): BBox {
   const countWithin = (radius: number): number =>

@@ -1,6 +1,6 @@
 import type { CommunityRating, ExternalRating } from '../schemas';
 
-// The score starts from this many imaginary reviews of this rating, so few reviews move it little.
+// The prior of a Bayesian average, which limits the effect of a few reviews on the score.
 const PRIOR_RATING = 3.5;
 const PRIOR_WEIGHT = 5;
 

@@ -27,7 +27,7 @@ const anchorArbitrary = fc.constantFrom(
   { lat: 70, lng: -20 },
 );
 
-/** Positions that gather around a few anchors at several scales, as hotels do. */
+/** Positions clustered around a few anchors at several scales, as hotels do. */
 export const anchoredPositionArbitrary = fc
   .tuple(anchorArbitrary, fc.constantFrom(0.005, 0.01, 1, 20), fractionArbitrary, fractionArbitrary)
   .map(([anchor, spread, latFraction, lngFraction]) => ({

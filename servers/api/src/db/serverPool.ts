@@ -11,7 +11,7 @@ function createSocket(): Socket {
   return socket.setTimeout(INACTIVITY_TIMEOUT_MS, () => socket.destroy());
 }
 
-/** Makes both ends release a connection whose other end has disappeared without closing it. */
+/** Sets timeouts on the client and on the server, so that both close a half-open connection. */
 export function createServerPoolConfig(poolSize: number): PoolConfig {
   return {
     max: poolSize,

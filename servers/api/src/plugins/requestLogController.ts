@@ -1,6 +1,6 @@
 import { type FastifyReply, type FastifyRequest, LogController } from 'fastify';
 
-/** The route's pattern stands in for the URL: query strings and tile paths reveal positions. */
+/** Logs the route's pattern instead of the URL: query strings and tile paths reveal positions. */
 function describeRequest(request: FastifyRequest, reply: FastifyReply): object {
   return {
     method: request.method,

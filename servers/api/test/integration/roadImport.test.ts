@@ -85,7 +85,7 @@ describe.skipIf(!isValhallaSupported())('importRoads', () => {
     expect(await getRoutingOutcome(paris)).toBe('routed');
   });
 
-  it('keeps the old graph when the builder dies of a signal', async () => {
+  it('keeps the old graph when the builder is terminated by a signal', async () => {
     await importStreetNetwork(dataDirectory, paris);
 
     // The builder aborts on a file name whose extension it does not know.

@@ -5,10 +5,10 @@ import { Marker } from 'react-native-maps';
 import { DestinationShape } from './DestinationShape';
 import { PillShape } from './PillShape';
 
-/** Apple Maps centres a marker on its position; Google Maps has to be told to. */
+/** Apple Maps centres a marker on its position by default; Google Maps needs an `anchor`. */
 const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
 /** A larger transparent margin would take the presses meant for adjacent markers. */
-const MIN_TOUCH_SIZE = 32;
+const MIN_MARKER_TOUCH_SIZE = 32;
 const SELECTED_Z_INDEX = 5;
 const Z_INDEX_BY_KIND: Record<MapMarker['kind'], number> = {
   dot: 2,
@@ -55,8 +55,8 @@ export const MapPin = memo(function MapPin(marker: MapMarker): ReactElement {
 
 const styles = StyleSheet.create({
   touchArea: {
-    minWidth: MIN_TOUCH_SIZE,
-    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_MARKER_TOUCH_SIZE,
+    minHeight: MIN_MARKER_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
   },

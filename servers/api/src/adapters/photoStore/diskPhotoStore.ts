@@ -5,7 +5,7 @@ import type { PhotoStore } from './photoStore.types';
 export function createDiskPhotoStore(rootDirectory: string): PhotoStore {
   // Keys start with random characters, so this spreads files evenly over subdirectories.
   const getPath = (key: string): string => join(rootDirectory, key.slice(0, 2), key);
-  // The name derives from the key, so that `deleteFile` also removes a write that a crash cut short.
+  // The name derives from the key, so that `deleteFile` also removes a write that a crash interrupted.
   const getPartialPath = (key: string): string => `${getPath(key)}.partial`;
 
   return {

@@ -8,12 +8,12 @@ import { OperatorError } from '../../operatorError';
 export interface RoadGraphStore {
   /** The directory of the graph in service, or null before the first import. */
   findCurrentGraph: () => string | null;
-  /** Has `writeGraph` fill a new directory, and puts that in service only if it succeeds. */
+  /** Calls `writeGraph` with a new directory, and activates that directory only on success. */
   replaceGraph: (writeGraph: (graphDirectory: string) => Promise<void>) => Promise<void>;
 }
 
 const GRAPH_PREFIX = 'graph-';
-/** The retries outlast `stale`, so the lock of a killed import does not fail the next one. */
+/** The retries last longer than `stale`, so the lock of a killed import does not fail the next one. */
 const LOCK_OPTIONS = { stale: 10_000, retries: { retries: 12, factor: 1, minTimeout: 1000 } };
 
 /** Each graph has its own directory, and one symbolic link, swapped atomically, selects it. */

@@ -7,7 +7,7 @@ import { dirname, join, resolve } from 'node:path';
 import { createInterface } from 'node:readline';
 import { OperatorError } from '../../operatorError';
 
-// The package's CLI exits with 0 when a builder dies of a signal, so the binaries run directly.
+// The package's CLI exits with 0 when a builder is terminated by a signal, so the binaries run directly.
 const BINARY_DIRECTORY = join(
   dirname(createRequire(import.meta.url).resolve('@valhallajs/valhallajs')),
   process.platform,

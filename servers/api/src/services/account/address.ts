@@ -13,7 +13,7 @@ export type Address =
 
 /**
  * Narrows `IsEmail`, which also allows quoted names, IP addresses and hosts without a domain. Those
- * would give one mailbox endless spellings, and direct the mail server into its own network.
+ * would give one mailbox unlimited aliases, and direct the mail server into its own network.
  */
 const PUBLIC_MAILBOX_PATTERN = /^[^"]+@[a-z0-9.-]+\.[a-z][a-z0-9-]+$/;
 

@@ -27,7 +27,7 @@ export function createPhotoUploadService({
   clock,
   imageStorage,
 }: Pick<Dependencies, 'db' | 'clock'> & { imageStorage: ImageStorage }): PhotoUploadService {
-  /** Spares the image work for an upload that would be refused. Returns the photo of a retry. */
+  /** Refuses an invalid upload before its file is decoded. For a retry, returns the stored photo. */
   function checkUpload(viewer: Viewer, upload: Upload): Promise<Photo | null> {
     return runAuthorTransaction(db, viewer, async transaction => {
       const existingPhoto = await findUploadedPhoto(transaction, viewer.id, upload.uploadId);

@@ -18,7 +18,7 @@ function throwDamagedFileError(cause: unknown): never {
   throw new ApiError('invalid_input', 'This photo is damaged. Please choose another.', { cause });
 }
 
-/** Judges `file` by its bytes alone. Other formats are refused before any decoder reads them. */
+/** Detects the format from the bytes of `file`. Other formats are refused before any decoder reads them. */
 export async function decodeUpload(file: Uint8Array, size: ImageSize): Promise<EncodedImage> {
   if (!hasSignature(file, JPEG_SIGNATURE) && !hasSignature(file, PNG_SIGNATURE)) {
     throw new ApiError('invalid_input', 'Photos must be JPEG or PNG files.');

@@ -1,14 +1,14 @@
 import type { BBox, Position } from '@nightpin/core';
 
 /**
- * An extract's node count in each cell of a grid. Its header's bounding box would not do: it is
+ * An extract's node count in each cell of a grid. Its header's bounding box is unsuitable: it is
  * optional, and that of a merged extract spans everything between its regions.
  */
 export type Coverage = Map<number, number>;
 
 const CELLS_PER_DEGREE = 50;
 const COLUMN_COUNT = 360 * CELLS_PER_DEGREE + 1;
-/** Sparser cells hold only the ferry lines and borders that trail out of an extract. */
+/** Sparser cells hold only the ferry lines and borders that extend beyond an extract. */
 const MIN_COVERED_NODE_COUNT = 200;
 /** A cell is dropped if it keeps less than this share of its nodes. */
 const MIN_RETAINED_SHARE = 0.1;
