@@ -42,6 +42,7 @@ export async function simulateNetwork(
     await waitFor(delayMs / stepCount, signal);
     onProgress?.(step / stepCount);
   }
-  if (error && (error.callNames?.includes(name) ?? true))
+  if (error && (error.callNames?.includes(name) ?? true)) {
     throw new ApiError(error.code, error.message);
+  }
 }

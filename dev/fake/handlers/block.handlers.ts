@@ -18,8 +18,9 @@ export function createBlockHandlers(
 
     blockMember(blockedId) {
       const { id: blockerId } = requireMember(context);
-      if (blockedId === blockerId)
+      if (blockedId === blockerId) {
         throw new ApiError('invalid_input', 'You cannot block yourself.');
+      }
       requireRecord(store.members, blockedId, 'member');
       const isBlocked = store.blocks.some(
         row => row.blockerId === blockerId && row.blockedId === blockedId,

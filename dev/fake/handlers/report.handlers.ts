@@ -54,8 +54,9 @@ export function createReportHandlers(
       const { id: reporterId } = requireAuthor(context);
       const reason = parseUserText('reportReason', reasonText);
       const item = requireRecord(listItems(store, itemType), itemId, itemType);
-      if (item.authorId === reporterId)
+      if (item.authorId === reporterId) {
         throw new ApiError('forbidden', `You cannot report your own ${itemType}.`);
+      }
 
       const isHiddenByModerator = item.status === 'hidden' && !isReported(item);
       const isRepeated = store.reports.some(

@@ -60,8 +60,9 @@ function layOutBlock(outline: Ring, site: Site): Layout {
     const name = createStreetName('footpath', country, random);
     return { streets: [{ start, end, kind: 'footpath', name }], areas: [{ outline, kind }] };
   }
-  if (kind !== 'residential' || area < MAX_BLOCK_AREA)
+  if (kind !== 'residential' || area < MAX_BLOCK_AREA) {
     return { streets: [], areas: [{ outline, kind }] };
+  }
 
   const { left, right, chord } = splitAcrossLongestEdge(outline, random.nextFloat(0.35, 0.65));
   return {

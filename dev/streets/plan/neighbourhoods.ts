@@ -13,10 +13,11 @@ const WOODLAND_THRESHOLD = 0.3;
 const getWoodlandNoise = createSeededNoise('woodland');
 
 function assignLandUse(outline: Ring, isUrban: boolean, { random }: Site): Area[] {
-  if (isUrban)
+  if (isUrban) {
     return [
       { outline, kind: random.pickWeighted(['residential', 'park', 'industrial'], [91, 6.5, 2.5]) },
     ];
+  }
   const [x, y] = getCentre(outline);
   const woodland = getWoodlandNoise(x / WOODLAND_WAVELENGTH, y / WOODLAND_WAVELENGTH);
   return woodland > WOODLAND_THRESHOLD ? [{ outline, kind: 'wood' }] : [];
@@ -27,8 +28,9 @@ export function layOutNeighbourhoods(outline: Ring, site: Site): Layout {
   const { random, country, getDensity } = site;
   const isUrban = getDensity(getCentre(outline)) > 0;
   const touchesTown = isUrban || outline.some(corner => getDensity(corner) > 0);
-  if (getArea(outline) < (touchesTown ? MAX_URBAN_AREA : MAX_RURAL_AREA))
+  if (getArea(outline) < (touchesTown ? MAX_URBAN_AREA : MAX_RURAL_AREA)) {
     return { streets: [], areas: assignLandUse(outline, isUrban, site) };
+  }
 
   const { left, right, chord } = splitAcrossLongestEdge(
     outline,

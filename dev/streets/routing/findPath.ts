@@ -52,15 +52,18 @@ export function findPath(plan: StreetPlan, from: Point, to: Point, mode: TravelM
       const penalty = next.street.name === street.name ? 0 : TURN_PENALTY;
       return node.cost + (getDistance(point, next.point) + penalty) / speeds[street.kind];
     };
-    for (const junction of graph.findJunctions(street))
+    for (const junction of graph.findJunctions(street)) {
       enqueueEntrance(junction, getCostTo(junction), node);
+    }
     const goal = goals.get(street);
-    if (goal)
+    if (goal) {
       enqueueEntrance(goal, getCostTo(goal) + getDistance(goal.point, to) / offStreetSpeed, node);
+    }
   }
 
-  for (const start of starts)
+  for (const start of starts) {
     enqueueEntrance(start, getDistance(from, start.point) / offStreetSpeed, null);
+  }
   for (let node = queue.pop(); node && visited.size < MAX_VISITED_ENTRANCES; node = queue.pop()) {
     if (node.entrance === goals.get(node.entrance.street)) return traceLegs(node);
     if (visited.has(node.entrance)) continue;

@@ -69,8 +69,9 @@ export function findSampleRoute(
   to: Position,
   mode: TravelMode,
 ): Omit<Route, 'credit'> {
-  if (getDistanceMetres(from, to) > MAX_DISTANCE_METRES[mode])
+  if (getDistanceMetres(from, to) > MAX_DISTANCE_METRES[mode]) {
     throw createRouteError('route_too_far');
+  }
   const path = findPath(plan, findPlanPoint(from), findPlanPoint(to), mode);
   const legs = path.filter(leg => getLength(leg) >= MIN_LEG_LENGTH);
   const { line, steps } = describeLegs(legs.length > 0 ? legs : path, mode);

@@ -34,8 +34,9 @@ export function describeTurn(from: Street, to: Street): Instruction {
   const difference = getAngle(to) - getAngle(from);
   const turnAngle = Math.acos(Math.cos(difference));
   const side: Maneuver = Math.sin(difference) > 0 ? 'left' : 'right';
-  if (turnAngle < MAX_STRAIGHT_ANGLE)
+  if (turnAngle < MAX_STRAIGHT_ANGLE) {
     return { maneuver: 'straight', instruction: `Continue on ${to.name}.` };
+  }
   return turnAngle < MAX_SLIGHT_ANGLE
     ? { maneuver: `slight-${side}`, instruction: `Bear ${side} onto ${to.name}.` }
     : { maneuver: side, instruction: `Turn ${side} onto ${to.name}.` };

@@ -43,8 +43,9 @@ export function createStreetGraph(plan: StreetPlan, mode: TravelMode, ends: Poin
     for (const layout of plan.findLayouts(bounds, isLocal ? 'blocks' : 'mainRoads')) {
       for (const other of layout.streets) {
         const fraction = findCrossing(street, other);
-        if (fraction !== null && isOpen(other))
+        if (fraction !== null && isOpen(other)) {
           junctions.push({ street: other, point: interpolatePoint(street, fraction) });
+        }
       }
     }
     return junctions;

@@ -29,12 +29,13 @@ export function clipToLand<Line extends Segment>(
     if (
       getLength(subsegment) < MIN_PIECE_LENGTH ||
       water.containsPoint(interpolatePoint(subsegment, 0.5))
-    )
+    ) {
       continue;
+    }
     const previous = subsegments.at(-1);
-    if (previous && getLength({ start: previous.end, end: subsegment.start }) <= maxBridgeLength)
+    if (previous && getLength({ start: previous.end, end: subsegment.start }) <= maxBridgeLength) {
       previous.end = subsegment.end;
-    else subsegments.push(subsegment);
+    } else subsegments.push(subsegment);
   }
   return subsegments;
 }

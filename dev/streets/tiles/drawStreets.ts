@@ -37,8 +37,9 @@ export function drawStreets({ address, streets, vertexSpacing, writer }: TileCon
   for (const kind of ROAD_KINDS) {
     const roads = streets.filter(street => findRoadKind(street.kind, address.z) === kind);
     if (address.z >= MIN_NAME_ZOOMS[kind]) {
-      for (const road of roads)
+      for (const road of roads) {
         writer.addLines('roads', { kind, name: road.name }, [traceStreet(road)]);
+      }
     } else if (roads.length > 0) {
       // One feature for all unnamed roads is much cheaper for the browser to style.
       writer.addLines('roads', { kind }, roads.map(traceStreet));

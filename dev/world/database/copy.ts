@@ -19,8 +19,9 @@ const BATCH_SIZE = 200;
 export async function copyRecords(client: Client, table: string, rows: object[]): Promise<void> {
   const columns = new Set<string>();
   for (const row of rows) for (const column in row) columns.add(column);
-  if (rows.length > 0)
+  if (rows.length > 0) {
     await copyRows(client, table, [...columns], splitIntoBatches(rows as CopyRow[]));
+  }
 }
 
 function* splitIntoBatches(rows: Iterable<CopyRow>): Generator<CopyRow[]> {

@@ -25,8 +25,9 @@ function findTownId(towns: StoredTown[], featured: Town): string {
     town =>
       town.name === featured.name && getDistanceMetres(town, featured) < MAX_CENTRE_OFFSET_METRES,
   );
-  if (!match)
+  if (!match) {
     throw new Error(`No city named ${featured.name} near ${featured.lat},${featured.lng}`);
+  }
   return match.id;
 }
 

@@ -1,5 +1,5 @@
 import { type BBox, clampNumber, containsPosition, createBBoxAround } from '@nightpin/core';
-import type { Destination, LandTest, Landscape, Town } from '../world.types';
+import type { Destination, Landscape, LandTest, Town } from '../world.types';
 import { getCountryProfile } from './countries';
 import { FEATURED_DESTINATIONS } from './featuredDestinations';
 import { offsetPosition } from './positions';

@@ -38,8 +38,9 @@ function generateName(random: Random, profile: HotelProfile, attempt: number): s
   const name = pickPattern(random, profile).replace('*', words.join(' '));
 
   const town = profile.destination.name;
-  if (random.nextBoolean(LONG_NAME_SHARE))
+  if (random.nextBoolean(LONG_NAME_SHARE)) {
     return `${name} ${town}, ${random.pickOne(LONG_SUFFIXES)}`;
+  }
   return random.nextBoolean(0.2) ? `${name} ${town}` : name;
 }
 

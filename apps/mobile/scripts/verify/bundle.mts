@@ -3,10 +3,10 @@ import { readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import {
   APP_DIRECTORY,
+  type MobilePlatform,
   OUTPUT_DIRECTORY,
   PACKAGES_DIRECTORY,
   runCommand,
-  type MobilePlatform,
 } from './workspace.mjs';
 
 const API_URL = 'https://nightpin.example';

@@ -3,10 +3,10 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import {
   APP_DIRECTORY,
+  type MobilePlatform,
   OUTPUT_DIRECTORY,
   PACKAGES_DIRECTORY,
   runCommand,
-  type MobilePlatform,
 } from './workspace.mjs';
 
 interface PackageManifest {

@@ -3,8 +3,8 @@ import {
   Accuracy,
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
-  requestForegroundPermissionsAsync,
   type LocationObject,
+  requestForegroundPermissionsAsync,
 } from 'expo-location';
 
 const FIX_TIMEOUT_MS = 7_000;

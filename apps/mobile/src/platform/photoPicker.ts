@@ -5,9 +5,9 @@ import type {
 } from '@nightpin/shared/platform/platform.types';
 import { Platform } from 'react-native';
 import {
+  type ImagePickerResponse,
   launchCamera,
   launchImageLibrary,
-  type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';

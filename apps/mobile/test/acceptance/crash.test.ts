@@ -1,7 +1,7 @@
 import { beforeEach, expect, jest, test } from '@jest/globals';
-import * as RatingInputModule from '../../../shared/src/screens/WriteReview/RatingInput';
 import { addBreadcrumb } from '@sentry/react-native';
 import { screen } from '@testing-library/react-native';
+import * as RatingInputModule from '../../../shared/src/screens/WriteReview/RatingInput';
 import { readCrashReports, SENTRY_DSN } from '../support/crashReports';
 import { launchApp, openLink, PUBLIC_URL, USER_POSITION } from '../support/launchApp';
 import { nativeModules } from '../support/nativeModules';

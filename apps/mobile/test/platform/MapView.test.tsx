@@ -1,6 +1,6 @@
 import { describe, expect, jest, test } from '@jest/globals';
 import { containsPosition, createBBoxAround, type Position } from '@nightpin/core';
-import { THEMES, type ColorScheme } from '@nightpin/shared/constants/theme.constants';
+import { type ColorScheme, THEMES } from '@nightpin/shared/constants/theme.constants';
 import { ThemeContext } from '@nightpin/shared/contexts/ThemeContext';
 import type { MapMarker, MapViewport, MapViewProps } from '@nightpin/shared/platform/map.types';
 import { render, screen } from '@testing-library/react-native';

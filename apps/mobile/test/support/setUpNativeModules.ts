@@ -1,7 +1,7 @@
 import { beforeEach, jest } from '@jest/globals';
 import { Linking, NativeModules, Platform } from 'react-native';
-import { keychain } from './secureStore';
 import { nativeModules } from './nativeModules';
+import { keychain } from './secureStore';
 
 Object.assign(NativeModules, nativeModules);
 jest.mocked(Linking.openURL).mockResolvedValue(true);

@@ -108,8 +108,9 @@ describe('photos', () => {
 
   testBoth('a member can add twenty photos a day', async ({ signIn }) => {
     const ben = await signIn(BEN);
-    for (let count = 0; count < MAX_PHOTOS_PER_DAY; count++)
+    for (let count = 0; count < MAX_PHOTOS_PER_DAY; count++) {
       await ben.uploadPhoto(LOUVRE, JPEG_FILE);
+    }
     await expectRefusal(ben.uploadPhoto(LOUVRE, JPEG_FILE), 'too_many_requests');
   });
 });

@@ -2,14 +2,14 @@ import { darkenColor, lightenColor, SHADOW, WHITE } from '../colors';
 import type { Scene } from '../scene';
 import {
   addMirrorImage,
-  drawRow,
   drawEllipse,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  drawRow,
+  fillPath,
+  type Markup,
   strokePath,
   traceBox,
+  transformMarkup,
 } from '../svg';
 import { drawDoor, drawRailing, pickGlassColor } from './elements';
 

@@ -3,13 +3,13 @@ import { darkenColor, SHADOW, WHITE } from '../colors';
 import { drawShrub } from '../parts/plants';
 import type { Scene } from '../scene';
 import {
-  drawRow,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  drawRow,
+  fillPath,
+  type Markup,
   strokePath,
   traceRoundArch,
+  transformMarkup,
 } from '../svg';
 import { drawDoor, drawHotelSign, pickGlassColor } from './elements';
 

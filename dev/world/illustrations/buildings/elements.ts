@@ -1,7 +1,7 @@
 import { createArray } from '../../lists';
 import { darkenColor, IRON, LAMPLIGHT, mixColors, SHADOW, WHITE } from '../colors';
 import type { Scene } from '../scene';
-import { drawRow, drawGlow, type Markup, fillPath, drawRect, strokePath } from '../svg';
+import { drawGlow, drawRect, drawRow, fillPath, type Markup, strokePath } from '../svg';
 
 // Letters are paths, so that the picture needs no font.
 const HOTEL_LETTERS =

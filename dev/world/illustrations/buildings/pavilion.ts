@@ -3,12 +3,12 @@ import { drawParasol } from '../parts/outdoorFurniture';
 import { drawShrub } from '../parts/plants';
 import type { Scene } from '../scene';
 import {
-  drawRow,
   drawEllipse,
+  drawRect,
+  drawRow,
   flipHorizontally,
   type Markup,
   transformMarkup,
-  drawRect,
 } from '../svg';
 import { pickGlassColor } from './elements';
 

@@ -3,13 +3,13 @@ import { BRASS, darkenColor, lightenColor, mixColors, SHADOW, WHITE } from '../c
 import type { Scene } from '../scene';
 import {
   addMirrorImage,
-  drawRow,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  drawRow,
+  fillPath,
+  type Markup,
   strokePath,
   tracePointedArch,
+  transformMarkup,
 } from '../svg';
 import { drawDoor, drawHotelSign, pickGlassColor } from './elements';
 

@@ -4,14 +4,14 @@ import type { Scene } from '../scene';
 import {
   addMirrorImage,
   drawCircle,
-  drawRow,
   drawEllipse,
   drawGlow,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  drawRow,
+  fillPath,
+  type Markup,
   strokePath,
+  transformMarkup,
 } from '../svg';
 
 const BAY_WIDTH = 88;

@@ -2,7 +2,7 @@ import { createArray } from '../../lists';
 import { darkenColor, HIGHLIGHT, SHADOW, WHITE } from '../colors';
 import { drawShrub } from '../parts/plants';
 import type { Scene } from '../scene';
-import { drawRow, type Markup, transformMarkup, drawRect, traceBox } from '../svg';
+import { drawRect, drawRow, type Markup, traceBox, transformMarkup } from '../svg';
 import { drawDoor, drawHotelSign, pickGlassColor } from './elements';
 
 const BAY_WIDTH = 58;

@@ -4,14 +4,14 @@ import { drawShrub } from '../parts/plants';
 import type { Scene } from '../scene';
 import {
   addMirrorImage,
-  drawRow,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  drawRow,
+  fillPath,
+  type Markup,
   strokePath,
   traceBox,
   traceRoundArch,
+  transformMarkup,
 } from '../svg';
 import { drawAwning, drawDoor, drawHotelSign, drawRailing, pickGlassColor } from './elements';
 

@@ -3,13 +3,13 @@ import { darkenColor, lightenColor, SHADOW } from '../colors';
 import type { Scene } from '../scene';
 import {
   drawCircle,
-  drawRow,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  drawRow,
+  fillPath,
+  type Markup,
   strokePath,
   traceRoundArch,
+  transformMarkup,
 } from '../svg';
 import { drawDoor, drawHotelSign, drawRailing, pickGlassColor } from './elements';
 

@@ -5,8 +5,8 @@ import {
   CANVAS_HEIGHT,
   CANVAS_WIDTH,
   drawEllipse,
-  type Markup,
   fillPath,
+  type Markup,
   transformMarkup,
 } from '../svg';
 import { drawPalm, drawTree } from './plants';

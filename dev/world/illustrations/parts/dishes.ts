@@ -4,14 +4,14 @@ import type { Scene } from '../scene';
 import {
   addMirrorImage,
   drawCircle,
-  drawRow,
   drawEllipse,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  drawRow,
+  fillPath,
+  type Markup,
   rotateMarkup,
   strokePath,
+  transformMarkup,
 } from '../svg';
 
 // Everything is seen from above and centred on the origin. Food fits a plate of radius 200.

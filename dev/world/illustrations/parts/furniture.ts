@@ -3,15 +3,15 @@ import type { Scene } from '../scene';
 import {
   addMirrorImage,
   drawCircle,
-  drawRow,
   drawEllipse,
   drawGlow,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  drawRow,
+  fillPath,
+  type Markup,
   rotateMarkup,
   strokePath,
+  transformMarkup,
 } from '../svg';
 
 // Each item stands on the origin, or hangs from it.

@@ -1,6 +1,6 @@
 import { IRON, LAMPLIGHT, SHADOW, WHITE } from '../colors';
 import type { Scene } from '../scene';
-import { drawEllipse, drawGlow, type Markup, fillPath, strokePath } from '../svg';
+import { drawEllipse, drawGlow, fillPath, type Markup, strokePath } from '../svg';
 
 // Each item stands on the origin.
 

@@ -6,12 +6,12 @@ import {
   addMirrorImage,
   drawCircle,
   drawEllipse,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  fillPath,
+  type Markup,
   rotateMarkup,
   strokePath,
+  transformMarkup,
 } from '../svg';
 
 // Each plant stands on the origin.

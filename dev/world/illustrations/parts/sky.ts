@@ -6,10 +6,10 @@ import {
   drawCircle,
   drawGlow,
   drawGradientBand,
-  type Markup,
   fillPath,
-  transformMarkup,
+  type Markup,
   strokePath,
+  transformMarkup,
 } from '../svg';
 
 const CLOUD_OUTLINES = [

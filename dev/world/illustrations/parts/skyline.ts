@@ -6,11 +6,11 @@ import {
   addMirrorImage,
   type Box,
   CANVAS_WIDTH,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  fillPath,
+  type Markup,
   traceBox,
+  transformMarkup,
 } from '../svg';
 
 const DOME = 'M-1-370h3l4 36h10v30q66 22 70 104h10v70h44V0H-1z';

@@ -6,9 +6,9 @@ import {
   CANVAS_HEIGHT,
   CANVAS_WIDTH,
   drawGradientBand,
-  type Markup,
-  fillPath,
   drawRect,
+  fillPath,
+  type Markup,
 } from '../svg';
 
 export const WATER_COLORS = {

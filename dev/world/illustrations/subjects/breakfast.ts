@@ -7,13 +7,13 @@ import {
   CANVAS_HEIGHT,
   CANVAS_WIDTH,
   drawCircle,
-  drawRow,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  drawRow,
+  fillPath,
+  type Markup,
   rotateMarkup,
   strokePath,
+  transformMarkup,
 } from '../svg';
 
 /** Half the side of a square that covers the canvas at any rotation. */

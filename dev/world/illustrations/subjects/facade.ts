@@ -18,11 +18,11 @@ import {
   CANVAS_HEIGHT,
   CANVAS_WIDTH,
   drawGradientBand,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  fillPath,
+  type Markup,
   strokePath,
+  transformMarkup,
 } from '../svg';
 
 type DrawBuilding = (scene: Scene) => Markup;

@@ -8,15 +8,15 @@ import {
   addMirrorImage,
   CANVAS_WIDTH,
   drawCircle,
-  drawRow,
   drawEllipse,
   drawGlow,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  drawRow,
+  fillPath,
+  type Markup,
   strokePath,
   traceRoundArch,
+  transformMarkup,
 } from '../svg';
 
 const BOTTLE_COLORS = ['#e2a23f', '#5aa57a', '#d9604a', '#f3e7cf', '#7fb6cf'];

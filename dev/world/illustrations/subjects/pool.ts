@@ -10,16 +10,16 @@ import {
   CANVAS_HEIGHT,
   CANVAS_WIDTH,
   drawCircle,
-  drawRow,
   drawEllipse,
   drawGlow,
   drawGradientBand,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  drawRow,
+  fillPath,
+  type Markup,
   rotateMarkup,
   strokePath,
+  transformMarkup,
 } from '../svg';
 
 const POOL_COLORS = ['#22bfd6', '#1fa5dc', '#2cc7bd'];

@@ -13,14 +13,14 @@ import type { Scene } from '../scene';
 import {
   addMirrorImage,
   CANVAS_WIDTH,
-  drawRow,
   drawEllipse,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  drawRow,
+  fillPath,
+  type Markup,
   strokePath,
   traceRoundArch,
+  transformMarkup,
 } from '../svg';
 
 // The parts of the bed share an origin: on the floor, at the middle of the headboard.

@@ -8,13 +8,13 @@ import { drawSailingBoat } from '../parts/water';
 import type { Scene } from '../scene';
 import {
   CANVAS_WIDTH,
-  drawRow,
   drawEllipse,
-  type Markup,
-  fillPath,
-  transformMarkup,
   drawRect,
+  drawRow,
+  fillPath,
+  type Markup,
   strokePath,
+  transformMarkup,
 } from '../svg';
 
 const HORIZON_Y = 500;

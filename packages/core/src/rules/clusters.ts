@@ -69,8 +69,9 @@ export function buildPriceHistogram(result: HotelSearchResult, filter: HotelFilt
     }
   } else {
     for (const { stars, displayPrice } of result.hotels) {
-      if (displayPrice && matchesStars(stars, filter))
+      if (displayPrice && matchesStars(stars, filter)) {
         addCount(1, getMinPriceBucket(displayPrice.min));
+      }
     }
   }
   return histogram;

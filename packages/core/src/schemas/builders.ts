@@ -1,11 +1,11 @@
 import {
-  Type,
   type Static,
   type TArray,
   type TObject,
   type TSchema,
   type TSchemaOptions,
   type TUnsafe,
+  Type,
 } from 'typebox';
 
 // These use `type` lists and `enum` instead of `anyOf`, which the reply serializer resolves slowly.

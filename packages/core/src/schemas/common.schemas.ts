@@ -1,4 +1,4 @@
-import { Type, type Static } from 'typebox';
+import { type Static, Type } from 'typebox';
 import { DEFAULT_CURRENCY, DISPLAY_CURRENCIES, IMAGE_WIDTHS, type ImageWidth } from '../constants';
 import { Nullable, StringEnum } from './builders';
 

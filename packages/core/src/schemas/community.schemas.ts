@@ -1,4 +1,4 @@
-import { Type, type Static, type TString } from 'typebox';
+import { type Static, type TString, Type } from 'typebox';
 import { ITEM_TYPES, TARGET_TYPES } from '../constants';
 import { TEXT_LIMITS, type TextField } from '../rules/text';
 import { Nullable, PageOf, StringEnum } from './builders';

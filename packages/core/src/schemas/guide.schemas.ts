@@ -1,4 +1,4 @@
-import { Type, type Static } from 'typebox';
+import { type Static, Type } from 'typebox';
 import { PLACE_KINDS } from '../constants';
 import { Nullable, PageOf, StringEnum } from './builders';
 import {

@@ -1,4 +1,4 @@
-import { Type, type Static } from 'typebox';
+import { type Static, Type } from 'typebox';
 import { DISPLAY_CURRENCIES, MAX_SEARCH_QUERY_LENGTH } from '../constants';
 import { Nullable, StringEnum } from './builders';
 import {

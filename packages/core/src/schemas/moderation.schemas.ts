@@ -1,4 +1,4 @@
-import { Type, type Static } from 'typebox';
+import { type Static, Type } from 'typebox';
 import { ITEM_TYPES } from '../constants';
 import { PageOf, StringEnum } from './builders';
 import {

@@ -1,4 +1,4 @@
-import { Type, type Static } from 'typebox';
+import { type Static, Type } from 'typebox';
 import { TRAVEL_MODES } from '../constants';
 import { StringEnum } from './builders';
 import { PositionTextSchema } from './common.schemas';

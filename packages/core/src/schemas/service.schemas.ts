@@ -1,4 +1,4 @@
-import { Type, type Static } from 'typebox';
+import { type Static, Type } from 'typebox';
 import { SIGN_IN_CHANNELS } from '../constants';
 import { StringEnum } from './builders';
 

@@ -52,14 +52,17 @@ function createSettingError(name: SettingName, problem: string): OperatorError {
 }
 
 function checkDependentSettings(settings: Settings): void {
-  if (settings.PUBLIC_URL.startsWith('https:') && settings.TRUST_PROXY.length === 0)
+  if (settings.PUBLIC_URL.startsWith('https:') && settings.TRUST_PROXY.length === 0) {
     throw createSettingError('TRUST_PROXY', 'is required with an https PUBLIC_URL');
-  if (settings.SMS_GATEWAY_URL && settings.SMS_COUNTRIES.length === 0)
+  }
+  if (settings.SMS_GATEWAY_URL && settings.SMS_COUNTRIES.length === 0) {
     throw createSettingError('SMS_COUNTRIES', 'is required with SMS_GATEWAY_URL');
+  }
   const presentS3Name = S3_SETTING_NAMES.find(name => settings[name]);
   const missingS3Name = S3_SETTING_NAMES.find(name => !settings[name]);
-  if (presentS3Name && missingS3Name)
+  if (presentS3Name && missingS3Name) {
     throw createSettingError(missingS3Name, `is required with ${presentS3Name}`);
+  }
 }
 
 /** Reads `names` from `config/base.yml`, then `config/<NODE_ENV>.yml`, then `variables`. */

@@ -21,8 +21,9 @@ async function getMigrations(): Promise<Record<string, Migration>> {
 /** Applies pending migrations in one transaction, under a lock that other processes wait for. */
 export async function migrateDatabase(db: Database): Promise<void> {
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-  if (error instanceof Error)
+  if (error instanceof Error) {
     throw new OperatorError(`Cannot migrate the database at DATABASE_URL: ${error.message}.`, {
       cause: error,
     });
+  }
 }

@@ -22,8 +22,9 @@ export function parsePosition(parameterName: string, text: string): Position {
 export function parseBBox(text: string): BBox {
   const [west = NaN, south = NaN, east = NaN, north = NaN, ...rest] = parseNumbers(text);
   const bbox: BBox = [west, south, east, north];
-  if (rest.length === 0 && bbox.every(Number.isFinite) && south <= north)
+  if (rest.length === 0 && bbox.every(Number.isFinite) && south <= north) {
     return normalizeBBox(bbox);
+  }
   throw new ApiError(
     'invalid_input',
     'bbox must be west,south,east,north, with south at most north.',

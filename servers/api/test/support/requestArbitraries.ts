@@ -86,8 +86,9 @@ const mixArbitraries = (usual, occasional) => fc.oneof({ weight: 7, arbitrary: u
 const formatValue = value => (typeof value === 'string' ? value : JSON.stringify(value));
 
 function createConformingValue(schema, existingIds) {
-  if (schema.contentMediaType)
+  if (schema.contentMediaType) {
     return fc.oneof(fc.constant(SMALL_JPEG), truncateBuffer(SMALL_JPEG), anyBytes);
+  }
   if (schema.enum) return fc.constantFrom(...schema.enum);
   if (schema.pattern) {
     const pattern = new RegExp(schema.pattern);
@@ -95,11 +96,13 @@ function createConformingValue(schema, existingIds) {
     return fc.oneof(fc.stringMatching(pattern), ...matchingIds.map(id => fc.constant(id)));
   }
   const bounds = { min: schema.minimum, max: schema.maximum };
-  if (schema.type === 'integer')
+  if (schema.type === 'integer') {
     return fc.oneof(fc.integer(bounds), fc.constant(schema.minimum ?? 0));
+  }
   if (schema.type === 'number') return fc.double(bounds);
-  if (schema.type === 'array')
+  if (schema.type === 'array') {
     return fc.array(createConformingValue(schema.items, existingIds), { maxLength: 3 });
+  }
   return mixArbitraries(anyText, fc.constantFrom(...existingIds));
 }
 

@@ -1,6 +1,6 @@
 import type { MapViewProps } from '@nightpin/shared/platform/map.types';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import type { MapSize } from './region';
 import { SizedMap } from './SizedMap';
 

@@ -1,4 +1,4 @@
-import { getLongitudeSpan, normalizeBBox, wrapLongitude, type BBox } from '@nightpin/core';
+import { type BBox, getLongitudeSpan, normalizeBBox, wrapLongitude } from '@nightpin/core';
 import type { MapCamera, MapInsets } from '@nightpin/shared/platform/map.types';
 import { projectLatitude, unprojectLatitude } from '@nightpin/shared/utils/mercator.utils';
 import { Platform } from 'react-native';

@@ -1,5 +1,5 @@
 import type { MapCamera, MapViewProps } from '@nightpin/shared/platform/map.types';
-import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
+import { type RefObject, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type NativeMapView from 'react-native-maps';
 import type { MapViewProps as NativeMapViewProps, Region } from 'react-native-maps';
 import {
@@ -29,8 +29,9 @@ export function useMapCamera(
 
   const moveCamera = useEffectEvent((target: MapCamera) => {
     regionRef.current = convertCameraToRegion(target, size);
-    if (isReadyRef.current)
+    if (isReadyRef.current) {
       mapRef.current?.animateToRegion(regionRef.current, ANIMATION_DURATION_MS);
+    }
   });
   useEffect(() => moveCamera(camera), [camera]);
 

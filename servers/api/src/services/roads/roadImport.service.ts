@@ -32,8 +32,9 @@ async function measureCoverage(extractPath: string): Promise<Coverage> {
     if (element.type === 'node') addNode(coverage, { lat: element.lat, lng: element.lon });
     else if (element.type === 'way' && element.tags?.highway) roadCount += 1;
   });
-  if (roadCount === 0 || coverage.size === 0)
+  if (roadCount === 0 || coverage.size === 0) {
     throw new OperatorError(`${extractPath} contains no roads.`);
+  }
   return coverage;
 }
 

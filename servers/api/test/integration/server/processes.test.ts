@@ -42,8 +42,9 @@ async function findPin(server) {
 }
 
 async function expectPinInEveryProcess(expectedFields) {
-  for (const server of servers)
+  for (const server of servers) {
     await expect.poll(() => findPin(server), POLL_OPTIONS).toMatchObject(expectedFields);
+  }
 }
 
 describe('several processes', () => {

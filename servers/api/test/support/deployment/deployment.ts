@@ -77,8 +77,9 @@ export async function createDeployment() {
     for (const listener of [databaseProxy, mailProxy, inbox]) listener.close();
     await db.destroy();
     await dropDatabase(databaseName);
-    for (const directory of [buildDirectory, dataDirectory])
+    for (const directory of [buildDirectory, dataDirectory]) {
       await rm(directory, { recursive: true });
+    }
   }
 
   return {

@@ -43,8 +43,9 @@ export async function startMixedLoad(deployment, servers, target) {
       });
       reviewId ??= review.data?.id;
       if (reviewId) await recordCall('POST /comments', { reviewId, body });
-      if (revision <= MAX_PHOTOS_PER_DAY)
+      if (revision <= MAX_PHOTOS_PER_DAY) {
         await recordCall('POST /photos', createUploadForm(target, PHOTO));
+      }
       await recordCall('GET /hotels?bbox=2,48,3,49');
       await recordCall(`GET /hotels/${target.targetId}`);
     }
