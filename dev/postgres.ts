@@ -16,7 +16,7 @@ function getServerUrl(): string {
 }
 
 /** The address of the database `databaseName` on the server at `DATABASE_URL`. */
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   const url = new URL(getServerUrl());
   url.pathname = `/${databaseName}`;
   return url.href;

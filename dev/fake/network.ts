@@ -14,7 +14,7 @@ export const DEFAULT_MODES: Modes = { delayMs: 0, isOffline: false, error: null 
 
 const PROGRESS_STEP_COUNT = 10;
 
-function waitFor(delayMs: number, signal?: AbortSignal): Promise<void> {
+function waitForDelay(delayMs: number, signal?: AbortSignal): Promise<void> {
   return new Promise((resolve, reject) => {
     const rejectAsCancelled = (): void =>
       reject(new ApiError('cancelled', 'The request was cancelled'));
@@ -33,13 +33,13 @@ export async function simulateNetwork(
 ): Promise<void> {
   if (isOffline) throw new ApiError('offline', 'The fake backend is in offline mode');
   if (delayMs >= REQUEST_TIMEOUT_MS) {
-    await waitFor(REQUEST_TIMEOUT_MS, signal);
+    await waitForDelay(REQUEST_TIMEOUT_MS, signal);
     throw new ApiError('timeout', `No reply within ${REQUEST_TIMEOUT_MS} ms`);
   }
 
   const stepCount = onProgress ? PROGRESS_STEP_COUNT : 1;
   for (let step = 1; step <= stepCount; step++) {
-    await waitFor(delayMs / stepCount, signal);
+    await waitForDelay(delayMs / stepCount, signal);
     onProgress?.(step / stepCount);
   }
   if (error && (error.callNames?.includes(name) ?? true)) {

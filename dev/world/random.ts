@@ -58,6 +58,10 @@ export class Random {
   /** `weights[index]` is the relative probability of `items[index]`. */
   pickWeighted<Item>(items: NonEmptyArray<Item>, weights: readonly number[]): Item {
     let remainder = this.nextFloat() * weights.reduce((sum, weight) => sum + weight, 0);
-    return items.find((_, index) => (remainder -= weights[index] ?? 0) < 0) ?? items[0];
+    for (const [index, item] of items.entries()) {
+      remainder -= weights[index] ?? 0;
+      if (remainder < 0) return item;
+    }
+    return items[0];
   }
 }

@@ -17,7 +17,7 @@ export interface Entrance {
   point: Point;
 }
 
-export interface StreetGraph {
+interface StreetGraph {
   findEntrancesNear: (point: Point) => Entrance[];
   /** The entrances to the streets that `street` meets. */
   findJunctions: (street: Street) => Entrance[];

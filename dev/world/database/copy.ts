@@ -27,7 +27,8 @@ export async function copyRecords(client: Client, table: string, rows: object[])
 function* splitIntoBatches(rows: Iterable<CopyRow>): Generator<CopyRow[]> {
   let batch: CopyRow[] = [];
   for (const row of rows) {
-    if (batch.push(row) < BATCH_SIZE) continue;
+    batch.push(row);
+    if (batch.length < BATCH_SIZE) continue;
     yield batch;
     batch = [];
   }

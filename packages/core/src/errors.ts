@@ -17,7 +17,7 @@ export const ERROR_STATUSES = {
 export type ErrorCode = keyof typeof ERROR_STATUSES;
 
 /** Failures that a client detects without a reply from the server. */
-export type TransportErrorCode = 'offline' | 'timeout' | 'cancelled';
+type TransportErrorCode = 'offline' | 'timeout' | 'cancelled';
 
 /** A refused or failed API call. For an `ErrorCode`, `message` is fit to show to the user. */
 export class ApiError extends Error {

@@ -10,7 +10,7 @@ export const TEXT_LIMITS = {
 
 export type TextField = keyof typeof TEXT_LIMITS;
 
-export interface TextLengthViolation {
+interface TextLengthViolation {
   kind: 'tooShort' | 'tooLong';
   limit: number;
 }

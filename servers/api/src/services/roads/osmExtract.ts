@@ -3,7 +3,7 @@ import { finished } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
 import { OperatorError } from '../../operatorError';
 
-export type OsmElement =
+type OsmElement =
   | { type: 'node'; lat: number; lon: number }
   | { type: 'way'; tags?: { highway?: string } }
   | { type?: 'relation' };
