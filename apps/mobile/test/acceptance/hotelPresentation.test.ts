@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, launchApp } from '../support/launchApp';
 import { listMarkerIds, startMap } from '../support/nativeMap';
 import { createTestBackend, HOTEL_LINK } from '../support/testBackend';
-import { pressButton } from '../support/userActions';
+import { fillField, pressButton } from '../support/userActions';
 
 const HOTEL = buildHotel({ id: '1', photoUrls: [] });
 
@@ -26,6 +26,18 @@ test('a currency chosen in the filter reprices the results', async () => {
   await pressButton('List');
 
   expect(screen.getByTestId('hotel-row')).toHaveTextContent(/≈£\d+/);
+});
+
+test('the search bar names a destination while its hotels load', async () => {
+  const api = createTestBackend({ hotels: [HOTEL] }).createApi();
+  await launchApp(api);
+  jest.spyOn(api, 'searchHotels').mockReturnValue(new Promise(() => {}));
+
+  await pressButton(/^Search:/);
+  await fillField('City, place or hotel', 'Paris');
+  await pressButton(/^Paris/);
+
+  expect(screen.getByRole('button', { name: 'Search: Paris' })).toBeOnTheScreen();
 });
 
 test("a row shows its deal's rate", async () => {

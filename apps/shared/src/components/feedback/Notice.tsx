@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import type { IconName } from '../../constants/icon.constants';
 import { RADIUS, SPACING } from '../../constants/layout.constants';
 import type { Tone } from '../../constants/theme.constants';
+import { scaleWithText } from '../../constants/typography.constants';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -34,7 +35,7 @@ export function Notice({
       aria-live="polite"
       style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, style]}
     >
-      <Row style={styles.message}>
+      <Row style={[styles.message, action && styles.besideAction]}>
         <Icon name={icon} color={tone} />
         <AppText variant="chip" color={tone}>
           {message}
@@ -48,4 +49,5 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { maxWidth: '100%', paddingHorizontal: SPACING.md, borderRadius: RADIUS.card },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
+  besideAction: { width: scaleWithText(180) },
 });

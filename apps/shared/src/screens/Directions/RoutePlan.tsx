@@ -15,7 +15,6 @@ import { Button } from '../../components/Button';
 import { Chip } from '../../components/Chip';
 import { Column } from '../../components/Column';
 import { Credit } from '../../components/Credit';
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { Row } from '../../components/Row';
 import { Spinner } from '../../components/Spinner';
 import { SPACING } from '../../constants/layout.constants';
@@ -72,7 +71,7 @@ export function RoutePlan({ hotel, start, startName, onChangeStart }: RoutePlanP
 
   return (
     <>
-      {!isWide && <View style={error ? styles.lowMap : styles.map}>{map}</View>}
+      {!isWide && <View style={styles.map}>{map}</View>}
       <ScrollView contentContainerStyle={{ paddingBottom }}>
         <View style={styles.strip}>
           <ActionRow
@@ -106,14 +105,16 @@ export function RoutePlan({ hotel, start, startName, onChangeStart }: RoutePlanP
           </Row>
         </View>
         {error && (
-          <EmptyState
-            icon="directions"
-            title={t('directions.unavailable')}
-            hint={describeFailure(error, t)}
-          >
-            <SystemMapsButton variant="primary" destination={hotel} mode={mode} />
-            <Button variant="plain" label={t('common.retry')} onPress={query.refetch} />
-          </EmptyState>
+          <Column isPadded gap="md">
+            <Column gap="xs" role="alert">
+              <AppText variant="section">{t('directions.unavailable')}</AppText>
+              <AppText color="muted">{describeFailure(error, t)}</AppText>
+            </Column>
+            <Row wraps spreads>
+              <SystemMapsButton variant="primary" destination={hotel} mode={mode} />
+              <Button variant="plain" label={t('common.retry')} onPress={query.refetch} />
+            </Row>
+          </Column>
         )}
         {route?.steps.map((step, index) => (
           <StepRow
@@ -136,8 +137,7 @@ export function RoutePlan({ hotel, start, startName, onChangeStart }: RoutePlanP
 }
 
 const styles = StyleSheet.create({
-  map: { height: '45%' },
-  lowMap: { height: '30%' },
+  map: { height: '42%' },
   strip: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
   summary: { alignItems: 'flex-end', marginLeft: 'auto' },
 });

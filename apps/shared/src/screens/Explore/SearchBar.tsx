@@ -18,7 +18,9 @@ export const SearchBar = memo(function SearchBar({ floats }: { floats?: boolean 
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const destination = useAppSelector(selectDestination);
+  const destination = useAppSelector(state =>
+    state.map.isSearching ? state.map.latestSearch?.destination : selectDestination(state),
+  );
   const isSearching = useAppSelector(state => state.map.isSearching);
   const text = destination?.name ?? t('search.placeholder');
 
