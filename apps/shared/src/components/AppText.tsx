@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
 import type { ColorName } from '../constants/theme.constants';
-import { MAX_TEXT_SCALE, TEXT_STYLES, type TextVariant } from '../constants/typography.constants';
+import { getMaxTextScale, TEXT_STYLES, type TextVariant } from '../constants/typography.constants';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { mapValues } from '../utils/mapValues';
 
@@ -23,7 +23,7 @@ export function AppText({
     <Text
       role={headingLevel && 'heading'}
       aria-level={headingLevel}
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={getMaxTextScale(variant)}
       style={[TEXT_STYLES[variant], colorStyles[color], style]}
       {...textProps}
     />

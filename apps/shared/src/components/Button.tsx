@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { IconName } from '../constants/icon.constants';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../constants/layout.constants';
+import { scaleWithText } from '../constants/typography.constants';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -23,7 +24,7 @@ interface ButtonProps {
   icon?: IconName;
   isBusy?: boolean;
   disabled?: boolean;
-  /** Shares a row's width equally with its siblings. */
+  /** Shares a `ButtonRow`'s width equally with its siblings. */
   fills?: boolean;
   /** For a bar whose other content needs the room, as in the system toolbars. */
   hasFixedTextSize?: boolean;
@@ -83,7 +84,12 @@ const useStyles = createThemedStyles(colors => ({
     boxShadow: FLOATING_SHADOW,
   },
   plain: { paddingHorizontal: 0 },
-  fills: { flex: 1, alignSelf: 'stretch', paddingHorizontal: SPACING.sm },
+  fills: {
+    flexGrow: 1,
+    flexBasis: scaleWithText(100),
+    alignSelf: 'stretch',
+    paddingHorizontal: SPACING.sm,
+  },
   label: { textAlign: 'center' },
   fixedLabel: { fontSize: 15, lineHeight: 20 },
 }));

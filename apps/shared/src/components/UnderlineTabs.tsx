@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { SPACING } from '../constants/layout.constants';
 import { createThemedStyles } from '../contexts/ThemeContext';
 import { AppText } from './AppText';
@@ -18,38 +18,28 @@ export function UnderlineTabs<Key extends string>({
 }: UnderlineTabsProps<Key>): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      alwaysBounceHorizontal={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.tabs}
-    >
-      <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ key, label }) => (
-          <Touchable
-            key={key}
-            role="tab"
-            aria-selected={key === selectedKey}
-            onPress={() => onSelect(key)}
-            style={[styles.tab, key === selectedKey && styles.selected]}
-          >
-            <AppText variant="label" color={key === selectedKey ? 'accent' : 'muted'}>
-              {label}
-            </AppText>
-          </Touchable>
-        ))}
-      </View>
-    </ScrollView>
+    <View role="tablist" style={styles.tabs}>
+      {tabs.map(({ key, label }) => (
+        <Touchable
+          key={key}
+          role="tab"
+          aria-selected={key === selectedKey}
+          onPress={() => onSelect(key)}
+          style={[styles.tab, key === selectedKey && styles.selected]}
+        >
+          <AppText variant="tab" color={key === selectedKey ? 'accent' : 'muted'}>
+            {label}
+          </AppText>
+        </Touchable>
+      ))}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  tabs: { flexDirection: 'row', flexGrow: 1 },
-  // Large text scrolls sideways, because a second sticky line would cover much of the screen.
-  bar: {
-    flexGrow: 0,
-    flexShrink: 0,
+  tabs: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     borderBottomWidth: 1,
     borderColor: colors.divider,
     backgroundColor: colors.page,

@@ -13,26 +13,29 @@ export const FONT_FAMILIES = {
   bold: `Inter-Bold${FALLBACK_FONTS}`,
 };
 
+export const MAX_TEXT_SCALE = 2;
+/** As in the system's bars, page titles and tabs grow less, so that they leave room for the content. */
+const MAX_BAR_TEXT_SCALE = 1.5;
+
 // Phones apply the user's text size to points; browsers apply it only to rem.
-function toScalableSize(points: number): number {
-  return isWeb ? (`${points / 16}rem` as unknown as number) : points;
+function toScalableSize(points: number, maxScale = MAX_TEXT_SCALE): number {
+  return isWeb ? (`min(${points / 16}rem, ${points * maxScale}px)` as unknown as number) : points;
 }
 
 function createTextStyle(
   weight: keyof typeof FONT_FAMILIES,
   size: number,
   lineHeight: number,
+  maxScale?: number,
 ): TextStyle {
   return {
     flexShrink: 1,
     fontFamily: FONT_FAMILIES[weight],
     fontWeight: isWeb ? FALLBACK_WEIGHTS[weight] : undefined,
-    fontSize: toScalableSize(size),
-    lineHeight: toScalableSize(lineHeight),
+    fontSize: toScalableSize(size, maxScale),
+    lineHeight: toScalableSize(lineHeight, maxScale),
   };
 }
-
-export const MAX_TEXT_SCALE = 2;
 
 /** A length that grows with the user's text size, for a box that has to hold text. */
 export function scaleWithText(points: number): number {
@@ -43,13 +46,14 @@ export function scaleWithText(points: number): number {
 
 export const TEXT_STYLES = StyleSheet.create({
   brand: createTextStyle('bold', 32, 38),
-  pageTitle: createTextStyle('bold', 28, 34),
+  pageTitle: createTextStyle('bold', 28, 34, MAX_BAR_TEXT_SCALE),
   title: createTextStyle('bold', 20, 26),
   section: createTextStyle('semiBold', 18, 24),
   figure: createTextStyle('bold', 17, 22),
   rowTitle: createTextStyle('semiBold', 16, 21),
   input: createTextStyle('regular', 16, 22),
   label: createTextStyle('semiBold', 15, 20),
+  tab: createTextStyle('semiBold', 15, 20, MAX_BAR_TEXT_SCALE),
   body: createTextStyle('regular', 15, 22),
   chip: createTextStyle('semiBold', 13, 18),
   meta: createTextStyle('regular', 13, 18),
@@ -58,3 +62,7 @@ export const TEXT_STYLES = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof TEXT_STYLES;
+
+export function getMaxTextScale(variant: TextVariant): number {
+  return variant === 'pageTitle' || variant === 'tab' ? MAX_BAR_TEXT_SCALE : MAX_TEXT_SCALE;
+}

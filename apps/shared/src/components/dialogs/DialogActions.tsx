@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WriteState } from '../../hooks/useWrite';
 import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
 import { Notice } from '../feedback/Notice';
-import { Row } from '../Row';
 
 interface DialogActionsProps {
   write: WriteState;
@@ -25,7 +25,7 @@ export function DialogActions({
   return (
     <>
       {write.errorMessage !== null && <Notice message={write.errorMessage} />}
-      <Row gap="md">
+      <ButtonRow>
         <Button fills variant="outlined" label={t('common.cancel')} onPress={onCancel} />
         <Button
           fills
@@ -35,7 +35,7 @@ export function DialogActions({
           disabled={write.isDisabled}
           onPress={onConfirm}
         />
-      </Row>
+      </ButtonRow>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { Dialog } from '../../components/dialogs/Dialog';
@@ -47,7 +48,7 @@ export function ProfileCard({ user }: { user: User }): ReactNode {
           onPress={() => setIsRenaming(true)}
         />
       </Row>
-      <Row gap="md">
+      <ButtonRow>
         <Button
           fills
           variant="outlined"
@@ -65,7 +66,7 @@ export function ProfileCard({ user }: { user: User }): ReactNode {
             onPress={() => write.run(changeProfile(api => api.deleteAvatar()))}
           />
         )}
-      </Row>
+      </ButtonRow>
       {problemNotice && <Notice {...problemNotice} />}
       {write.errorMessage !== null && <Notice message={write.errorMessage} />}
       {user.suspended && <Notice tone="warning" icon="block" message={t('account.suspended')} />}

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { FormScreen } from '../../components/FormScreen';
 import { type PreparedPhoto, usePhotoPicker } from '../../components/photos/usePhotoPicker';
-import { Row } from '../../components/Row';
 import { TextField } from '../../components/TextField';
 import { RADIUS } from '../../constants/layout.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
@@ -54,7 +54,7 @@ export function AddPhotoScreen({ route }: RootScreenProps<'AddPhoto'>): ReactNod
           )}
         </View>
         {problemNotice && <Notice {...problemNotice} />}
-        <Row gap="md">
+        <ButtonRow>
           <Button
             fills
             variant="outlined"
@@ -71,7 +71,7 @@ export function AddPhotoScreen({ route }: RootScreenProps<'AddPhoto'>): ReactNod
             disabled={isPreparing}
             onPress={() => choosePhoto('camera')}
           />
-        </Row>
+        </ButtonRow>
       </Column>
       <TextField
         label={t('photo.caption')}

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { toContentEntry } from '../../components/community/contentEntry';
@@ -87,7 +88,7 @@ export function ReportedItemCard({ entry }: { entry: ModerationEntry }): ReactNo
         ))}
       </Column>
       {write.errorMessage !== null && <Notice message={write.errorMessage} />}
-      <Row gap="md">
+      <ButtonRow>
         <Button
           fills
           variant="outlined"
@@ -100,7 +101,7 @@ export function ReportedItemCard({ entry }: { entry: ModerationEntry }): ReactNo
           label={t('moderation.hide')}
           {...getDecisionProps('hideReportedItem')}
         />
-      </Row>
+      </ButtonRow>
       {isSuspending && (
         <Dialog title={suspendLabel} onClose={closeDialog}>
           <Confirmation

@@ -40,7 +40,7 @@
   cursor: pointer;
 }
 
-.marker > small {
+.marker > :is(span, small) {
   display: block;
 }
 

@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     maxWidth: '100%',
     paddingHorizontal: SPACING.lg,
+    opacity: 0.7,
     fontSize: 9,
     lineHeight: SPACING.md,
   },
