@@ -6,6 +6,7 @@ import type { Options as ZoomOptions } from 'ol/control/Zoom';
 import LayerGroup from 'ol/layer/Group';
 import OlMap from 'ol/Map';
 import View from 'ol/View';
+import { createBaseMap } from './baseMap';
 import { createMapInputs } from './mapInputs';
 import { fitCamera, getViewport } from './mapViewport';
 import { createMarkerLayer, findMarkerId, type MarkerLayer } from './markerLayer';
@@ -57,14 +58,14 @@ export function createMapController(
   zoomLabels: ZoomOptions,
   getCallbacks: () => MapCallbacks,
 ): MapController {
-  const baseLayers = new LayerGroup({ visible: false });
+  const baseMap = createBaseMap(target);
   const markerLayer = createMarkerLayer();
   const routeLayers = new LayerGroup();
   const view = new View({ enableRotation: false, maxZoom: MAX_ZOOM, multiWorld: true });
   const map = new OlMap({
     target,
     view,
-    layers: [baseLayers, routeLayers, markerLayer.layer],
+    layers: [baseMap.layers, routeLayers, markerLayer.layer],
     ...createMapInputs(zoomLabels),
   });
   const describeView = (): string => `${view.getCenter()}/${view.getResolution()}`;
@@ -93,17 +94,6 @@ export function createMapController(
   }
   document.addEventListener('pointerdown', stopGliding);
 
-  // The shared sources of the base layers would otherwise keep this map alive.
-  function disposeBaseLayers(): void {
-    baseLayers.getLayers().forEach(layer => layer.dispose());
-  }
-
-  // A map below the fold draws no streets until it is scrolled into view.
-  const visibilityObserver = new IntersectionObserver(entries => {
-    if (entries.some(entry => entry.isIntersecting)) baseLayers.setVisible(true);
-  });
-  visibilityObserver.observe(target);
-
   map.on('change:size', () => queueMicrotask(applyPendingCamera));
   map.on('moveend', reportViewport);
   // A new camera is reported at once and a resize keeps the view, so any other change is the user's.
@@ -119,20 +109,14 @@ export function createMapController(
       map.updateSize();
       applyPendingCamera();
     },
-    // Pins do not wait for OpenLayers' vector renderer, which these two load.
-    async setColorScheme(colorScheme) {
-      const { createBaseLayers } = await import('./baseLayers');
-      disposeBaseLayers();
-      baseLayers.setLayers(createBaseLayers(colorScheme));
-    },
+    setColorScheme: baseMap.setColorScheme,
     async setRoute(...route) {
       const { createRouteLayer } = await import('./routeLayer');
       routeLayers.setLayers(new Collection([createRouteLayer(...route)]));
     },
     dispose() {
       document.removeEventListener('pointerdown', stopGliding);
-      visibilityObserver.disconnect();
-      disposeBaseLayers();
+      baseMap.dispose();
       map.dispose();
     },
   };
