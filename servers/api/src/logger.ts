@@ -5,7 +5,7 @@ import type { Settings } from './config/settings';
 const IDENTIFIER_PROPERTIES = ['code', 'syscall', 'table', 'constraint', 'command', 'responseCode'];
 
 /** Batches lines, because a write for each request costs a tenth of a search. Exit flushes them. */
-const BUFFERED_OUTPUT = { sync: false, minLength: 4096, periodicFlush: 100 };
+const BUFFERED_OUTPUT = { minLength: 4096, periodicFlush: 100 };
 
 const STACK_FRAME = /^ {4}at /;
 
@@ -25,9 +25,16 @@ function serializeError(error: unknown): object {
   };
 }
 
+/** Synchronous, because an asynchronous stream retries its last write forever on a closed pipe. */
+function openStandardOutput(): DestinationStream {
+  const output = pino.destination({ ...BUFFERED_OUTPUT, sync: true });
+  process.once('exit', () => output.flush());
+  return output;
+}
+
 export function createLogger(
   level: Settings['LOG_LEVEL'],
-  destination: DestinationStream = pino.destination(BUFFERED_OUTPUT),
+  destination: DestinationStream = openStandardOutput(),
 ): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
 }
