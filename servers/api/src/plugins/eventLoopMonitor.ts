@@ -1,6 +1,6 @@
 import type { Server } from 'node:net';
 
-export interface EventLoopMonitor {
+interface EventLoopMonitor {
   /** Call it at the start of every request. */
   isSaturated: () => boolean;
 }

@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '@nightpin/core';
 import type { App } from '../routes/routes.types';
 import type { Services } from '../services';
 
-const MAINTENANCE_INTERVAL_MS = 10 * 60_000;
+const MAINTENANCE_INTERVAL_MS = 10 * MINUTE_MS;
 
 /** Deletes expired data when the server starts to listen, and periodically after that. */
 export function registerMaintenance(
