@@ -18,6 +18,10 @@ export interface CityColumns {
 /** GeoNames' codes for a section of a city, and for historical, abandoned and destroyed places. */
 const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLCH', 'PPLQ', 'PPLW'];
 const CAPITAL_FEATURE_CODE = 'PPLC';
+/** GeoNames lists these unincorporated areas as cities. Their addresses, the Strip's too, say Las Vegas. */
+const UNINCORPORATED_AREAS = new Map([
+  ['US.NV', ['Paradise', 'Winchester', 'Spring Valley', 'Enterprise', 'Sunrise Manor']],
+]);
 
 export function hashCityName(name: string): number {
   return crc32(foldName(name));
@@ -36,13 +40,15 @@ export async function loadCityColumns(db: Database): Promise<CityColumns> {
   for await (const page of readLocatedCities(db)) {
     for (const city of page) {
       if (EXCLUDED_FEATURE_CODES.includes(city.featureCode ?? '')) continue;
+      const region = `${city.country}.${city.regionCode}`;
+      if (UNINCORPORATED_AREAS.get(region)?.includes(city.name)) continue;
       if (city.featureCode === CAPITAL_FEATURE_CODE) columns.capitalIndexes.add(columns.ids.length);
       columns.ids.push(Number(city.id));
       columns.lats.push(city.lat);
       columns.lngs.push(city.lng);
       columns.populations.push(city.population);
       columns.nameHashes.push(hashCityName(city.name));
-      columns.regionHashes.push(city.regionCode ? crc32(`${city.country}.${city.regionCode}`) : 0);
+      columns.regionHashes.push(city.regionCode ? crc32(region) : 0);
     }
   }
   return columns;

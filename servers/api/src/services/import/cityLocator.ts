@@ -1,12 +1,7 @@
-import {
-  createBBoxAround,
-  EARTH_RADIUS_METRES,
-  type Position,
-  splitAtAntimeridian,
-} from '@nightpin/core';
-import KDBush from 'kdbush';
+import type { Position } from '@nightpin/core';
 import type { Database } from '../../db/database';
 import { type CityColumns, hashCityName, loadCityColumns } from './cityColumns';
+import { indexCities, type VisitCities } from './cityIndex';
 
 export interface CityLocator {
   /**
@@ -16,13 +11,8 @@ export interface CityLocator {
   findCityId: (position: Position, cityName?: string | null) => string | null;
 }
 
-type VisitCities = (
-  centre: Position,
-  radiusMetres: number,
-  visit: (cityIndex: number, distanceMetres: number) => void,
-) => void;
-
-const METRES_PER_DEGREE = (EARTH_RADIUS_METRES * Math.PI) / 180;
+/** Most of the world's places are smaller, and matter only to positions close to them. */
+const MIN_TOWN_POPULATION = 20_000;
 const MIN_CITY_TO_DISTRICT_RATIO = 3;
 const SEARCH_RADIUS_METRES = 25_000;
 const REMOTE_SEARCH_RADIUS_METRES = 100_000;
@@ -32,68 +22,69 @@ function getRadiusMetres(population = 0): number {
   return 500 + 4 * Math.sqrt(population);
 }
 
-/** Distances use a flat projection around the centre, which is accurate at these radii. */
-function indexPositions({ lats, lngs }: CityColumns): VisitCities {
-  const tree = new KDBush(lats.length);
-  lats.forEach((lat, index) => tree.add(lngs[index] ?? NaN, lat));
-  tree.finish();
-
-  return (centre, radiusMetres, visit) => {
-    const { lat, lng } = centre;
-    const lngScale = Math.cos((lat * Math.PI) / 180);
-    for (const bbox of splitAtAntimeridian(createBBoxAround(centre, radiusMetres))) {
-      for (const index of tree.range(...bbox)) {
-        const lngGap = Math.abs((lngs[index] ?? NaN) - lng);
-        const x = Math.min(lngGap, 360 - lngGap) * lngScale;
-        const y = (lats[index] ?? NaN) - lat;
-        const distanceMetres = Math.round(Math.sqrt(x * x + y * y) * METRES_PER_DEGREE);
-        if (distanceMetres <= radiusMetres) visit(index, distanceMetres);
-      }
-    }
-  };
-}
-
 /** GeoNames lists many boroughs as towns. They lie inside a much larger city of the same region. */
-function flagDistricts(cities: CityColumns, visitCities: VisitCities): boolean[] {
-  const { lats, lngs, populations, regionHashes, capitalIndexes } = cities;
-  const isDistrict = populations.map(() => false);
-  populations.forEach((population, index) => {
+function findDistricts(
+  { lats, lngs, populations, regionHashes, capitalIndexes }: CityColumns,
+  townIndexes: number[],
+  visitCities: VisitCities,
+): number[] {
+  const districtIndexes: number[] = [];
+  for (const index of townIndexes) {
     const centre = { lat: lats[index] ?? NaN, lng: lngs[index] ?? NaN };
+    const population = populations[index] ?? 0;
     visitCities(centre, getRadiusMetres(population), otherIndex => {
-      isDistrict[otherIndex] ||=
+      const isDistrict =
         (populations[otherIndex] ?? 0) * MIN_CITY_TO_DISTRICT_RATIO < population &&
         (regionHashes[otherIndex] === regionHashes[index] || regionHashes[otherIndex] === 0) &&
         !capitalIndexes.has(otherIndex);
+      if (isDistrict) districtIndexes.push(otherIndex);
     });
-  });
-  return isDistrict;
+  }
+  return districtIndexes;
 }
 
 export async function loadCityLocator(db: Database): Promise<CityLocator> {
   const cities = await loadCityColumns(db);
   const { ids, populations, nameHashes } = cities;
-  const visitCities = indexPositions(cities);
-  const isDistrict = flagDistricts(cities, visitCities);
+  const townIndexes: number[] = [];
+  const villageIndexes: number[] = [];
+  populations.forEach((population, index) =>
+    (population < MIN_TOWN_POPULATION ? villageIndexes : townIndexes).push(index),
+  );
+  const visitTowns = indexCities(cities, townIndexes);
+  const visitVillages = indexCities(cities, villageIndexes);
+  const districtIndexes = new Set([
+    ...findDistricts(cities, townIndexes, visitTowns),
+    ...findDistricts(cities, townIndexes, visitVillages),
+  ]);
 
-  function findWithin(position: Position, radiusMetres: number, nameHash: number): string | null {
+  function findWithin(position: Position, radiusMetres: number, nameHash?: number): string | null {
     let bestIndex = -1;
     let bestScore = Infinity;
-    visitCities(position, radiusMetres, (index, distanceMetres) => {
-      // A city with the given name scores below zero, and so below all others.
-      const score =
-        nameHashes[index] === nameHash
-          ? distanceMetres - radiusMetres
-          : distanceMetres / getRadiusMetres(populations[index]);
-      if (score >= bestScore || isDistrict[index]) return;
-      bestIndex = index;
-      bestScore = score;
-    });
+    let reachMetres = radiusMetres;
+    for (const visitCities of [visitTowns, visitVillages]) {
+      visitCities(position, reachMetres, (index, distanceMetres) => {
+        // A city with the given name scores below zero, and so below all others.
+        const score =
+          nameHash !== undefined && nameHashes[index] === nameHash
+            ? distanceMetres - radiusMetres
+            : distanceMetres / getRadiusMetres(populations[index]);
+        if (score >= bestScore || districtIndexes.has(index)) return;
+        bestIndex = index;
+        bestScore = score;
+      });
+      if (bestScore < 0) break;
+      // Without a name, a village that is farther than this cannot beat the best town.
+      if (nameHash === undefined) {
+        reachMetres = Math.min(radiusMetres, bestScore * getRadiusMetres(MIN_TOWN_POPULATION));
+      }
+    }
     return bestIndex < 0 ? null : String(ids[bestIndex]);
   }
 
   return {
     findCityId(position, cityName) {
-      const nameHash = cityName ? hashCityName(cityName) : NaN;
+      const nameHash = cityName ? hashCityName(cityName) : undefined;
       return (
         findWithin(position, SEARCH_RADIUS_METRES, nameHash) ??
         findWithin(position, REMOTE_SEARCH_RADIUS_METRES, nameHash)

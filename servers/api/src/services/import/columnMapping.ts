@@ -110,7 +110,11 @@ export function mapColumns(
 ): ColumnMapping {
   const fields = listMappableFields(schema);
   const rules = { ...layout.fields, ...convertOverrides(map, fields, columns) };
-  const defaults: Record<string, Cell> = { currency, ratingScale, ...layout.defaults };
+  const defaults: Record<string, Cell> = {
+    ...layout.defaults,
+    currency,
+    ratingScale: ratingScale ?? layout.defaults?.ratingScale,
+  };
 
   const sources = new Map<string, FieldSource>();
   for (const field of Object.keys(schema)) {

@@ -33,6 +33,10 @@ export function convertFile(
     endsWithDefect: false,
   };
 
+  /** Those of the current record, which are logged only if it is imported. */
+  const warnings: string[] = [];
+  const warn = (problem: string): void => void warnings.push(problem);
+
   function logIssue(type: keyof IssueLog, record: SourceRecord, problem: string): void {
     const id = String(mapping.sources.get('id')?.readCell(record.cells) ?? '').trim();
     const reason = id ? `${problem} (id ${quoteCell(id)})` : problem;
@@ -44,11 +48,10 @@ export function convertFile(
 
   function convertRecord(record: SourceRecord): CopyRow | null {
     const recordNumber = record.number;
-    const warnings: string[] = [];
-    const warn = (problem: string): void => void warnings.push(problem);
+    warnings.length = 0;
     try {
       const values = parseRecord(record, warn);
-      const row = plan.buildRow(values, warn);
+      const row = plan.buildRow(values, warn, record.cells);
       for (const problem of warnings) logIssue('warnings', record, problem);
       if (result.sampleRows.length < SAMPLE_ROW_COUNT)
         result.sampleRows.push({ recordNumber, values });

@@ -4,6 +4,7 @@ import {
   runCatalogueTransaction,
   saveSource,
 } from '../../db/repositories/import/catalogueTransaction.repository';
+import { assignFileIds } from '../../db/repositories/import/merge.repository';
 import { isLocatedTable } from '../../db/repositories/import/mergeTarget';
 import { updateSearchIndex } from '../search/searchIndexing.service';
 import type { ImportOptions, ImportReport } from './import.types';
@@ -53,12 +54,15 @@ export async function importFile(
 
     if (!options.dryRun && recordCount > skipped.count) {
       const { table } = plan.target;
-      if (isLocatedTable(table) && counts.added + counts.changed + counts.removed > 0) {
+      const hasChanges = counts.added + counts.changed + counts.removed > 0;
+      if (hasChanges && isLocatedTable(table)) {
         options.onProgress?.('Updating the search index');
         await updateSearchIndex(db, table);
       }
-      await saveSource(db, source, options.credit ?? file.layout.credit ?? null);
-      await incrementCatalogueVersion(db);
+      // After the slow steps, because changing a row's key blocks the writes that refer to it.
+      if (plan.assignsFileIds) await assignFileIds(db, table, source);
+      await saveSource(db, source, options.credit, file.layout.credit);
+      if (hasChanges) await incrementCatalogueVersion(db);
     }
 
     const advice = (await plan.listAdvice?.(usableRows)) ?? [];

@@ -14,6 +14,9 @@ const CITIES = [
   ['Jersey City', 'US', 'NJ', 40.728, -74.078, 264_290, 'PPLA2'],
   ['Paris', 'US', 'TX', 33.661, -95.556, 24_782, 'PPLA2'],
   ['Paris', 'US', 'TN', 36.302, -88.327, 10_150, 'PPLA2'],
+  ['Las Vegas', 'US', 'NV', 36.175, -115.137, 623_747, 'PPLA2'],
+  ['Paradise', 'US', 'NV', 36.097, -115.147, 223_167, 'PPL'],
+  ['Chevreuse', 'FR', '11', 48.707, 2.038, 5_726, 'PPL'],
   ['Waiyevo', 'FJ', '03', -16.79, -179.98, 600, 'PPL'],
 ];
 
@@ -47,6 +50,8 @@ describe("a hotel's city", () => {
     ['a borough that GeoNames lists as a town', 40.783, -73.966, 'New York City'],
     ['a neighbour in another state', 40.728, -74.078, 'Jersey City'],
     ['a town near a metropolis', 48.81, 2.14, 'Versailles'],
+    ['a village near a town', 48.71, 2.04, 'Chevreuse'],
+    ['an unincorporated area', 36.113, -115.177, 'Las Vegas'],
     ['the other side of the antimeridian', -16.8, 179.98, 'Waiyevo'],
     ['a remote resort', -16.3, -179.8, 'Waiyevo'],
     ['the open sea', 30, -40, null],
@@ -67,6 +72,56 @@ describe("a hotel's city", () => {
     await importContent('cities', ['id,name,country,lat,lng', 'c1,Val Resort,France,48.9,2.4']);
     await importContent('hotels', ['name,lat,lng,cityId', 'Inn,48.86,2.35,c1']);
     expect(await getCityName((await listRows('hotels'))[0].cityId)).toBe('Val Resort');
+  });
+});
+
+describe("an operator's id for a city that GeoNames has", () => {
+  const importInn = cityId =>
+    importContent('hotels', ['id,name,lat,lng,cityId', `h1,Inn,48.81,2.14,${cityId}`]);
+  const getInnCityName = async () => getCityName((await listRows('hotels'))[0].cityId);
+
+  beforeEach(() =>
+    importContent('cities', ['id,name,country,lat,lng,population', 'par,Paris,FR,48.86,2.35,']),
+  );
+
+  it("keeps the city's population", async () => {
+    expect(await listRows('cities', { sourceId: 'par' })).toMatchObject([
+      { population: 2_138_551 },
+    ]);
+  });
+
+  it("names a hotel's city, also after a reload without the column", async () => {
+    await importInn('par');
+    await importContent('hotels', ['id,name,lat,lng', 'h1,New Inn,48.81,2.14']);
+    expect(await getInnCityName()).toBe('Paris');
+  });
+
+  it('stops applying to a hotel that a reload without the column moves', async () => {
+    await importInn('par');
+    await importContent('hotels', ['id,name,lat,lng', 'h1,Inn,48.71,2.04']);
+    expect(await getInnCityName()).toBe('Chevreuse');
+  });
+
+  it('gets a warning when it is misspelled', async () => {
+    expect((await importInn('pra')).warnings.items).toEqual([
+      { recordNumber: 2, reason: expect.stringContaining('cityId "pra"') },
+    ]);
+  });
+
+  it("names a guide's city", async () => {
+    await importContent('guides', ['cityId,description', 'par,Lights']);
+    expect(await listRows('cities', { description: 'Lights' })).toMatchObject([{ name: 'Paris' }]);
+  });
+
+  it('survives a reload of GeoNames, which adds only a new namesake', async () => {
+    const lines = ['8|Paris|Paris||48.7|2.3', 'Paris 11|Paris|Paris||48.853|2.349'].map(start =>
+      `${start}|P|PPL|FR||11||||900||42|Europe/Paris|2026-01-01`.replaceAll('|', '\t'),
+    );
+    await importContent('cities', lines);
+    expect(await listRows('cities', { name: 'Paris', country: 'FR' })).toMatchObject([
+      { sourceId: 'par', lat: 48.86 },
+      { sourceId: '8' },
+    ]);
   });
 });
 

@@ -74,6 +74,14 @@ describe('--map', () => {
     await expect(importHotels(register, { map: [override] })).rejects.toThrow(message);
   });
 
+  it("applies --rating-scale rather than the layout's scale", async () => {
+    const { hotels } = await importHotels(
+      ['id,name,cc1,city_hotel,latitude,longitude,own_score', '1,Inn,fr,Paris,1,2,4.5'],
+      { map: [['avgRating', 'own_score']], ratingScale: 5 },
+    );
+    expect(hotels).toMatchObject([{ externalRating: 4.5, externalRatingScale: 5 }]);
+  });
+
   it('leaves out a field that is mapped to nothing', async () => {
     const { hotels } = await importHotels(['name,lat,lng,stars', 'Inn,1,2,3'], {
       map: [['stars', '']],

@@ -102,6 +102,20 @@ describe('deals', () => {
     ]);
   });
 
+  it.each([
+    ['€80', 1],
+    ['$80', 0],
+  ])('at %s for a hotel in euros add %i', async (dealRate, added) => {
+    expect(await importDeal({ dealRate })).toMatchObject({ added });
+  });
+
+  it('are reported when their hotel has no currency', async () => {
+    await importContent('hotels', ['id,name,lat,lng', 'h2,Inn,1,2']);
+    expect((await importDeal({ hotelId: 'h2' })).advice).toEqual([
+      expect.stringContaining('1 of the deals show no price'),
+    ]);
+  });
+
   it('can be inactive', async () => {
     await importDeal({ active: false });
     expect(await listRows('deals')).toMatchObject([{ active: false }]);

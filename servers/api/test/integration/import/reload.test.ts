@@ -51,6 +51,29 @@ describe('a reload', () => {
     });
   });
 
+  it("keeps a rating's scale and source when the file has only the rating", async () => {
+    await importInn({ avgRating: 5.2, ratingScale: 10, ratingSource: 'Roamwise' });
+    expect(await importInn({ avgRating: 4.8 })).toMatchObject({
+      externalRating: 4.8,
+      externalRatingScale: 10,
+      externalRatingSource: 'Roamwise',
+    });
+  });
+
+  it("keeps the operator's credit over the layout's", async () => {
+    const lines = ['EANHotelID|Name|Latitude|Longitude', '1|Inn|10|10'];
+    await importContent('hotels', lines, { credit: 'Expedia Group' });
+    await importContent('hotels', lines);
+    expect(await listRows('sources')).toEqual([{ name: 'expedia', credit: 'Expedia Group' }]);
+  });
+
+  it('does not make servers reload when nothing has changed', async () => {
+    await importRows([INN]);
+    const version = await listRows('catalogueVersion');
+    await importRows([INN]);
+    expect(await listRows('catalogueVersion')).toEqual(version);
+  });
+
   it('erases a value whose cell is empty', async () => {
     await importInn({ stars: 3 });
     expect(await importInn({ stars: '' })).toMatchObject({ stars: null });
@@ -91,6 +114,18 @@ describe('rows without ids', () => {
     await importWithoutIds('Ibis,48.8505,2.35');
     expect(await importWithoutIds('Ibis,48.8505,2.35')).toMatchObject({ unchanged: 1 });
     expect(await listRows('hotels')).toMatchObject([{ lat: 48.8505 }]);
+  });
+
+  it('keep their identity when a later file gives them ids', async () => {
+    await importWithoutIds('Ibis,48.85,2.35');
+    const [{ id }] = await listRows('hotels');
+    await importRows(['h1,Ibis,48.85,2.35']);
+    expect(await listRows('hotels')).toMatchObject([{ id, sourceId: 'h1' }]);
+  });
+
+  it('do not make two namesakes with ids one hotel', async () => {
+    await importRows([',Lodge,20,20', 'h1,Ibis,48.85,2.35']);
+    expect(await importRows(['h2,Ibis,48.85,2.35'])).toMatchObject({ added: 1 });
   });
 
   it('do not take over a distant namesake', async () => {

@@ -40,6 +40,11 @@ describe('delimited text', () => {
     expect(await readRecords(content)).toEqual([{ number: 2, name: 'Hôtel l’Été', lat: '48.85' }]);
   });
 
+  it('reads rows that all end with a delimiter which the header lacks', async () => {
+    const records = await readRecords(['name,lat', 'Ritz,1,', 'Savoy,2,']);
+    expect(records.map(record => record.defect ?? record.lat)).toEqual(['1', '2']);
+  });
+
   it('finds the header below a title', async () => {
     const records = await readRecords(['Hotels, by name, for 2027', '', 'name;lat', 'Ritz;48,85']);
     expect(records).toEqual([{ number: 4, name: 'Ritz', lat: '48,85' }]);
@@ -105,6 +110,7 @@ describe('JSON', () => {
   it.each([
     ['an array', JSON.stringify(hotels, null, 2)],
     ['a wrapped array', JSON.stringify({ count: 2, hotels })],
+    ['an array among others', JSON.stringify({ errors: [], tags: ['a'], hotels, links: [{}] })],
     ['lines', hotels.map(hotel => JSON.stringify(hotel))],
   ])('reads %s, with the keys of every record', async (_, content) => {
     expect(await readRecords(content)).toEqual([
@@ -116,6 +122,11 @@ describe('JSON', () => {
   it('marks only the malformed line as defective', async () => {
     const records = await readRecords(['{"name":"Ritz"}', '{"name":', '{"name":"Savoy"}']);
     expect(records.map(record => Boolean(record.defect))).toEqual([false, true, false]);
+  });
+
+  it('keeps the axis order of a nested GeoJSON point', async () => {
+    const content = JSON.stringify([{ geo: { type: 'Point', coordinates: [2.35, 48.85] } }]);
+    expect(await readRecords(content)).toMatchObject([{ 'geo.coordinates': 'POINT(2.35 48.85)' }]);
   });
 
   it('takes the centre of a GeoJSON polygon', async () => {
@@ -176,6 +187,7 @@ describe('unreadable files', () => {
       Buffer.from(`name,lat\n${'Inn,1\n'.repeat(20_000)}\xe9,1\n`, 'latin1'),
       '--encoding',
     ],
+    ['Windows-1251', Buffer.from('name,lat\n\xce\xf2\xe5\xeb\xfc,1\n', 'latin1'), '--encoding'],
     ['an endless line', `name,lat\n${'x'.repeat(1_100_000)}`, '1,000,000 characters'],
   ])('names the cause for %s', async (_, content, message) => {
     await expect(readRecords(content, { osmSelector: {} })).rejects.toMatchObject({

@@ -7,6 +7,7 @@ import {
   parseTimestamp,
 } from '../../../src/services/import/values/dates';
 import { parseFacilities } from '../../../src/services/import/values/facilities';
+import { parseList } from '../../../src/services/import/values/lists';
 import { parsePrice } from '../../../src/services/import/values/money';
 import {
   parseCount,
@@ -50,6 +51,14 @@ describe('prices', () => {
     },
   );
 
+  it('rejects 12k in a row without a currency', () => {
+    expect(() => parsePrice('12k', {}, {})).toThrow(InvalidValueError);
+  });
+
+  it.each(['$120', 'US$120', '120 usd'])('reads %s in US dollars', text => {
+    expect(parsePrice(text, {}, { currency: 'USD' })).toBe(120);
+  });
+
   it('reads what any common locale formats, given its decimal separator', () => {
     const locales = fc.constantFrom('en-US', 'en-IN', 'de-DE', 'de-CH', 'fr-FR', 'es-ES', 'sv-SE');
     fc.assert(
@@ -87,6 +96,8 @@ describe('dates', () => {
     '31 Jan 2027',
     '31-Jan-27',
     'January 31st, 2027',
+    'Sunday, January 31, 2027',
+    '01.31.2027',
     '2027-01-31 00:00:00',
     '46418',
   ])('reads %s', text => {
@@ -95,6 +106,13 @@ describe('dates', () => {
 
   it.each(['2027-02-30', '13/13/2027', '31 Foo 2027', '2027', 'tomorrow'])('rejects %s', text => {
     expect(() => parseDate(text, {})).toThrow(InvalidValueError);
+  });
+
+  it.each([
+    [undefined, '2027-04-03'],
+    ['mdy', '2027-03-04'],
+  ])('reads 03.04.2027 in the order %s as %s', (dateOrder, expected) => {
+    expect(parseDate('03.04.2027', { dateOrder })).toBe(expected);
   });
 
   it("rejects a date that contradicts the file's order", () => {
@@ -131,12 +149,14 @@ describe('numbers', () => {
     ['4S', 4],
     ['5*', 5],
     ['★★', 2],
+    ['★★★☆☆', 3],
+    ['4/5', 4],
     ['0.0', null],
   ])('reads the stars %s as %s', (text, expected) => {
     expect(parseStars(text)).toBe(expected);
   });
 
-  it.each(['7', '-1', '3-4', 'many'])('rejects the stars %s', text => {
+  it.each(['7', '-1', '3-4', '4/10', 'many'])('rejects the stars %s', text => {
     expect(() => parseStars(text)).toThrow(InvalidValueError);
   });
 
@@ -194,6 +214,14 @@ describe('text', () => {
     expect(() => parseId(2 ** 60)).toThrow(InvalidValueError);
   });
 
+  it('rejects an id that a spreadsheet has rounded', () => {
+    expect(() => parseId('1.23457E+11')).toThrow(InvalidValueError);
+  });
+
+  it('reads the id 12.0 as 12', () => {
+    expect(parseId('12.0')).toBe('12');
+  });
+
   it('keeps the first of several phone numbers', () => {
     expect(parsePhone('+33 1 23 45 67 89;+33 6 12 34 56 78')).toBe('+33 1 23 45 67 89');
   });
@@ -215,6 +243,31 @@ describe('text', () => {
       'No pets',
     ]);
   });
+});
+
+describe('lists', () => {
+  it.each([
+    'wifi|Bar (roof, garden)',
+    'wifi, Bar (roof, garden)',
+    'wifi; Bar (roof, garden);',
+    'wifi\nBar (roof, garden)',
+    '["wifi", "Bar (roof, garden)"]',
+    "['wifi', 'Bar (roof, garden)']",
+    '{wifi,"Bar (roof, garden)"}',
+  ])('reads the facilities %j', text => {
+    expect(parseFacilities(text)).toEqual(['wifi', 'Bar (roof, garden)']);
+  });
+
+  it.each(['[]', '{}'])('reads %s as empty', text => {
+    expect(parseList(text)).toEqual([]);
+  });
+
+  it.each(['Go early, or book; it fills up', '[New] Try the roof [summer]'])(
+    'keeps the tip %j whole',
+    text => {
+      expect(parseList(text)).toEqual([text]);
+    },
+  );
 });
 
 describe('URLs', () => {

@@ -50,15 +50,20 @@ export async function incrementCatalogueVersion(db: Database): Promise<void> {
     .execute();
 }
 
-/** A null `credit` keeps the stored one. */
-export async function saveSource(db: Database, name: string, credit: string | null): Promise<void> {
+/** `credit` replaces the stored one, and `defaultCredit` applies only where there is none. */
+export async function saveSource(
+  db: Database,
+  name: string,
+  credit: string | undefined,
+  defaultCredit?: string,
+): Promise<void> {
   await db
     .insertInto('sources')
-    .values({ name, credit })
+    .values({ name, credit: credit ?? defaultCredit })
     .onConflict(conflict =>
       conflict
         .column('name')
-        .doUpdateSet({ credit: sql`coalesce(excluded.credit, sources.credit)` }),
+        .doUpdateSet({ credit: credit ?? sql`coalesce(sources.credit, excluded.credit)` }),
     )
     .execute();
 }

@@ -27,3 +27,13 @@ export async function* readLocatedCities(db: Database): AsyncGenerator<LocatedCi
     lastId = page.at(-1)?.id;
   }
 }
+
+/** Maps the ids in a source's city file to the stored cities' ids. */
+export async function mapSourceCityIds(db: Database, source: string): Promise<Map<string, string>> {
+  const cities = await db
+    .selectFrom('cities')
+    .select(['sourceId', 'id'])
+    .where('source', '=', source)
+    .execute();
+  return new Map(cities.map(city => [city.sourceId, city.id]));
+}

@@ -31,14 +31,25 @@ function formatValue(value: CopyValue): string {
   return value instanceof Date ? value.toISOString() : formatArray(value);
 }
 
+/** Appends to one string, because joining each row and then the rows would copy the text twice. */
+function formatRows(columns: readonly string[], rows: readonly CopyRow[]): string {
+  let text = '';
+  for (const row of rows) {
+    let separator = '';
+    for (const name of columns) {
+      text += separator + formatValue(row[name]);
+      separator = '\t';
+    }
+    text += '\n';
+  }
+  return text;
+}
+
 async function* formatBatches(
   columns: readonly string[],
   batches: RowBatches,
 ): AsyncGenerator<Buffer> {
-  for await (const rows of batches) {
-    const lines = rows.map(row => `${columns.map(name => formatValue(row[name])).join('\t')}\n`);
-    yield Buffer.from(lines.join(''));
-  }
+  for await (const rows of batches) yield Buffer.from(formatRows(columns, rows));
 }
 
 function quoteIdentifier(camelCaseName: string): string {

@@ -6,13 +6,9 @@ import type { MergeTarget } from './mergeTarget';
 
 const UNIQUE_VIOLATION = '23505';
 
-export async function hasSourceRows(
-  db: Database,
-  table: 'hotels' | 'cities',
-  source: string,
-): Promise<boolean> {
+export async function hasSourceHotels(db: Database, source: string): Promise<boolean> {
   const rows = await db
-    .selectFrom(table)
+    .selectFrom('hotels')
     .select('id')
     .where('source', '=', source)
     .limit(1)

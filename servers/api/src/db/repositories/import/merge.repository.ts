@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database';
 import type { CopyRow } from './copy.repository';
-import { isLocatedTable, type MergeTarget } from './mergeTarget';
+import { isLocatedTable, type MergeTarget, SOURCE_KEY } from './mergeTarget';
 import {
   DISTANCE_METRES,
   executeWithoutNestedLoops,
@@ -28,8 +28,13 @@ function listEquations(values: CopyRow): Fragment[] {
   return Object.entries(values).map(([column, value]) => sql`${sql.ref(column)} = ${value}`);
 }
 
-function matchChanged({ columns }: MergeTarget): Fragment {
-  return sql`(${listColumns(columns, 'stored')}) is distinct from (${listColumns(columns, 'staged')})`;
+function getUpdatedValue({ updateExpressions }: MergeTarget, column: string): Fragment {
+  return updateExpressions?.[column] ?? sql.ref(`staged.${column}`);
+}
+
+function matchChanged(target: MergeTarget): Fragment {
+  const updatedValues = target.columns.map(column => getUpdatedValue(target, column));
+  return sql`(${listColumns(target.columns, 'stored')}) is distinct from (${sql.join(updatedValues)})`;
 }
 
 function matchOwned({ ownedRows }: MergeTarget): Fragment {
@@ -85,7 +90,7 @@ export async function compareStagedRows(db: Database, target: MergeTarget): Prom
 /** It sets no key column, so its row locks do not block the foreign keys of travellers' writes. */
 export async function updateChangedRows(db: Database, target: MergeTarget): Promise<void> {
   const assignments = target.columns.map(
-    column => sql`${sql.ref(column)} = ${sql.ref(`staged.${column}`)}`,
+    column => sql`${sql.ref(column)} = ${getUpdatedValue(target, column)}`,
   );
   if (target.table === 'hotels') assignments.push(sql`updated_at = now()`);
   await sql`
@@ -114,4 +119,16 @@ export async function removeMissingRows(
       ? sql`delete from ${getStoredTable(target)}`
       : sql`update ${getStoredTable(target)} set ${sql.join(listEquations(target.removal))}`;
   await sql`${action} where ${matchMissing(target, keptIds)}`.execute(db);
+}
+
+/** Gives the rows that were found under another key the file's id, by which later files refer to them. */
+export async function assignFileIds(
+  db: Database,
+  table: MergeTarget['table'],
+  source: string,
+): Promise<void> {
+  await sql`
+    update ${sql.table(table)} as stored set source = ${source}, source_id = staged.file_id
+    from staged where staged.file_id is not null and ${matchColumns(SOURCE_KEY)}
+  `.execute(db);
 }

@@ -1,4 +1,5 @@
 import type { CopyRow } from './copy.repository';
+import type { Fragment } from './sqlFragments';
 
 type LocatedTable = 'hotels' | 'places' | 'cities';
 
@@ -9,6 +10,8 @@ export interface MergeTarget {
   keyColumns: readonly [string, ...string[]];
   /** The columns to write. The others keep their stored values. */
   columns: readonly string[];
+  /** The new value of a stored row's column, where it is not simply the staged one. */
+  updateExpressions?: Readonly<Record<string, Fragment>>;
   /** Text columns that exist only in the staging table, to look up references. */
   lookupColumns?: readonly string[];
   /** Column values that select the stored rows which the file replaces. */
@@ -28,12 +31,13 @@ export function createRetiringTarget(
   table: 'hotels' | 'places',
   source: string,
   columns: readonly string[],
+  updateExpressions: MergeTarget['updateExpressions'],
 ): MergeTarget {
   return {
     table,
     keyColumns: SOURCE_KEY,
     columns: [...columns, 'retired'],
-    lookupColumns: ['citySourceId'],
+    updateExpressions,
     ownedRows: { source, retired: false },
     removal: { retired: true },
   };

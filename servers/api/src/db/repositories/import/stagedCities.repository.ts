@@ -44,18 +44,43 @@ export async function linkCitiesByName(
         order by (stored.population + 1) / (coalesce(${DISTANCE_METRES}, 0) + 1000) ^ 2 desc, id
       )
     )
-    update staged set source = candidates.source, source_id = candidates.source_id from candidates
+    update staged
+    set source = candidates.source, source_id = candidates.source_id, file_id = staged.source_id
+    from candidates
     where staged.record_number = candidates.record_number and rank = 1 and is_ambiguous is not true
   `;
   await executeWithoutNestedLoops(db, statement);
 }
 
-/** Makes linked rows agree with their city, so that a guide neither renames nor moves it. */
-export async function copyStoredCityIdentity(db: Database): Promise<void> {
+/**
+ * Of several rows that were linked to one stored city, the nearest is that city.
+ * The others are namesakes in its neighbourhood, and get their own keys back.
+ */
+export async function unlinkNamesakes(db: Database, source: string): Promise<void> {
+  const statement = sql`
+    with links as materialized (
+      select record_number, row_number() over (
+        partition by stored.id order by ${DISTANCE_METRES}, record_number
+      ) as rank
+      from staged join cities as stored on ${matchColumns(SOURCE_KEY)}
+      where file_id is not null
+    )
+    update staged set source = ${source}, source_id = file_id, file_id = null
+    from links where staged.record_number = links.record_number and rank > 1
+  `;
+  await executeWithoutNestedLoops(db, statement);
+}
+
+/** Makes linked rows agree with their city, so that they neither rename nor move it. */
+export async function copyStoredCityIdentity(
+  db: Database,
+  { excludedSource }: { excludedSource: string | null },
+): Promise<void> {
   await sql`
     update staged
     set name = stored.name, country = stored.country, lat = stored.lat, lng = stored.lng
-    from cities as stored where ${matchColumns(SOURCE_KEY)}
+    from cities as stored
+    where ${matchColumns(SOURCE_KEY)} and stored.source is distinct from ${excludedSource}
   `.execute(db);
 }
 

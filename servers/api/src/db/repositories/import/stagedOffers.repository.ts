@@ -17,13 +17,22 @@ export async function linkHotels(db: Database): Promise<RejectedRows> {
   );
 }
 
+/** `staged.currencies` lists those that a deal's currency column or the mark on its rate allows. */
 export function rejectForeignCurrencies(db: Database): Promise<RejectedRows> {
   return rejectStagedRows(
     db,
     sql`
       select record_number,
-        format('currency %s is not the hotel''s currency, %s', staged.currency, hotels.currency) as reason
+        format('dealRate is not in the hotel''s currency, %s', hotels.currency) as reason
       from staged join hotels on hotels.id = staged.hotel_id
-      where staged.currency <> hotels.currency`,
+      where hotels.currency <> all(string_to_array(staged.currencies, ','))`,
   );
+}
+
+export async function countDealsWithoutCurrency(db: Database): Promise<number> {
+  const { rows } = await sql<{ count: string }>`
+    select count(*) from staged join hotels on hotels.id = staged.hotel_id
+    where hotels.currency is null
+  `.execute(db);
+  return Number(rows[0]?.count);
 }

@@ -13,7 +13,10 @@ export interface RejectedRows {
 
 const MAX_RETURNED_REJECTIONS = 1_000;
 
-/** Creates the temporary table `staged` and fills it. Each row also needs a `recordNumber`. */
+/**
+ * Creates the temporary table `staged` and fills it. Each row also needs a `recordNumber`.
+ * A row that is later linked to a stored row with another key keeps its own id in `file_id`.
+ */
 export async function loadStagingTable(
   { db, client }: CatalogueTransaction,
   { table, keyColumns, columns, lookupColumns = [] }: MergeTarget,
@@ -26,7 +29,8 @@ export async function loadStagingTable(
   ];
   await sql`
     create temporary table staged on commit drop as
-    select 0 as record_number, ${sql.join(selections)} from ${sql.table(table)} with no data
+    select 0 as record_number, null::text as file_id, ${sql.join(selections)}
+    from ${sql.table(table)} with no data
   `.execute(db);
   await copyRows(client, 'staged', ['recordNumber', ...tableColumns, ...lookupColumns], batches);
   await sql`analyze staged (record_number, ${listColumns(keyColumns)})`.execute(db);

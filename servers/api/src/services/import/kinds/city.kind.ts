@@ -1,13 +1,19 @@
 import { SOURCE_KEY } from '../../../db/repositories/import/mergeTarget';
-import { linkCitiesByName } from '../../../db/repositories/import/stagedCities.repository';
+import {
+  copyStoredCityIdentity,
+  linkCitiesByName,
+  unlinkNamesakes,
+} from '../../../db/repositories/import/stagedCities.repository';
+import { KNOWN_POPULATION } from '../../../db/repositories/import/updateExpressions';
 import { OperatorError } from '../../../operatorError';
 import { filterMappedFields } from '../columnMapping';
 import { Field } from '../fieldSchema';
 import { GEONAMES_LAYOUT } from '../layouts/geoNames.layout';
 import { parseCountry } from '../values/countries';
+import { parseList } from '../values/lists';
 import { parseCount } from '../values/numbers';
 import { rejectZeroPosition } from '../values/position';
-import { parseLabel, parseList } from '../values/text';
+import { parseLabel } from '../values/text';
 import { GUIDE_FIELDS } from './guide.kind';
 import type { ImportKind } from './kind.types';
 import { deriveId, LOCATED_FIELDS } from './locatedRows';
@@ -35,11 +41,13 @@ export const CITY_KIND: ImportKind<typeof CITY_SCHEMA> = {
     }
     const columns = [...mapping.sources.keys()].filter(field => field !== 'id');
     const hasGuides = filterMappedFields(mapping, Object.keys(GUIDE_FIELDS)).length > 0;
+    const isGeoNames = source === GEONAMES_LAYOUT.name;
     return {
       target: {
         table: 'cities',
         keyColumns: SOURCE_KEY,
         columns: hasGuides ? [...columns, 'guideSource'] : columns,
+        updateExpressions: { population: KNOWN_POPULATION },
         ownedRows: { source },
         removal: 'delete',
       },
@@ -47,9 +55,12 @@ export const CITY_KIND: ImportKind<typeof CITY_SCHEMA> = {
         rejectZeroPosition(city);
         return { ...city, source, sourceId: city.id ?? deriveId(city), guideSource: source };
       },
+      // An operator's "Paris" and GeoNames' are one city, which has the operator's id and name.
+      assignsFileIds: !isGeoNames && mapping.sources.has('id'),
       async resolveReferences() {
-        // An operator's "Paris" is the one that GeoNames has already provided.
-        if (source !== GEONAMES_LAYOUT.name) await linkCitiesByName(db, { excludedSource: source });
+        await linkCitiesByName(db, { excludedSource: source });
+        await unlinkNamesakes(db, source);
+        if (isGeoNames) await copyStoredCityIdentity(db, { excludedSource: source });
       },
     };
   },

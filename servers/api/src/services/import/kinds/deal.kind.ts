@@ -1,5 +1,6 @@
 import { createDeletingTarget } from '../../../db/repositories/import/mergeTarget';
 import {
+  countDealsWithoutCurrency,
   linkHotels,
   rejectForeignCurrencies,
 } from '../../../db/repositories/import/stagedOffers.repository';
@@ -7,7 +8,7 @@ import { filterMappedFields } from '../columnMapping';
 import { Field } from '../fieldSchema';
 import { parseTimestamp } from '../values/dates';
 import { parseBoolean, parseInterests } from '../values/keywords';
-import { parseCurrency, parsePrice } from '../values/money';
+import { listMarkedCurrencies, parseCurrency, parsePrice } from '../values/money';
 import { parseDiscountPercent } from '../values/numbers';
 import { parseId, parseLabel } from '../values/text';
 import { InvalidValueError } from '../values/valueErrors';
@@ -44,16 +45,25 @@ export const DEAL_KIND: ImportKind<typeof DEAL_SCHEMA> = {
   createPlan: ({ db, source, mapping }) => ({
     target: {
       ...createDeletingTarget('deals', source, filterMappedFields(mapping, COLUMNS)),
-      lookupColumns: ['hotelSourceId', 'currency'],
+      lookupColumns: ['hotelSourceId', 'currencies'],
     },
-    buildRow({ id, hotelId, ...deal }) {
+    buildRow({ id, hotelId, ...deal }, _warn, cells) {
       if (deal.endsAt <= deal.startsAt) throw new InvalidValueError('endsAt is not after startsAt');
       const sourceId = id ?? [hotelId, deal.title, deal.startsAt.toISOString()].join('|');
-      return { ...deal, source, sourceId, hotelSourceId: hotelId };
+      const rateCell = mapping.sources.get('dealRate')?.readCell(cells);
+      const currencies = deal.currency ?? listMarkedCurrencies(rateCell)?.join();
+      return { ...deal, source, sourceId, hotelSourceId: hotelId, currencies };
     },
     async resolveReferences(reportSkipped) {
       reportSkipped(await linkHotels(db));
       reportSkipped(await rejectForeignCurrencies(db));
+    },
+    async listAdvice() {
+      const dealCount = await countDealsWithoutCurrency(db);
+      if (dealCount === 0) return [];
+      return [
+        `${dealCount} of the deals show no price until "import hotels" gives their hotels a currency.`,
+      ];
     },
   }),
 };

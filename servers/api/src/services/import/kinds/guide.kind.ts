@@ -9,8 +9,9 @@ import { filterMappedFields, requireFields } from '../columnMapping';
 import { Field } from '../fieldSchema';
 import { GEONAMES_LAYOUT } from '../layouts/geoNames.layout';
 import { parseCountry } from '../values/countries';
+import { parseList } from '../values/lists';
 import { parseLatitude, parseLongitude, rejectZeroPosition } from '../values/position';
-import { parseId, parseLabel, parseList, parseText } from '../values/text';
+import { parseId, parseLabel, parseText } from '../values/text';
 import { InvalidValueError } from '../values/valueErrors';
 import type { ImportKind } from './kind.types';
 
@@ -55,7 +56,7 @@ export const GUIDE_KIND: ImportKind<typeof GUIDE_SCHEMA> = {
       async resolveReferences(reportSkipped) {
         await linkCitiesById(db, GEONAMES_LAYOUT.name);
         await linkCitiesByName(db, { excludedSource: null });
-        await copyStoredCityIdentity(db);
+        await copyStoredCityIdentity(db, { excludedSource: null });
         reportSkipped(await rejectUnknownCities(db));
       },
     };

@@ -1,7 +1,10 @@
-import { hasSourceRows } from '../../../db/repositories/import/directCopy.repository';
+import { hasSourceHotels } from '../../../db/repositories/import/directCopy.repository';
 import { createRetiringTarget } from '../../../db/repositories/import/mergeTarget';
-import { keepStoredRate } from '../../../db/repositories/import/stagedHotels.repository';
-import { loadCityLocator } from '../cityLocator';
+import type { Fragment } from '../../../db/repositories/import/sqlFragments';
+import {
+  keepStoredRate,
+  keepStoredRatingDetail,
+} from '../../../db/repositories/import/updateExpressions';
 import { type ColumnMapping, requireFields } from '../columnMapping';
 import { OSM_HOTEL_LAYOUT } from '../layouts/openStreetMap.layouts';
 import { AGODA_LAYOUT, BOOKING_LAYOUT, EXPEDIA_LAYOUT } from '../layouts/vendor.layouts';
@@ -9,9 +12,9 @@ import { HOTEL_SCHEMA } from './hotel.schema';
 import { listCurrencyAdvice, listPhotoHostAdvice } from './hotelAdvice';
 import { buildHotelRow } from './hotelRow';
 import type { ImportKind } from './kind.types';
-import { listCityAdvice, resolveLocatedRows } from './locatedRows';
+import { createVenueSteps } from './venueSteps';
 
-const RATE_FIELDS = ['minRate', 'maxRate'] as const;
+const RATE_FIELDS = ['minRate', 'maxRate'];
 /** Written together, so that a rate is never stored under another rate's currency. */
 const PRICE_COLUMNS = ['currency', ...RATE_FIELDS];
 
@@ -28,6 +31,19 @@ const FIELD_COLUMNS: Record<string, string[]> = {
   ratingScale: [],
   ratingSource: [],
 };
+
+/** The fields whose column another field writes, and how it keeps its value when they are missing. */
+const KEPT_COLUMNS: [field: string, column: string, expression: Fragment][] = [
+  ['minRate', 'minRate', keepStoredRate('minRate')],
+  ['maxRate', 'maxRate', keepStoredRate('maxRate')],
+  ['ratingScale', 'externalRatingScale', keepStoredRatingDetail('externalRatingScale')],
+  ['ratingSource', 'externalRatingSource', keepStoredRatingDetail('externalRatingSource')],
+];
+
+function getUpdateExpressions({ sources }: ColumnMapping): Record<string, Fragment> {
+  const keptColumns = KEPT_COLUMNS.filter(([field]) => !sources.has(field));
+  return Object.fromEntries(keptColumns.map(([, column, expression]) => [column, expression]));
+}
 
 function listWrittenColumns({ sources }: ColumnMapping): string[] {
   const columns = [...sources.keys()].flatMap(field => FIELD_COLUMNS[field] ?? field);
@@ -56,24 +72,18 @@ export const HOTEL_KIND: ImportKind<typeof HOTEL_SCHEMA> = {
     const { db, source, mapping } = context;
     if (RATE_FIELDS.some(field => mapping.sources.has(field))) requireFields(mapping, ['currency']);
     const columns = listWrittenColumns(mapping);
-    const cityLocator = await loadCityLocator(db);
-    const isKnownSource =
-      (await hasSourceRows(db, 'hotels', source)) || (await hasSourceRows(db, 'cities', source));
+    const steps = await createVenueSteps(context, 'hotels');
+    const updateExpressions = { ...steps.updateExpressions, ...getUpdateExpressions(mapping) };
 
     return {
-      target: createRetiringTarget('hotels', source, columns),
+      target: createRetiringTarget('hotels', source, columns, updateExpressions),
       // Derived ids are too likely to repeat, which would waste the attempt.
-      isDirectlyCopyable: !isKnownSource && mapping.sources.has('id'),
-      buildRow: (hotel, warn) => buildHotelRow(hotel, { source, cityLocator, warn }),
-      async resolveReferences() {
-        await resolveLocatedRows(context, 'hotels');
-        for (const field of RATE_FIELDS) {
-          if (columns.includes(field) && !mapping.sources.has(field))
-            await keepStoredRate(db, field);
-        }
-      },
+      isDirectlyCopyable: mapping.sources.has('id') && !(await hasSourceHotels(db, source)),
+      buildRow: (hotel, warn) =>
+        buildHotelRow(hotel, { source, cityId: steps.findCityId(hotel, warn), warn }),
+      ...steps.identification,
       listAdvice: async rows => [
-        ...(await listCityAdvice(context, rows)),
+        ...(await steps.listAdvice(rows)),
         ...(columns.includes('currency') ? await listCurrencyAdvice(context, rows) : []),
         ...(columns.includes('photoUrls') ? await listPhotoHostAdvice(context, rows) : []),
       ],

@@ -1,16 +1,10 @@
 import { Field, type FieldValues } from '../fieldSchema';
 import { parseTimeOfDay } from '../values/dates';
 import { parseFacilities } from '../values/facilities';
+import { parseList } from '../values/lists';
 import { parseCurrency, parsePrice } from '../values/money';
 import { parseCount, parseScore, parseStars } from '../values/numbers';
-import {
-  parseAddress,
-  parseId,
-  parseLabel,
-  parseList,
-  parsePhone,
-  parseText,
-} from '../values/text';
+import { parseAddress, parseId, parseLabel, parsePhone, parseText } from '../values/text';
 import { parsePhotoUrls, parseWebsite } from '../values/urls';
 import { CITY_REFERENCE_FIELDS, LOCATED_FIELDS } from './locatedRows';
 

@@ -1,6 +1,5 @@
 import type { CopyRow } from '../../../db/repositories/import/copy.repository';
 import type { HotelsTable } from '../../../db/tables/catalogue.tables';
-import type { CityLocator } from '../cityLocator';
 import type { Warn } from '../recordParser';
 import { rejectZeroPosition } from '../values/position';
 import { AmbiguousValueError } from '../values/valueErrors';
@@ -55,7 +54,7 @@ function getRatingColumns(hotel: HotelValues, warn: Warn): RatingColumns {
 /** Names every column, because spreading this many properties is slow over a million rows. */
 export function buildHotelRow(
   hotel: HotelValues,
-  { source, cityLocator, warn }: { source: string; cityLocator: CityLocator; warn: Warn },
+  { source, cityId, warn }: { source: string; cityId: string | null; warn: Warn },
 ): CopyRow {
   rejectZeroPosition(hotel);
   const rates = getRateColumns(hotel, warn);
@@ -66,8 +65,7 @@ export function buildHotelRow(
     name: hotel.name,
     lat: hotel.lat,
     lng: hotel.lng,
-    cityId: cityLocator.findCityId(hotel, hotel.city),
-    citySourceId: hotel.cityId,
+    cityId,
     stars: hotel.stars,
     currency: hotel.currency,
     minRate: rates.minRate,

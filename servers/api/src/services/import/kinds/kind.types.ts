@@ -7,7 +7,7 @@ import type { FieldSchema, FieldValues } from '../fieldSchema';
 import type { ImportOptions } from '../import.types';
 import type { IssueList } from '../issueLog';
 import type { Layout } from '../layouts/layout.types';
-import type { RecordSelector } from '../readers/reader.types';
+import type { Cell, RecordSelector } from '../readers/reader.types';
 import type { Warn } from '../recordParser';
 
 export interface ImportContext {
@@ -22,8 +22,10 @@ export interface ImportPlan<Schema extends FieldSchema = FieldSchema> {
   target: MergeTarget;
   /** There are no stored rows to compare with and no references to resolve. */
   isDirectlyCopyable?: boolean;
+  /** A stored row that `resolveReferences` finds under another key takes the file's id. */
+  assignsFileIds?: boolean;
   /** Applies the rules that span several fields. Throws `InvalidValueError` to skip the record. */
-  buildRow(values: FieldValues<Schema>, warn: Warn): CopyRow;
+  buildRow(values: FieldValues<Schema>, warn: Warn, cells: Cell[]): CopyRow;
   /** Links the staged rows to stored ones, and reports those that it had to reject. */
   resolveReferences?(reportSkipped: (issues: IssueList) => void): Promise<void>;
   listAdvice?(usableRows: RowSet): Promise<string[]>;

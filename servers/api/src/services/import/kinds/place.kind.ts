@@ -1,5 +1,4 @@
 import { createRetiringTarget } from '../../../db/repositories/import/mergeTarget';
-import { loadCityLocator } from '../cityLocator';
 import { filterMappedFields } from '../columnMapping';
 import { Field } from '../fieldSchema';
 import { OSM_PLACE_LAYOUT } from '../layouts/openStreetMap.layouts';
@@ -7,13 +6,8 @@ import { parsePlaceKind } from '../values/keywords';
 import { rejectZeroPosition } from '../values/position';
 import { parseText } from '../values/text';
 import type { ImportKind } from './kind.types';
-import {
-  CITY_REFERENCE_FIELDS,
-  deriveId,
-  listCityAdvice,
-  LOCATED_FIELDS,
-  resolveLocatedRows,
-} from './locatedRows';
+import { CITY_REFERENCE_FIELDS, deriveId, LOCATED_FIELDS } from './locatedRows';
+import { createVenueSteps } from './venueSteps';
 
 const PLACE_SCHEMA = {
   ...LOCATED_FIELDS,
@@ -28,24 +22,28 @@ export const PLACE_KIND: ImportKind<typeof PLACE_SCHEMA> = {
   osmSelector: OSM_PLACE_LAYOUT.selector,
 
   async createPlan(context) {
-    const { db, source, mapping } = context;
+    const { source, mapping } = context;
     const columns = filterMappedFields(mapping, ['name', 'lat', 'lng', 'kind', 'description']);
-    const cityLocator = await loadCityLocator(db);
+    const steps = await createVenueSteps(context, 'places');
     return {
-      target: createRetiringTarget('places', source, [...columns, 'cityId']),
-      buildRow(place) {
+      target: createRetiringTarget(
+        'places',
+        source,
+        [...columns, 'cityId'],
+        steps.updateExpressions,
+      ),
+      buildRow(place, warn) {
         rejectZeroPosition(place);
         return {
           ...place,
           source,
           sourceId: place.id ?? deriveId(place),
-          citySourceId: place.cityId,
-          cityId: cityLocator.findCityId(place, place.city),
+          cityId: steps.findCityId(place, warn),
           retired: false,
         };
       },
-      resolveReferences: () => resolveLocatedRows(context, 'places'),
-      listAdvice: rows => listCityAdvice(context, rows),
+      ...steps.identification,
+      listAdvice: steps.listAdvice,
     };
   },
 };

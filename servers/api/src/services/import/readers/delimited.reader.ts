@@ -1,6 +1,6 @@
 import { createRowParser } from './delimitedRows';
 import { findHeader, type Header, isBlankRow } from './header';
-import type { ReaderOptions, SourceRecord, SourceTable } from './reader.types';
+import type { Cell, ReaderOptions, SourceRecord, SourceTable } from './reader.types';
 import { readLineBlocks, type TextFile } from './textFile';
 
 interface Dialect {
@@ -16,6 +16,17 @@ interface DialectCandidate extends Dialect, Header {
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const SAMPLE_ROW_COUNT = 10;
+
+/** Some programs end each row with the delimiter, but not the header. */
+function hasEmptyExtraCell(rows: Cell[][], { rowIndex, columns }: Header): boolean {
+  const sample = rows
+    .slice(rowIndex + 1, rowIndex + 1 + SAMPLE_ROW_COUNT)
+    .filter(row => !isBlankRow(row));
+  return (
+    sample.length > 1 && sample.every(row => row.length === columns.length + 1 && row.at(-1) === '')
+  );
+}
 
 function tryDelimiter(file: TextFile, delimiter: string, options: ReaderOptions): DialectCandidate {
   const parser = createRowParser(delimiter);
@@ -24,7 +35,8 @@ function tryDelimiter(file: TextFile, delimiter: string, options: ReaderOptions)
   const header = findHeader(rows, options);
   const regularRows = rows.filter(row => row.length > 1 && row.length === header.columns.length);
   const headerLineNumber = records[header.rowIndex]?.number ?? 0;
-  return { ...header, delimiter, headerLineNumber, regularRowCount: regularRows.length };
+  const columns = hasEmptyExtraCell(rows, header) ? [...header.columns, ''] : header.columns;
+  return { ...header, columns, delimiter, headerLineNumber, regularRowCount: regularRows.length };
 }
 
 function detectDialect(file: TextFile, options: ReaderOptions): Dialect {

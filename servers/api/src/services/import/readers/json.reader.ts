@@ -1,21 +1,26 @@
 import { Readable } from 'node:stream';
 import { pick } from 'stream-json/filters/pick.js';
-import { streamArray } from 'stream-json/streamers/stream-array.js';
+import { streamValues } from 'stream-json/streamers/stream-values.js';
 import { chainStreams, createReadError } from './inputFile';
 import { convertJsonValue } from './jsonRecord';
 import { type ObjectRecord, tabulateObjects } from './objectTable';
 import type { SourceTable } from './reader.types';
 import { readLineBlocks, type TextFile } from './textFile';
 
-/** Reads the document's array, or the first array in its object, such as GeoJSON's `features`. */
+/** Reads the first array that has an object, such as GeoJSON's `features`. */
 async function* readArrayRecords(file: TextFile): AsyncGenerator<ObjectRecord> {
-  const arrayPicker = pick.withParserAsStream({
-    filter: (path, token) => token.name === 'startArray' && path.at(-1) !== 'bbox',
-    once: true,
+  let recordsPath: string | undefined;
+  const itemPicker = pick.withParserAsStream({
+    filter(path, token) {
+      if (typeof path.at(-1) !== 'number') return false;
+      const arrayPath = JSON.stringify(path.slice(0, -1));
+      if (token.name === 'startObject') recordsPath ??= arrayPath;
+      return path.length === 1 || arrayPath === recordsPath;
+    },
     streamValues: false,
   });
-  const tokens = chainStreams(Readable.from(file.readChunks()), arrayPicker);
-  const items = chainStreams(tokens, streamArray.asStream());
+  const tokens = chainStreams(Readable.from(file.readChunks()), itemPicker);
+  const items = chainStreams(tokens, streamValues.asStream());
   try {
     for await (const { key, value } of items) yield convertJsonValue(value, key + 1);
   } catch (error) {

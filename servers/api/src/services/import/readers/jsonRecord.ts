@@ -14,6 +14,9 @@ function flattenObject(object: JsonObject, cells: Map<string, Cell>, prefix = ''
     if (isObject(value)) flattenObject(value, cells, `${prefix}${key}.`);
     else cells.set(prefix + key, value as Cell);
   }
+  // GeoJSON has the longitude first. As well-known text, `position` reads it in that order too.
+  const [point] = object.type === 'Point' ? listVertices(object) : [];
+  if (point) cells.set(`${prefix}coordinates`, `POINT(${point.lng} ${point.lat})`);
 }
 
 /** Takes a GeoJSON geometry, or any level of its coordinates. */

@@ -11,10 +11,18 @@ export interface TextFile {
 }
 
 const MAX_ROW_LENGTH = 1_000_000;
+/** Western languages do not have this many accented letters in a row. */
+const NON_LATIN_WORD = /[\xa1-\xff]{4}/;
 
 /** Excel saves text as Unicode or as Windows-1252. Other code pages cannot be told apart reliably. */
 function detectEncoding(bytes: Buffer): string {
-  return chardet.analyse(bytes).find(({ name }) => /^UTF-(8|16)/.test(name))?.name ?? 'cp1252';
+  const unicode = chardet.analyse(bytes).find(({ name }) => /^UTF-(8|16)/.test(name));
+  if (!unicode && NON_LATIN_WORD.test(bytes.toString('latin1')) && !bytes.includes(0)) {
+    throw new OperatorError(
+      'The file is neither Unicode nor Windows-1252. Pass its encoding, such as --encoding windows-1251 or --encoding gbk.',
+    );
+  }
+  return unicode?.name ?? 'cp1252';
 }
 
 function decodeChunk(decoder: TextDecoder, bytes?: Buffer): string {

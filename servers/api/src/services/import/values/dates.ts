@@ -6,15 +6,17 @@ const MONTH_NAMES = Array.from({ length: 12 }, (_, monthIndex) =>
   new Date(2000, monthIndex).toLocaleString('en', { month: 'long' }).toLowerCase(),
 );
 
+const DOTTED_DATE = /^(?<first>\d\d?)\. ?(?<second>\d\d?)\. ?(?<year>\d\d|\d{4})$/;
 /** `first` and `second` are a day and a month in the file's order. */
 const DATE_PATTERNS = [
   /^(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)$/,
   /^(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)$/,
-  /^(?<day>\d\d?)\. ?(?<month>\d\d?)\. ?(?<year>\d\d|\d{4})$/,
+  DOTTED_DATE,
   /^(?<first>\d\d?)[-/](?<second>\d\d?)[-/](?<year>\d\d|\d{4})$/,
   /^(?<day>\d\d?)(st|nd|rd|th|\.)?[- ](?<month>[a-z]{3,})\.?,?[- ](?<year>\d\d|\d{4})$/i,
   /^(?<month>[a-z]{3,})\.? (?<day>\d\d?)(st|nd|rd|th)?,? (?<year>\d{4})$/i,
 ];
+const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
 const TIME_SUFFIX =
   /(?:T|,? )(?<time>\d\d?:\d\d(:\d\d(\.\d+)?)?) ?(?<period>[AP]M)? ?(Z|UTC|GMT)?(?<offset>[+-]\d\d(:?\d\d)?)?$/i;
 
@@ -27,9 +29,13 @@ function getMonthNumber(month: string): number {
   return Number(month) || MONTH_NAMES.findIndex(name => name.startsWith(month.toLowerCase())) + 1;
 }
 
+function extractDateText(text: string): string {
+  return text.replace(WEEKDAY_PREFIX, '').replace(TIME_SUFFIX, '');
+}
+
 /** Returns the date part of `text` as `YYYY-MM-DD`, or null if it is not a date in `order`. */
 export function readDate(text: string, order: DateOrder): string | null {
-  const dateText = text.replace(TIME_SUFFIX, '');
+  const dateText = extractDateText(text);
   const parts = DATE_PATTERNS.find(pattern => pattern.test(dateText))?.exec(dateText)?.groups;
   if (!parts) return null;
   const { first = '', second = '', year = '' } = parts;
@@ -57,6 +63,8 @@ export function parseDate(cell: FilledCell, { dateOrder }: Notation): string {
   const dayFirst = dateOrder === 'mdy' ? null : readDate(text, 'dmy');
   const monthFirst = dateOrder === 'dmy' ? null : readDate(text, 'mdy');
   if (dayFirst && monthFirst && dayFirst !== monthFirst) {
+    // With dots, the day comes first unless the file or the operator says otherwise.
+    if (DOTTED_DATE.test(extractDateText(text))) return dayFirst;
     throw new AmbiguousValueError(
       `could be ${dayFirst} or ${monthFirst}. Pass --date-order dmy or --date-order mdy`,
     );

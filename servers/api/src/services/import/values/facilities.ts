@@ -1,5 +1,6 @@
 import { FACILITIES, type Facility } from '@nightpin/core';
-import { foldName, parseList } from './text';
+import { removeDuplicates, splitKeywords } from './lists';
+import { foldName } from './text';
 import type { FilledCell } from './value.types';
 
 const SYNONYMS: Record<Facility, string[]> = {
@@ -23,18 +24,24 @@ const SYNONYMS: Record<Facility, string[]> = {
   kitchen: ['kitchenette', 'shared kitchen'],
 };
 
+/** Has each name as written and folded, so that the usual spellings need no folding. */
 const FACILITIES_BY_NAME = new Map(
   FACILITIES.flatMap(facility =>
-    [facility, ...SYNONYMS[facility]].map(name => [foldName(name), facility] as const),
+    [facility, ...SYNONYMS[facility]]
+      .flatMap(name => [name, foldName(name)])
+      .map(name => [name, facility] as const),
   ),
 );
 
 function normalizeFacility(name: string): string {
-  if (Object.hasOwn(SYNONYMS, name)) return name;
-  return FACILITIES_BY_NAME.get(foldName(name).replace(/^free/, '')) ?? name;
+  return (
+    FACILITIES_BY_NAME.get(name) ??
+    FACILITIES_BY_NAME.get(foldName(name).replace(/^free/, '')) ??
+    name
+  );
 }
 
 /** Names that mean one of `FACILITIES` become its key. The others stay as written. */
 export function parseFacilities(cell: FilledCell): string[] {
-  return [...new Set(parseList(cell).map(normalizeFacility))];
+  return removeDuplicates(splitKeywords(cell).map(normalizeFacility));
 }

@@ -1,5 +1,6 @@
 import { type Interest, INTERESTS, PLACE_KINDS, type PlaceKind } from '@nightpin/core';
-import { foldName, parseList, parseText } from './text';
+import { removeDuplicates, splitKeywords } from './lists';
+import { foldName, parseText } from './text';
 import type { FilledCell } from './value.types';
 import { InvalidValueError } from './valueErrors';
 
@@ -26,6 +27,5 @@ export function parsePlaceKind(cell: FilledCell): PlaceKind {
 }
 
 export function parseInterests(cell: FilledCell): Interest[] {
-  const names = parseList(cell).flatMap(item => item.split(/[,;]/));
-  return [...new Set(names.map(name => matchKeyword(name, INTERESTS)))];
+  return removeDuplicates(splitKeywords(cell).map(name => matchKeyword(name, INTERESTS)));
 }

@@ -1,3 +1,4 @@
+import type { Cell } from '../readers/reader.types';
 import { readNumber } from './numbers';
 import { foldName, parseText, parseToken } from './text';
 import type { CellParser, DecimalSeparator, FilledCell } from './value.types';
@@ -9,7 +10,7 @@ const MAX_AMOUNT = 1e12;
 const UNAMBIGUOUS_AMOUNT = /^\d{1,12}(\.\d\d?)?$/;
 const CURRENCY_MARK = /^[\p{L}\p{Sc}]+|[\p{L}\p{Sc}]+$/u;
 
-const currencyMarksCache = new Map<string, string[]>();
+let currencyCodesByMark: Map<string, string[]> | undefined;
 
 export function parseCurrency(cell: FilledCell): string {
   const text = parseText(cell);
@@ -18,15 +19,27 @@ export function parseCurrency(cell: FilledCell): string {
   return code;
 }
 
-function listCurrencyMarks(currency: string): string[] {
-  const marks =
-    currencyMarksCache.get(currency) ??
-    (['code', 'symbol', 'narrowSymbol'] as const).map(currencyDisplay => {
-      const zero = (0).toLocaleString('en', { style: 'currency', currency, currencyDisplay });
+/** Formatting every currency is slow, so it waits for the first amount that has a mark. */
+function indexCurrencyMarks(): Map<string, string[]> {
+  const codesByMark = new Map<string, string[]>();
+  for (const currency of CURRENCY_CODES) {
+    const symbols = (['symbol', 'narrowSymbol'] as const).map(currencyDisplay => {
+      const zero = (0).toLocaleString('en-001', { style: 'currency', currency, currencyDisplay });
       return zero.replace(/[\d.\s]/g, '');
     });
-  currencyMarksCache.set(currency, marks);
-  return marks;
+    for (const mark of new Set([currency, currency.toLowerCase(), ...symbols])) {
+      codesByMark.set(mark, [...(codesByMark.get(mark) ?? []), currency]);
+    }
+  }
+  return codesByMark;
+}
+
+/** The currencies that an amount such as `$80` can be in, or null if it has no mark. */
+export function listMarkedCurrencies(cell: Cell): string[] | null {
+  const mark = typeof cell === 'string' && CURRENCY_MARK.exec(parseToken(cell))?.[0];
+  if (!mark) return null;
+  currencyCodesByMark ??= indexCurrencyMarks();
+  return currencyCodesByMark.get(mark) ?? [];
 }
 
 export function removeCurrencyMark(text: string): string {
@@ -64,8 +77,9 @@ export const parsePrice: CellParser<number> = (cell, notation, { currency }) => 
   const separator = notation.decimalSeparator ?? (isPlausible ? likely : undefined);
   const price = readAmount(removeCurrencyMark(text), separator);
 
-  const mark = CURRENCY_MARK.exec(text)?.[0];
-  if (mark && currency && !listCurrencyMarks(currency).includes(mark)) {
+  const markedCurrencies = listMarkedCurrencies(text);
+  if (markedCurrencies?.length === 0) throw new InvalidValueError('is not an amount');
+  if (currency && markedCurrencies?.includes(currency) === false) {
     throw new InvalidValueError(`is not an amount in ${currency}`);
   }
   return price || null;

@@ -2,14 +2,18 @@ import { parseToken } from './text';
 import type { DecimalSeparator, FilledCell } from './value.types';
 import { InvalidValueError } from './valueErrors';
 
+const WHOLE_NUMBER = /^\d{1,15}$/;
 /** Thousands are grouped in threes, or in the Indian way (`1,50,000`). */
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   '.': /^[+-]?(?=\.?\d)(\d*|[1-9]\d{0,2}([, '’]\d{2,3})*[, '’]\d{3})(\.\d*)?(e[+-]?\d+)?$/i,
   ',': /^[+-]?(?=,?\d)(\d*|[1-9]\d{0,2}([. '’]\d{3})+)(,\d*)?(e[+-]?\d+)?$/i,
 };
 
+const STAR_SYMBOLS = /^([★⭐*]\ufe0f? ?){1,5}☆*$/;
+
 /** Returns null if `text` is not a number when written with `separator`. */
 export function readNumber(text: string, separator: DecimalSeparator): number | null {
+  if (WHOLE_NUMBER.test(text)) return Number(text);
   const signedText = text.replace(/^[−–]/, '-');
   if (!NUMBER_PATTERNS[separator].test(signedText)) return null;
   const value = Number(signedText.replace(/[., '’]/g, mark => (mark === separator ? '.' : '')));
@@ -43,11 +47,11 @@ export function parseCount(cell: FilledCell): number {
   return count;
 }
 
-/** Reads `3`, `3.5`, `3 étoiles`, `4S` and `★★★`. Half stars round down, and 0 is unrated. */
+/** Reads `3`, `3.5`, `3 étoiles`, `4S`, `4/5` and `★★★`. Half stars round down, and 0 is unrated. */
 export function parseStars(cell: FilledCell): number | null {
   const text = parseToken(cell);
-  if (/^[★⭐*]{1,5}$/u.test(text)) return text.length;
-  const stars = parseDecimal(text.replace(/(?<=\d)\D+$/, ''));
+  if (STAR_SYMBOLS.test(text)) return text.replace(/[^★⭐*]/g, '').length;
+  const stars = parseDecimal(text.replace(/(?<=\d)(\D+| ?\/ ?5)$/, ''));
   if (stars < 0 || stars >= 6) throw new InvalidValueError('is not between 1 and 5 stars');
   return Math.floor(stars) || null;
 }

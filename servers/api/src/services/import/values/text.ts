@@ -10,6 +10,8 @@ const MAX_LABEL_LENGTH = 300;
 const EMPTY_CELL = /^(null|n\/a|\\N|[-–—])?$/i;
 /** Matches unless the text is single-spaced Latin, which is already in normal form. */
 const NEEDS_CLEANING = /[^ -~¡-ſ]| {2}/;
+const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
+const WHOLE_FLOAT = /^\d+\.0$/;
 
 export function isFilled(cell: Cell): cell is FilledCell {
   if (typeof cell === 'string') return cell !== '' && !EMPTY_CELL.test(cell.trim());
@@ -52,22 +54,17 @@ export function parseId(cell: FilledCell): string | null {
   if (typeof cell === 'number' && Math.abs(cell) > Number.MAX_SAFE_INTEGER) {
     throw new InvalidValueError('has too many digits for a number; write it as text');
   }
-  return parseLabel(cell);
+  const id = parseLabel(cell) ?? '';
+  if (ROUNDED_NUMBER.test(id)) {
+    throw new InvalidValueError('was rounded by a spreadsheet; format its column as text');
+  }
+  // A data frame writes 12 as 12.0 if the column has an empty cell.
+  return (WHOLE_FLOAT.test(id) ? id.slice(0, -2) : id) || null;
 }
 
 /** Text for a parser to match, with full-width forms and no-break spaces made plain. */
 export function parseToken(cell: FilledCell): string {
   return parseText(cell).normalize('NFKC');
-}
-
-/** An array, or text with `|` between the items. Repeated items are dropped. */
-export function parseList(cell: FilledCell): string[] {
-  const items = Array.isArray(cell)
-    ? cell.filter(isFilled).map(parseText)
-    : parseText(cell)
-        .split('|')
-        .map(item => item.trim());
-  return [...new Set(items)].filter(Boolean);
 }
 
 /** Reduces a name to its letters and digits, so that case, accents and spacing do not matter. */
@@ -80,5 +77,5 @@ export function foldName(name: string): string {
 
 /** Keeps the first of several numbers, since the app dials the result. */
 export function parsePhone(cell: FilledCell): string | null {
-  return parseLabel(parseText(cell).replace(/[;|\n].*/s, ''));
+  return parseLabel(parseText(cell).replace(/[,;|\n].*/s, ''));
 }

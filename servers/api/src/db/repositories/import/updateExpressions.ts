@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+import { type Fragment, matchColumns } from './sqlFragments';
+
+// A column that the file lacks erases nothing, even where it is written along with another one.
+
+/** Drops the stored rate only if the file's currency or other rate contradicts it. */
+export function keepStoredRate(column: 'minRate' | 'maxRate'): Fragment {
+  const storedRate = sql.ref(`stored.${column}`);
+  return sql`case when stored.currency = staged.currency
+    and coalesce(staged.min_rate, ${storedRate}) <= coalesce(staged.max_rate, ${storedRate})
+    then ${storedRate} end`;
+}
+
+export function keepStoredRatingDetail(
+  column: 'externalRatingScale' | 'externalRatingSource',
+): Fragment {
+  return sql`case when staged.external_rating is not null
+    then coalesce(${sql.ref(`stored.${column}`)}, ${sql.ref(`staged.${column}`)}) end`;
+}
+
+/** An earlier file may have named the city, which the position alone does not override. */
+export const STORED_CITY_UNLESS_MOVED: Fragment = sql`coalesce(
+  case when ${matchColumns(['lat', 'lng'])} then stored.city_id end, staged.city_id)`;
+
+/** A population of 0 is unknown, and would turn a metropolis into a village. */
+export const KNOWN_POPULATION: Fragment = sql`coalesce(
+  nullif(staged.population, 0), stored.population)`;
