@@ -1,18 +1,16 @@
-import { ApiError, MAX_PHOTO_BYTES } from '@nightpin/core';
+import { ApiError, MAX_PHOTO_BYTES, PHOTO_MIME_TYPES } from '@nightpin/core';
 import type { UploadFile } from '@nightpin/shared/services/api.types';
 import { drawIllustration } from '../world/illustrations/drawIllustration';
 import { parseIllustrationFileId } from '../world/illustrations/illustrationFileId';
 import { parseIllustrationUrl } from '../world/illustrations/illustrationUrl';
 import { generateId, type Store } from './store';
 
-const ACCEPTED_TYPES = ['image/jpeg', 'image/png'];
-
 /** Unlike the server, the fake trusts the declared type and does not decode the file. */
 export function storeUpload(store: Store, file: UploadFile): string {
   if ('size' in file && file.size > MAX_PHOTO_BYTES) {
     throw new ApiError('too_large', `Photos can be up to ${MAX_PHOTO_BYTES / 2 ** 20} MB.`);
   }
-  if (!ACCEPTED_TYPES.includes(file.type)) {
+  if (!PHOTO_MIME_TYPES.includes(file.type)) {
     throw new ApiError('invalid_input', 'Photos must be JPEG or PNG files.');
   }
   const fileId = generateId(store);

@@ -72,6 +72,7 @@ export const MAX_SEARCH_QUERY_LENGTH = 100;
 export const REQUEST_TIMEOUT_MS = 15_000;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const REPORTS_TO_HIDE = 3;
+export const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png'];
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_PHOTO_EDGE_PX = 2048;
 export const MAX_PHOTOS_PER_DAY = 20;

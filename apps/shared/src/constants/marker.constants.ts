@@ -50,6 +50,10 @@ export function getMarkerSize({
   }
 }
 
+export function isPressableMarker({ kind }: Pick<MapMarker, 'kind'>): boolean {
+  return kind === 'price' || kind === 'dot' || kind === 'cluster';
+}
+
 function getMarkerFill({ kind, tone }: Pick<MapMarker, 'kind' | 'tone'>): ColorName {
   if (tone === 'selected') return 'inverse';
   if (tone === 'favourite') return 'errorFill';

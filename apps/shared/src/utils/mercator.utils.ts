@@ -1,8 +1,13 @@
-import { type BBox, clampNumber, getLongitudeSpan, normalizeBBox } from '@nightpin/core';
+import {
+  type BBox,
+  clampNumber,
+  getLongitudeSpan,
+  normalizeBBox,
+  RADIANS_PER_DEGREE,
+} from '@nightpin/core';
 import type { MapInsets, MapViewport } from '../platform/map.types';
 
 const MAX_LATITUDE = 85.0511;
-const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** The Web Mercator ordinate, scaled to match degrees of longitude. */
 export function projectLatitude(lat: number): number {

@@ -1,3 +1,4 @@
+import { PHOTO_MIME_TYPES } from '@nightpin/core';
 import type { PhotoPicker, PickPhotoResult } from '@nightpin/shared';
 
 function toPickResult(file: File | undefined): PickPhotoResult {
@@ -13,7 +14,7 @@ export const photoPicker: PhotoPicker = {
     new Promise(resolve => {
       const input = document.createElement('input');
       input.type = 'file';
-      input.accept = 'image/jpeg,image/png';
+      input.accept = PHOTO_MIME_TYPES.join(',');
       if (source === 'camera') input.setAttribute('capture', 'environment');
       input.onchange = input.oncancel = () => resolve(toPickResult(input.files?.[0]));
       input.click();

@@ -1,3 +1,4 @@
+import { isPressableMarker } from '@nightpin/shared/constants/marker.constants';
 import type { MapMarker } from '@nightpin/shared/platform/map.types';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,10 +19,6 @@ const Z_INDEX_BY_KIND: Record<MapMarker['kind'], number> = {
   cluster: 4,
   destination: 4,
 };
-
-export function isPressableMarker({ kind }: MapMarker): boolean {
-  return kind === 'price' || kind === 'dot' || kind === 'cluster';
-}
 
 /** Takes a marker's fields as props, so it renders again only when one of them changes. */
 export const MapPin = memo(function MapPin(marker: MapMarker): ReactElement {

@@ -1,7 +1,7 @@
+import { isPressableMarker } from '@nightpin/shared/constants/marker.constants';
 import type { MapMarker, MapViewProps } from '@nightpin/shared/platform/map.types';
 import { useRef } from 'react';
 import type { MapViewProps as NativeMapViewProps } from 'react-native-maps';
-import { isPressableMarker } from './MapPin';
 
 /** On iOS a marker press can also reach the map, once its double-tap recogniser has failed. */
 const MARKER_PRESS_WINDOW_MS = 500;

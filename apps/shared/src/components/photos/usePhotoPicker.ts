@@ -1,4 +1,4 @@
-import { MAX_PHOTO_BYTES } from '@nightpin/core';
+import { MAX_PHOTO_BYTES, PHOTO_MIME_TYPES } from '@nightpin/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnvironment } from '../../contexts/EnvironmentContext';
@@ -6,8 +6,6 @@ import type { PhotoSource, PickedPhoto } from '../../platform/platform.types';
 import type { UploadFile } from '../../services/api.types';
 import type { NoticeProps } from '../feedback/Notice';
 import { preparePhoto } from './preparePhoto';
-
-const ACCEPTED_TYPES = ['image/jpeg', 'image/png'];
 
 type PickProblem =
   `${PhotoSource}Denied` | `${PhotoSource}Unavailable` | 'wrongType' | 'tooLarge' | 'unreadable';
@@ -25,7 +23,7 @@ interface PhotoPickerState {
 }
 
 function findFileProblem({ mimeType, byteSize }: PickedPhoto): PickProblem | null {
-  if (mimeType !== null && !ACCEPTED_TYPES.includes(mimeType)) return 'wrongType';
+  if (mimeType !== null && !PHOTO_MIME_TYPES.includes(mimeType)) return 'wrongType';
   return byteSize !== null && byteSize > MAX_PHOTO_BYTES ? 'tooLarge' : null;
 }
 

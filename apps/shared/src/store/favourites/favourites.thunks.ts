@@ -1,4 +1,4 @@
-import type { Favourite, HotelSummary } from '@nightpin/core';
+import { DAY_MS, type Favourite, type HotelSummary } from '@nightpin/core';
 import type { Api, Cursor } from '../../services/api.types';
 import type { FavouriteChange } from '../../storage/storedState.schemas';
 import { callApi } from '../callApi';
@@ -15,7 +15,7 @@ import {
   selectQueuedChanges,
 } from './favourites.slice';
 
-const MAX_DETAIL_AGE_MS = 24 * 60 * 60 * 1000;
+const MAX_DETAIL_AGE_MS = DAY_MS;
 // About what the hotel cache holds; fetching more would evict what was just saved.
 const MAX_PREFETCHED_DETAILS = 150;
 

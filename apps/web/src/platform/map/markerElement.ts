@@ -2,12 +2,11 @@ import type { MapMarker } from '@nightpin/shared';
 import {
   getMarkerColors,
   getMarkerSize,
+  isPressableMarker,
   MARKER_CAPTION_FONT_SIZE,
   MARKER_LABEL_FONT_SIZE,
 } from '@nightpin/shared/constants/marker.constants';
 import type { ThemeColors } from '@nightpin/shared/constants/theme.constants';
-
-export const PRESSABLE_KINDS: MapMarker['kind'][] = ['price', 'dot', 'cluster'];
 
 export interface MarkerElement {
   node: Element;
@@ -23,7 +22,7 @@ function createText(tagName: 'span' | 'small', text: string, fontSize: number): 
 }
 
 export function createMarkerElement({ id, kind }: MapMarker): MarkerElement {
-  const isPressable = PRESSABLE_KINDS.includes(kind);
+  const isPressable = isPressableMarker({ kind });
   const node = document.createElement(isPressable ? 'button' : 'div');
   if (isPressable) node.dataset.markerId = id;
   else node.role = 'img';

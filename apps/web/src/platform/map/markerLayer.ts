@@ -1,5 +1,5 @@
 import type { MapMarker } from '@nightpin/shared';
-import { getMarkerSize } from '@nightpin/shared/constants/marker.constants';
+import { getMarkerSize, isPressableMarker } from '@nightpin/shared/constants/marker.constants';
 import type { ThemeColors } from '@nightpin/shared/constants/theme.constants';
 import { getWidth } from 'ol/extent';
 import Layer from 'ol/layer/Layer';
@@ -7,7 +7,6 @@ import type { FrameState } from 'ol/Map';
 import type { Pixel } from 'ol/pixel';
 import { SVG_NAMESPACE } from './dotElement';
 import { createMarkerCache, type DrawnMarker } from './markerCache';
-import { PRESSABLE_KINDS } from './markerElement';
 
 /** How far a marker's touch target reaches beyond its shape, in pixels. */
 const TOUCH_MARGIN = 10;
@@ -82,7 +81,7 @@ export function createMarkerLayer(): MarkerLayer {
     },
     findNearestId(pixel) {
       const [nearest] = drawnMarkers
-        .filter(({ marker }) => PRESSABLE_KINDS.includes(marker.kind))
+        .filter(({ marker }) => isPressableMarker(marker))
         .map(drawn => ({ id: drawn.marker.id, distance: getDistanceToEdge(drawn, pixel) }))
         .filter(({ distance }) => distance <= TOUCH_MARGIN)
         .sort((first, second) => first.distance - second.distance);
