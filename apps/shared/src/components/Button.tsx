@@ -26,7 +26,7 @@ interface ButtonProps {
   disabled?: boolean;
   /** Shares a `ButtonRow`'s width equally with its siblings. */
   fills?: boolean;
-  /** For a bar whose other content needs the room, as in the system toolbars. */
+  /** For a bar whose other content needs the width, as in the system toolbars. */
   hasFixedTextSize?: boolean;
   style?: StyleProp<ViewStyle>;
 }

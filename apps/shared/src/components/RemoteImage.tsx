@@ -20,7 +20,7 @@ interface RemoteImageProps {
   style: StyleProp<ViewStyle>;
   /** Empty for a decorative image. */
   description?: string;
-  /** Shown on a tinted ground while there is no picture. */
+  /** Shown on a tinted background while there is no picture. */
   placeholderIcon?: IconName;
   contentFit?: ImageContentFit;
   isPrivate?: boolean;

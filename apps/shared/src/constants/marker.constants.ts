@@ -10,12 +10,12 @@ const LABEL_CHARACTER_WIDTH = 8.6;
 const CAPTION_CHARACTER_WIDTH = 5.8;
 const TEXT_PADDING = 16;
 
-export interface MarkerSize {
+interface MarkerSize {
   width: number;
   height: number;
 }
 
-export interface MarkerColors {
+interface MarkerColors {
   fill: string;
   border: string;
   text: string;

@@ -10,7 +10,7 @@ import { selectCurrency } from '../store/settings.slice';
 
 const QUEUE_RETRY_INTERVAL_MS = 20_000;
 
-/** While online, keeps the profile and the favourites in step with the server. */
+/** While online, synchronises the profile and the favourites with the server. */
 export function useAccountSync(): void {
   const dispatch = useAppDispatch();
   const userId = useAppSelector(selectUserId);

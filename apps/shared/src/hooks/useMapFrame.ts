@@ -15,7 +15,7 @@ const FILTER_CARD_INSET = 186;
 const FILTER_CARD_GROWTH = 48;
 const MIN_HEIGHT_FOR_FILTER_CARD = 480;
 
-export interface MapFrame {
+interface MapFrame {
   /** The edges of the results map that controls cover. */
   insets: MapInsets;
   /** The width of the uncovered map over its height. */

@@ -54,7 +54,7 @@ export function createHotelCache(storage: KeyValueStorage): HotelCache {
     return (await readStoredValue(storage, INDEX_KEY, CacheIndexSchema)) ?? [];
   }
 
-  // Goes by the stored keys, so that a damaged index leaves no hotel behind.
+  // Iterates over the stored keys, so that a damaged index orphans no hotel.
   async function removeHotelsExcept(entries: CacheEntry[]): Promise<void> {
     const keptKeys = new Set(entries.map(({ id }) => HOTEL_KEY_PREFIX + id));
     for (const key of await storage.getAllKeys()) {

@@ -33,7 +33,7 @@ export async function readStoredState(
   return Object.fromEntries(entries.filter(([, value]) => value !== null));
 }
 
-export interface StatePersistence {
+interface StatePersistence {
   /** Takes over the value that another tab has written at `key`, which this tab would otherwise overwrite. */
   reloadKey: (key: string) => Promise<void>;
 }

@@ -37,7 +37,7 @@ const ReviewDraftSchema = Type.Object({
 });
 export type ReviewDraft = Static<typeof ReviewDraftSchema>;
 
-/** The Redux slices that survive a restart. Each has its own key, so damage to one costs no other. */
+/** The Redux slices that survive a restart. Each has its own key, so a damaged one does not affect the others. */
 export const STORED_SLICE_SCHEMAS = {
   settings: Type.Object({
     theme: Type.Enum(THEME_PREFERENCES),

@@ -17,7 +17,7 @@ function filterDealsNear(deals: DealListing[], position: Position): DealListing[
     .filter(deal => deal.distance <= DEAL_RADIUS_METRES);
 }
 
-/** Fetches a page of deals. The first page is saved, and stands in while there is no connection. */
+/** Fetches a page of deals. The first page is saved, and is the fallback without a connection. */
 export function loadDeals(
   scope: DealScope,
   currency: DisplayCurrency,

@@ -17,7 +17,7 @@ import { RatingBreakdown } from './RatingBreakdown';
 import { UnsentReviewCard } from './UnsentReviewCard';
 import { useLaterPages } from './useLaterPages';
 
-const OVERVIEW_REVIEW_COUNT = 3;
+const MAX_OVERVIEW_ROWS = 3;
 
 export function ReviewsSection({
   target,
@@ -38,7 +38,7 @@ export function ReviewsSection({
 
   const myReview = community.myReview?.authorId === userId ? community.myReview : null;
   const otherReviews = paged.items.filter(review => review.id !== myReview?.id);
-  const shownReviews = onShowAll ? otherReviews.slice(0, OVERVIEW_REVIEW_COUNT) : otherReviews;
+  const shownReviews = onShowAll ? otherReviews.slice(0, MAX_OVERVIEW_ROWS) : otherReviews;
   const showAllButton = onShowAll && otherReviews.length > shownReviews.length && (
     <Button variant="plain" label={t('detail.allReviews')} onPress={onShowAll} />
   );

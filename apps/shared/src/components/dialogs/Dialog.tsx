@@ -24,7 +24,7 @@ export function Dialog({
 }: DialogProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // Steps aside while sign-in covers its screen.
+  // Hidden while the sign-in screen has the focus.
   const isFocused = useIsFocused();
   return (
     <Modal

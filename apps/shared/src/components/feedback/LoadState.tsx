@@ -8,7 +8,7 @@ export interface LoadStateProps {
   onRetry: () => void;
 }
 
-/** Stands in for content that has not loaded: skeleton rows, or the error with a retry. */
+/** The placeholder for content that has not loaded: skeleton rows, or the error with a retry. */
 export function LoadState({ error, onRetry }: LoadStateProps): ReactNode {
   return error ? <ErrorState failure={error} onRetry={onRetry} /> : <SkeletonRows />;
 }

@@ -21,7 +21,7 @@ interface LabelBox {
 export function shrinkCoveredLabels(markers: MapMarker[], scale: number): MapMarker[] {
   const placedBoxes: LabelBox[] = [];
   return markers.map(marker => {
-    // The user's dot would take the price from the very hotels that are nearest.
+    // Colliding with the user's marker would turn the nearest hotels' pins into dots.
     if (marker.kind === 'user') return marker;
     const { width, height } = getMarkerSize(marker);
     const box = { lng: marker.lng, y: projectLatitude(marker.lat) * scale, width, height };

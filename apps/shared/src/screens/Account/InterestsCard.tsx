@@ -12,7 +12,7 @@ import { toggleItem } from '../../utils/toggleItem';
 export function InterestsCard({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
-  // Chips answer at once, and quick taps reach the server in order.
+  // Chips update optimistically, and saves are sent in order.
   const [enqueueSave] = useState(createSerialQueue);
   const [unsavedInterests, setUnsavedInterests] = useState<Interest[] | null>(null);
   const shownInterests = unsavedInterests ?? user.interests;

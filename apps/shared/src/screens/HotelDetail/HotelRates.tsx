@@ -8,8 +8,8 @@ import { Section } from '../../components/Section';
 import { formatMoney } from '../../utils/format.utils';
 import { getRateRangeLabel } from '../../utils/price.utils';
 
-/** A median of fewer hotels, this one included, says little. */
-const MIN_COMPARED_HOTELS = 3;
+/** A median of fewer hotels, this one included, is not representative. */
+const MIN_MEDIAN_HOTEL_COUNT = 3;
 const TYPICAL_WITHIN_PERCENT = 5;
 
 function PriceComparison({
@@ -21,7 +21,7 @@ function PriceComparison({
   if (
     !typicalPrice?.median.amount ||
     !displayPrice ||
-    typicalPrice.hotelCount < MIN_COMPARED_HOTELS
+    typicalPrice.hotelCount < MIN_MEDIAN_HOTEL_COUNT
   )
     return null;
   const { median, stars } = typicalPrice;

@@ -40,7 +40,7 @@ export function searchArea(
 }
 
 /** `aspect` is the width of the visible map over its height. */
-export function searchAround(
+function searchAround(
   position: Position,
   aspect: number,
   destination: Suggestion | null = null,

@@ -39,7 +39,7 @@ function sendQueuedChanges(userId: string): AppThunk<Promise<boolean>> {
           change.isSaved ? api.addFavourite(change.hotelId) : api.removeFavourite(change.hotelId),
         ),
       );
-      // A hotel that the server does not know would block the queue for ever.
+      // A hotel that the server does not know would block the queue permanently.
       if (error && error.code !== 'not_found') return false;
       if (!error && isStillSignedIn()) dispatch(favouriteChangeConfirmed(change));
       dispatch(favouriteChangeDequeued({ userId, change }));

@@ -40,7 +40,7 @@ function selectPreviewedHotel(state: AppState): HotelSummary | undefined {
 }
 
 /** Steps through the hotels that share the previewed hotel's position. */
-function SameSpotPager({ hotel }: { hotel: HotelSummary }): ReactNode {
+function SamePositionPager({ hotel }: { hotel: HotelSummary }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hotels = useAppSelector(selectListedHotels).filter(
@@ -90,7 +90,7 @@ export function HotelPreview({ bottomInset }: { bottomInset: number }): ReactNod
       onClose={() => dispatch(selectionChanged({ previewedHotelId: null }))}
     >
       <HotelRow hotel={hotel} />
-      <SameSpotPager hotel={hotel} />
+      <SamePositionPager hotel={hotel} />
     </PreviewFrame>
   );
 }

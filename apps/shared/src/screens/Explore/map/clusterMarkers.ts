@@ -14,7 +14,7 @@ import type { MapMarker } from '../../../platform/map.types';
 import { formatCompactCount, formatMoney } from '../../../utils/format.utils';
 import { projectLatitude } from '../../../utils/mercator.utils';
 
-// The room that the largest cluster marker needs, in points.
+// The size of the largest cluster marker, in points.
 const CLUSTER_WIDTH = 78;
 const CLUSTER_HEIGHT = 48;
 
