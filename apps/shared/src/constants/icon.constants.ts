@@ -6,10 +6,10 @@ import { faCopy as faCopyRegular } from '@fortawesome/free-regular-svg-icons/faC
 import { faHeart as faHeartRegular } from '@fortawesome/free-regular-svg-icons/faHeart';
 import { faStar as faStarRegular } from '@fortawesome/free-regular-svg-icons/faStar';
 import { faArrowRotateLeft } from '@fortawesome/free-solid-svg-icons/faArrowRotateLeft';
+import { faArrowsSpin } from '@fortawesome/free-solid-svg-icons/faArrowsSpin';
 import { faArrowUp } from '@fortawesome/free-solid-svg-icons/faArrowUp';
 import { faArrowUpFromBracket } from '@fortawesome/free-solid-svg-icons/faArrowUpFromBracket';
 import { faArrowUpRightFromSquare } from '@fortawesome/free-solid-svg-icons/faArrowUpRightFromSquare';
-import { faArrowsSpin } from '@fortawesome/free-solid-svg-icons/faArrowsSpin';
 import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faBed } from '@fortawesome/free-solid-svg-icons/faBed';
 import { faBellConcierge } from '@fortawesome/free-solid-svg-icons/faBellConcierge';
@@ -24,6 +24,7 @@ import { faChevronRight } from '@fortawesome/free-solid-svg-icons/faChevronRight
 import { faChildren } from '@fortawesome/free-solid-svg-icons/faChildren';
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faCircleDot } from '@fortawesome/free-solid-svg-icons/faCircleDot';
+import { faCircleHalfStroke } from '@fortawesome/free-solid-svg-icons/faCircleHalfStroke';
 import { faCity } from '@fortawesome/free-solid-svg-icons/faCity';
 import { faCloudArrowDown } from '@fortawesome/free-solid-svg-icons/faCloudArrowDown';
 import { faDiamondTurnRight } from '@fortawesome/free-solid-svg-icons/faDiamondTurnRight';
@@ -63,7 +64,6 @@ import { faSquareParking } from '@fortawesome/free-solid-svg-icons/faSquareParki
 import { faStairs } from '@fortawesome/free-solid-svg-icons/faStairs';
 import { faStar } from '@fortawesome/free-solid-svg-icons/faStar';
 import { faStarHalfStroke } from '@fortawesome/free-solid-svg-icons/faStarHalfStroke';
-import { faCircleHalfStroke } from '@fortawesome/free-solid-svg-icons/faCircleHalfStroke';
 import { faTag } from '@fortawesome/free-solid-svg-icons/faTag';
 import { faTrash } from '@fortawesome/free-solid-svg-icons/faTrash';
 import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';

@@ -57,8 +57,9 @@ export async function sendRequest<Reply>({
     return response.data;
   } catch (error) {
     if (signal?.aborted) throw new ApiError('cancelled', 'The request was cancelled');
-    if (controller.signal.aborted)
+    if (controller.signal.aborted) {
       throw new ApiError('timeout', `No reply within ${REQUEST_TIMEOUT_MS} ms`);
+    }
     throw toApiError(error);
   } finally {
     clearTimeout(timer);

@@ -1,6 +1,6 @@
 import type { DisplayCurrency, HotelDetail } from '@nightpin/core';
 import { HotelDetailSchema } from '@nightpin/core/schemas';
-import { Type, type Static } from 'typebox';
+import { type Static, Type } from 'typebox';
 import { createSerialQueue } from '../utils/createSerialQueue';
 import { removePrivateContent } from './removePrivateContent';
 import { type KeyValueStorage, readStoredValue, writeStoredValue } from './versionedStorage';
@@ -73,8 +73,9 @@ export function createHotelCache(storage: KeyValueStorage): HotelCache {
         const otherEntries = (await listEntries()).filter(({ id }) => id !== hotel.id);
         const keptEntries = selectEntriesToKeep([entry, ...otherEntries], favouriteIds);
         await removeHotelsExcept(keptEntries);
-        if (keptEntries.includes(entry))
+        if (keptEntries.includes(entry)) {
           await writeStoredValue(storage, HOTEL_KEY_PREFIX + hotel.id, value);
+        }
         await writeStoredValue(storage, INDEX_KEY, keptEntries);
       }),
   };

@@ -8,7 +8,7 @@ import {
   TimestampSchema,
   UserSchema,
 } from '@nightpin/core/schemas';
-import { Type, type Static } from 'typebox';
+import { type Static, Type } from 'typebox';
 import { THEME_PREFERENCES } from '../constants/theme.constants';
 
 const PriceStopSchema = Type.Number({ enum: PRICE_STOPS });

@@ -26,8 +26,9 @@ export function callApi<Data>(
       return { data };
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;
-      if (error.code !== 'cancelled')
+      if (error.code !== 'cancelled') {
         dispatch(connectivityChanged({ isOffline: isConnectionFailure(error) }));
+      }
       // A late 401 for an earlier account must not end the current session.
       if (
         error.code === 'unauthorized' &&

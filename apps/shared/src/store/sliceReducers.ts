@@ -1,11 +1,11 @@
 import { connectivitySlice } from './connectivity.slice';
-import { favouriteHotelsSlice } from './favourites/favouriteHotels.slice';
-import { favouritesSlice } from './favourites/favourites.slice';
 import { filterSlice } from './explore/filter.slice';
 import { mapSlice } from './explore/map.slice';
 import { recentSearchesSlice } from './explore/recentSearches.slice';
 import { resultsSlice } from './explore/results.slice';
 import { selectionSlice } from './explore/selection.slice';
+import { favouriteHotelsSlice } from './favourites/favouriteHotels.slice';
+import { favouritesSlice } from './favourites/favourites.slice';
 import { locationSlice } from './location.slice';
 import { reviewDraftsSlice } from './reviews/reviewDrafts.slice';
 import { reviewSubmissionsSlice } from './reviews/reviewSubmissions.slice';

@@ -17,8 +17,9 @@ export function listRatings(
   t: TFunction,
 ): RatingLabel[] {
   const ratings: ExternalRating[] = [];
-  if (avgRating !== null)
+  if (avgRating !== null) {
     ratings.push({ score: avgRating, scale: 5, count: ratingCount, source: t('app.name') });
+  }
   if (externalRating) ratings.push(externalRating);
   return ratings.map(({ score, scale, source, count }) => ({
     score: `${formatNumber(score, 1)}/${scale}`,

@@ -42,8 +42,9 @@ function formatIssues({ count, items }: IssueList, numberingUnit: string): strin
 function formatCounts(kind: ImportKindName, report: ImportReport, options: ImportOptions): string {
   const { added, changed, unchanged, skipped, removed } = report;
   const counts: Record<string, number> = { added, changed, unchanged, skipped: skipped.count };
-  if (options.replace)
+  if (options.replace) {
     counts[kind === 'hotels' || kind === 'places' ? 'retired' : 'removed'] = removed;
+  }
   const summary = Object.entries(counts).map(([label, count]) => `${formatCount(count)} ${label}`);
   return `${options.dryRun ? 'Dry run' : 'Import'} of ${kind}: ${summary.join(', ')}.`;
 }

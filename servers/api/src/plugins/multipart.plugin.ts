@@ -44,7 +44,8 @@ async function readParts(request: FastifyRequest): Promise<Record<string, unknow
 /** A `preValidation` hook that makes the parts of an upload its body, for the schema to validate. */
 export async function parseUploadBody(request: FastifyRequest): Promise<void> {
   const parts = await readParts(request);
-  if (!Buffer.isBuffer(parts.file))
+  if (!Buffer.isBuffer(parts.file)) {
     throw new ApiError('invalid_input', 'Choose a photo to upload.');
+  }
   request.body = parts;
 }

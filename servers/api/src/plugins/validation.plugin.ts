@@ -21,8 +21,9 @@ function containsUnstorableText(root: unknown): boolean {
 }
 
 async function rejectUnstorableText({ params, query, body }: FastifyRequest): Promise<void> {
-  if (containsUnstorableText([params, query, body]))
+  if (containsUnstorableText([params, query, body])) {
     throw new ApiError('invalid_input', 'The text contains a character that is not allowed.');
+  }
 }
 
 async function rejectLongUrl({ url }: FastifyRequest): Promise<void> {

@@ -17,12 +17,13 @@ export function PageFooter({ paged }: { paged: PagedItems<unknown> }): ReactNode
     };
     return <Notice message={describeFailure(paged.error, t)} action={retry} />;
   }
-  if (!paged.hasLoaded)
+  if (!paged.hasLoaded) {
     return (
       <Column isPadded>
         <Spinner />
       </Column>
     );
+  }
   return (
     paged.hasMore && (
       <Button

@@ -18,13 +18,14 @@ export function FavouriteButton({ hotel }: { hotel: HotelSummary }): ReactNode {
   function toggleFavourite(): void {
     platform.triggerHapticTap();
     if (isSaved) removeFavourite(hotel.id, hotel);
-    else
+    else {
       dispatch(
         changeFavourite(
           { hotelId: hotel.id, addedAt: new Date().toISOString(), isSaved: true },
           hotel,
         ),
       );
+    }
   }
 
   return (

@@ -22,12 +22,13 @@ export function Price({
   variant = 'figure',
 }: PriceProps): ReactNode {
   const { t } = useTranslation();
-  if (label === null)
+  if (label === null) {
     return (
       <AppText variant="meta" color="muted">
         {t('hotel.noRate')}
       </AppText>
     );
+  }
   const { comparable, original } = label;
   return (
     <View style={styles[align]}>

@@ -75,10 +75,11 @@ export function DestinationPicker({
 
   function renderSuggestions(): ReactNode {
     if (error) return <ErrorState failure={error} onRetry={refetch} />;
-    if (data?.length === 0)
+    if (data?.length === 0) {
       return (
         <EmptyState icon="search" title={t('search.noMatches')} hint={t('search.noMatchesHint')} />
       );
+    }
     return data?.map(renderRow);
   }
 

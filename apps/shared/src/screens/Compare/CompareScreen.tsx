@@ -39,8 +39,9 @@ export function CompareScreen({ route }: RootScreenProps<'Compare'>): ReactNode 
   } = useListHotelDetailsQuery({ ids, currency: useAppSelector(selectCurrency) });
 
   function renderContent(): ReactNode {
-    if (ids.length === 0)
+    if (ids.length === 0) {
       return <EmptyState icon="compare" title={t('compare.pick')} hint={t('compare.pickHint')} />;
+    }
     return hotels ? (
       <Comparison hotels={hotels} />
     ) : (

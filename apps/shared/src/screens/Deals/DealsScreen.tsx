@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
-import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { useChosenOrigin } from '../../components/search/useChosenOrigin';
+import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { InterestDeals } from './InterestDeals';
 import { NearbyDeals } from './NearbyDeals';
 

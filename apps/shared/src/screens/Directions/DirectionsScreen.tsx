@@ -37,8 +37,9 @@ export function DirectionsScreen({ route }: RootScreenProps<'Directions'>): Reac
 
   function renderContent(): ReactNode {
     if (hotel === undefined) return <ScreenLoadState error={error} onRetry={refetch} />;
-    if (chosenOrigin.position === null)
+    if (chosenOrigin.position === null) {
       return <StartPicker hotel={hotel} chosenOrigin={chosenOrigin} />;
+    }
     return (
       <RoutePlan
         hotel={hotel}

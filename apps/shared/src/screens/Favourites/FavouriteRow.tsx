@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { lazy, type ReactNode, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../components/ActionRow';
@@ -5,7 +6,6 @@ import { Column } from '../../components/Column';
 import { HotelRow } from '../../components/hotel/HotelRow';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
-import { useNavigation } from '@react-navigation/native';
 import { useRemoveFavourite } from '../../hooks/useRemoveFavourite';
 import { useAppSelector } from '../../store/hooks';
 

@@ -22,8 +22,9 @@ function PriceComparison({
     !typicalPrice?.median.amount ||
     !displayPrice ||
     typicalPrice.hotelCount < MIN_MEDIAN_HOTEL_COUNT
-  )
+  ) {
     return null;
+  }
   const { median, stars } = typicalPrice;
   const percent = Math.round((displayPrice.min / median.amount - 1) * 100);
   const direction = percent < 0 ? 'below' : 'above';

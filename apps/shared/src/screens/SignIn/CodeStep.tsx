@@ -36,8 +36,9 @@ export function CodeStep({
   function changeCode(text: string): void {
     const digits = text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH);
     setCode(digits);
-    if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code)
+    if (digits.length === SIGN_IN_CODE_LENGTH && digits !== code) {
       void write.run(signIn(address, digits));
+    }
   }
 
   function resendCode(): void {

@@ -30,8 +30,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
 
   function renderStep(): ReactNode {
     if (user) return user.needsDisplayName && <NameStep />;
-    if (wasCodeSent)
+    if (wasCodeSent) {
       return <CodeStep address={address} onChangeAddress={() => setWasCodeSent(false)} />;
+    }
     if (serviceInfo === undefined) return <LoadState error={error} onRetry={refetch} />;
     return (
       <AddressStep

@@ -121,11 +121,13 @@ export function openInitialArea(
     const searchFallbackArea = (): Promise<void> =>
       dispatch(searchArea(filter.bbox ?? INHABITED_WORLD));
     // A permission prompt can stay open for long, so the map is filled behind it.
-    if (!(await platform.location.hasPermission()) && getState().map.latestSearch === null)
+    if (!(await platform.location.hasPermission()) && getState().map.latestSearch === null) {
       void searchFallbackArea();
+    }
     await dispatch(searchAroundUser(aspect));
-    if (getState().map.latestSearch === null && !getState().map.hasUserMoved)
+    if (getState().map.latestSearch === null && !getState().map.hasUserMoved) {
       await searchFallbackArea();
+    }
   };
 }
 
@@ -133,7 +135,8 @@ export function openInitialArea(
 export function refreshStaleResults(): AppThunk {
   return (dispatch, getState) => {
     const { map, results, settings } = getState();
-    if (map.searchError || results.result?.currency !== settings.currency)
+    if (map.searchError || results.result?.currency !== settings.currency) {
       void dispatch(repeatSearch());
+    }
   };
 }

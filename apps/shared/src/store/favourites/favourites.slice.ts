@@ -62,8 +62,9 @@ export const favouritesSlice = createSlice({
     builder
       .addCase(signedIn, (state, { payload: user }) => {
         // Oldest first, so that the server's order matches the device's.
-        for (const entry of [...state.guest].reverse())
+        for (const entry of [...state.guest].reverse()) {
           enqueueChange(state, user.id, { ...entry, isSaved: true });
+        }
         state.guest = [];
         state.account = [];
       })

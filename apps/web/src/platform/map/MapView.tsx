@@ -1,5 +1,4 @@
 import { type MapViewProps, useTheme } from '@nightpin/shared';
-import 'ol/ol.css';
 import {
   type CSSProperties,
   type ReactNode,
@@ -9,8 +8,9 @@ import {
   useRef,
 } from 'react';
 import { useTranslation } from 'react-i18next';
-import './map.css';
 import { createMapController, type MapController } from './mapController';
+import 'ol/ol.css';
+import './map.css';
 
 /** OpenLayers behind the app's map interface. */
 export function MapView(props: MapViewProps): ReactNode {

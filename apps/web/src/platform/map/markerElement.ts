@@ -35,10 +35,12 @@ export function createMarkerElement({ id, kind }: MapMarker): MarkerElement {
       node.style.cssText = `width:${width}px;height:${height}px;margin:${-height / 2}px ${-width / 2}px;--fill:${fill};border-color:${border};color:${text}`;
       node.ariaLabel = marker.accessibilityLabel;
       node.replaceChildren();
-      if (marker.label !== '')
+      if (marker.label !== '') {
         node.append(createText('span', marker.label, MARKER_LABEL_FONT_SIZE));
-      if (marker.caption !== '')
+      }
+      if (marker.caption !== '') {
         node.append(createText('small', marker.caption, MARKER_CAPTION_FONT_SIZE));
+      }
     },
     moveTo(x, y) {
       node.style.translate = `${x}px ${y}px`;

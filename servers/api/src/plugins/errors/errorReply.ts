@@ -33,8 +33,9 @@ const INTERNAL: ErrorReply = {
 /** Only the message of an `ApiError` reaches the client; any other may contain internals. */
 export function createErrorReply(error: FastifyError | ApiError): ErrorReply {
   if (error instanceof ApiError) return { code: error.code as ErrorCode, message: error.message };
-  if (error.validationContext === 'params' || error.code === 'FST_ERR_MAX_PARAM_LENGTH')
+  if (error.validationContext === 'params' || error.code === 'FST_ERR_MAX_PARAM_LENGTH') {
     return NOT_FOUND;
+  }
   const [violation] = error.validation ?? [];
   if (violation) return { code: 'invalid_input', message: formatValidationMessage(violation) };
   const { statusCode = 500 } = error;

@@ -1,9 +1,9 @@
 import type { TileSet } from '@nightpin/core';
-import { stylefunction } from 'ol-mapbox-style';
 import MVT from 'ol/format/MVT';
 import VectorTileLayer from 'ol/layer/VectorTile';
 import VectorTileSource from 'ol/source/VectorTile';
 import { createXYZ } from 'ol/tilegrid';
+import { stylefunction } from 'ol-mapbox-style';
 import type { ColorScheme } from './palette';
 import { createStreetStyle, STREET_SOURCE_ID } from './streetStyle';
 
