@@ -1,12 +1,7 @@
-import { ApiError, type ErrorCode } from '@nightpin/core';
+import { ApiError, type ErrorCode, type ErrorReply } from '@nightpin/core';
 import type { FastifyError } from 'fastify';
 import { isDatabaseUnavailable } from '../../db/connectionErrors';
 import { formatValidationMessage } from './validationMessage';
-
-export interface ErrorReply {
-  code: ErrorCode;
-  message: string;
-}
 
 export const NOT_FOUND: ErrorReply = {
   code: 'not_found',
