@@ -10,7 +10,7 @@ export interface GroupAggregate {
   prices: PriceAggregate;
 }
 
-export interface ClusterBuilder {
+interface ClusterBuilder {
   /** The aggregate to add a hotel to, given its finest grid coordinates and its stars. */
   getGroup: (gridX: number, gridY: number, stars: number | null) => GroupAggregate;
   /** One cluster for each cell that has hotels, in the order of the cell indexes. */

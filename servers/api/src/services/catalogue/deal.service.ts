@@ -8,10 +8,9 @@ import {
   type Position,
   resolveDealInterests,
 } from '@nightpin/core';
+import { DEFAULT_PAGE_SIZE } from '../listSizes';
 import type { DealRank } from './hotelIndex/dealIndex';
 import { type CreateReplyContext, readHotelSummary, toDeal } from './hotelSummary';
-
-const PAGE_SIZE = 20;
 
 /** With `near`, `interests` is ignored. */
 export interface DealRequest {
@@ -43,18 +42,21 @@ export function createDealService(createReplyContext: CreateReplyContext): DealS
       const range = {
         nowMs: context.now.getTime(),
         after: cursor ? parseCursor(cursor) : null,
-        limit: PAGE_SIZE + 1,
+        limit: DEFAULT_PAGE_SIZE + 1,
       };
       const deals = near
         ? context.snapshot.deals.listNear(near, range)
         : context.snapshot.deals.listByInterests(resolveDealInterests(interests), range);
-      const items = deals.slice(0, PAGE_SIZE).map(deal => {
+      const items = deals.slice(0, DEFAULT_PAGE_SIZE).map(deal => {
         const hotel = readHotelSummary(deal.row, context);
         const distance = near ? getDistanceMetres(near, hotel) : null;
         return Object.assign(toDeal(deal, context), { hotel, distance });
       });
-      const lastDeal = deals[PAGE_SIZE - 1];
-      return { items, next: lastDeal && deals.length > PAGE_SIZE ? formatCursor(lastDeal) : null };
+      const lastDeal = deals[DEFAULT_PAGE_SIZE - 1];
+      return {
+        items,
+        next: lastDeal && deals.length > DEFAULT_PAGE_SIZE ? formatCursor(lastDeal) : null,
+      };
     },
   };
 }

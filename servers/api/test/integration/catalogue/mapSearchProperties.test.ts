@@ -57,7 +57,7 @@ function listStoredHotels(bbox) {
   return storedHotels.filter(hotel => containsPosition(bbox, hotel));
 }
 
-const isCrowded = bbox => listStoredHotels(bbox).length > 500;
+const isClustered = bbox => listStoredHotels(bbox).length > 500;
 const crossesAntimeridian = ([west, , east]) => west > east;
 
 /** Calls `check` with the reply to a random search and the brute-force list of the box's hotels. */
@@ -89,20 +89,20 @@ test('the total is the number of hotels in the box', () =>
 
 test('a box with at most 500 hotels returns them all, whatever the filter', () =>
   assertForSearches(
-    anchoredBBoxArbitrary.filter(bbox => !isCrowded(bbox)),
+    anchoredBBoxArbitrary.filter(bbox => !isClustered(bbox)),
     ({ result, expectedHotels }) => {
       expect(listIds(result.hotels).sort()).toEqual(listIds(expectedHotels).sort());
       expect(result.clusters).toEqual([]);
     },
   ));
 
-const crowdedBBoxArbitrary = anchoredBBoxArbitrary.filter(isCrowded);
-const crowdedCases = [
-  ['in a crowded box', crowdedBBoxArbitrary.filter(bbox => !crossesAntimeridian(bbox))],
-  ['across the antimeridian', crowdedBBoxArbitrary.filter(crossesAntimeridian)],
+const clusteredBBoxArbitrary = anchoredBBoxArbitrary.filter(isClustered);
+const clusteredCases = [
+  ['in a crowded box', clusteredBBoxArbitrary.filter(bbox => !crossesAntimeridian(bbox))],
+  ['across the antimeridian', clusteredBBoxArbitrary.filter(crossesAntimeridian)],
 ];
 
-test.each(crowdedCases)('clusters equal those built hotel by hotel %s', (_, bboxArbitrary) =>
+test.each(clusteredCases)('clusters equal those built hotel by hotel %s', (_, bboxArbitrary) =>
   assertForSearches(bboxArbitrary, ({ bbox, result, expectedHotels }) => {
     const expected = buildClusters(expectedHotels, bbox).map(cluster => ({
       ...cluster,
@@ -113,14 +113,14 @@ test.each(crowdedCases)('clusters equal those built hotel by hotel %s', (_, bbox
   }),
 );
 
-test.each(crowdedCases)('a recount under another filter is exact %s', (_, bboxArbitrary) =>
+test.each(clusteredCases)('a recount under another filter is exact %s', (_, bboxArbitrary) =>
   assertForSearches(bboxArbitrary, ({ laterFilter, result, expectedHotels }) => {
     const matches = expectedHotels.filter(hotel => matchesFilter(hotel, laterFilter));
     expect(countResultMatches(result, laterFilter)).toBe(matches.length);
   }),
 );
 
-test.each(crowdedCases)(
+test.each(clusteredCases)(
   'the rows are the top 100 of each order and the lone hotels %s',
   (_, bboxArbitrary) =>
     assertForSearches(bboxArbitrary, ({ filter, result, expectedHotels }) => {
@@ -140,7 +140,7 @@ test('the box around a position holds at most 500 hotels', () =>
     fc.asyncProperty(anchoredPositionArbitrary, async ({ lat, lng }) => {
       const { bbox } = await getJson(server, '/hotels', { around: [lat, lng], aspect: 2 });
       expect(containsPosition(bbox, { lat, lng })).toBe(true);
-      expect(isCrowded(bbox)).toBe(false);
+      expect(isClustered(bbox)).toBe(false);
     }),
     { numRuns: 40 },
   ));

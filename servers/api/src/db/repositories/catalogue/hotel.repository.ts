@@ -8,7 +8,7 @@ export interface HotelWithRoomsRow extends StoredHotelRow {
   ratingBreakdown: number[] | null;
 }
 
-export interface HotelDetailRow extends HotelWithRoomsRow {
+interface HotelDetailRow extends HotelWithRoomsRow {
   updatedAt: Date;
   details: Pick<
     HotelDetail,
@@ -26,7 +26,7 @@ export interface HotelDetailRow extends HotelWithRoomsRow {
   >;
 }
 
-export interface HotelRepository {
+interface HotelRepository {
   /** In the order of `ids`; unknown ids are left out. */
   listHotels: (ids: string[], date: string) => Promise<HotelWithRoomsRow[]>;
   findHotel: (id: string, date: string) => Promise<HotelDetailRow | undefined>;

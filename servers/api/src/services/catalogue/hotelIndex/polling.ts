@@ -1,4 +1,4 @@
-export interface Poller {
+interface Poller {
   /** Runs the task after any run in progress, and rejects if it fails. */
   runNow: () => Promise<void>;
   /** Aborts the signal of a run in progress, and waits for that run. */

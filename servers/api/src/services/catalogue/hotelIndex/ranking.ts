@@ -4,6 +4,7 @@ import {
   type HotelFilter,
   type Position,
   type PositionAggregate,
+  RADIANS_PER_DEGREE,
   type SortOrder,
 } from '@nightpin/core';
 import type { HotelTable } from './hotelTable';
@@ -11,7 +12,7 @@ import type { PriceIndex } from './priceIndex';
 import type { TreeNode } from './quadtree';
 
 /** An order of hotels by ascending key. An unknown value has the key Infinity. */
-export interface Ranking {
+interface Ranking {
   getKey: (row: number) => number;
   /** At most the row's key, and cheap to compute. */
   getRowLowerBound: (row: number) => number;
@@ -19,7 +20,6 @@ export interface Ranking {
   getNodeLowerBound: (node: TreeNode) => number;
 }
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 // Covers rounding errors, which reach decimetres near the antipode.
 const DISTANCE_MARGIN_METRES = 1;
 
