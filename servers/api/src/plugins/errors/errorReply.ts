@@ -1,32 +1,37 @@
-import { ApiError, type ErrorCode, type ErrorReply } from '@nightpin/core';
+import { ApiError, type ErrorCode } from '@nightpin/core';
 import type { FastifyError } from 'fastify';
 import { isDatabaseUnavailable } from '../../db/connectionErrors';
 import { formatValidationMessage } from './validationMessage';
 
-export const NOT_FOUND: ErrorReply = {
+interface ErrorBody {
+  code: ErrorCode;
+  message: string;
+}
+
+export const NOT_FOUND: ErrorBody = {
   code: 'not_found',
   message: 'There is nothing at this address.',
 };
-export const TOO_LARGE: ErrorReply = { code: 'too_large', message: 'The request is too large.' };
-export const MALFORMED: ErrorReply = {
+export const TOO_LARGE: ErrorBody = { code: 'too_large', message: 'The request is too large.' };
+export const MALFORMED: ErrorBody = {
   code: 'invalid_input',
   message: 'The request could not be read. Check its address, content type and body.',
 };
-export const OVERLOADED: ErrorReply = {
+export const OVERLOADED: ErrorBody = {
   code: 'unavailable',
   message: 'Nightpin is very busy. Please try again in a moment.',
 };
-const UNAVAILABLE: ErrorReply = {
+const UNAVAILABLE: ErrorBody = {
   code: 'unavailable',
   message: 'Nightpin is unavailable right now. Please try again in a moment.',
 };
-const INTERNAL: ErrorReply = {
+const INTERNAL: ErrorBody = {
   code: 'internal',
   message: 'Something went wrong on our side. Please try again.',
 };
 
 /** Only the message of an `ApiError` reaches the client; any other may contain internals. */
-export function createErrorReply(error: FastifyError | ApiError): ErrorReply {
+export function createErrorReply(error: FastifyError | ApiError): ErrorBody {
   if (error instanceof ApiError) return { code: error.code as ErrorCode, message: error.message };
   if (error.validationContext === 'params' || error.code === 'FST_ERR_MAX_PARAM_LENGTH') {
     return NOT_FOUND;
