@@ -24,11 +24,11 @@ function readSummary({ length, time }: ValhallaSummary): Pick<Route, 'distance' 
 
 function readStep(step: ValhallaManeuver): RouteStep {
   return {
-    ...readSummary(step),
     instruction: step.instruction,
     maneuver: MANEUVER_TYPES.find(([, types]) => types.includes(step.type))?.[0] ?? 'straight',
     startIndex: step.begin_shape_index,
     endIndex: step.end_shape_index,
+    ...readSummary(step),
   };
 }
 
