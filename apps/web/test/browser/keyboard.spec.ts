@@ -125,17 +125,16 @@ test('a dialog keeps the focus through its steps, and Escape returns it', async 
   await expect(menuButton).toBeFocused();
 });
 
-test('a dialog that starts in a field returns the focus too', async ({ page, member }) => {
-  await member.call('PATCH', '/me', { displayName: 'Mia Lind' });
+test('Escape discards an edit and returns the focus from its field', async ({ page, member }) => {
   await page.goto('/account');
-  await expect(getText(page, 'Mia Lind')).toBeVisible();
 
   await activateControl(getButton(page, 'Change your name'));
   await expect(getField(page.getByRole('dialog'), 'Display name')).toBeFocused();
-  await expect(getField(page, 'Display name')).toHaveValue('Mia Lind');
+  await page.keyboard.insertText('Lind');
   await page.keyboard.press('Escape');
 
   await expect(getButton(page, 'Change your name')).toBeFocused();
+  expect((await member.call('GET', '/me')).displayName).toBe('Mia');
 });
 
 for (const key of ['Space', 'Enter']) {

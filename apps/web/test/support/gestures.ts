@@ -1,4 +1,5 @@
 const STEP_COUNT = 8;
+const STEP_SECONDS = 0.2;
 
 /** Waits until the element has stopped moving, and returns its centre. */
 export async function getCentre(locator) {
@@ -17,8 +18,14 @@ export async function dragWithMouse(page, start, { x = 0, y = 0 }) {
 /** Playwright's touchscreen only taps, so this goes through the DevTools protocol. */
 export async function dragWithTouch(page, start, { x = 0, y = 0 }) {
   const session = await page.context().newCDPSession(page);
+  // Explicit times make the drag slow on any machine, so that it never becomes a fling.
+  let timestamp = Date.now() / 1000 - (STEP_COUNT + 2) * STEP_SECONDS;
   const sendTouch = (type, touchPoints) =>
-    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+    session.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints,
+      timestamp: (timestamp += STEP_SECONDS),
+    });
   await sendTouch('touchStart', [start]);
   for (let step = 1; step <= STEP_COUNT; step++) {
     const fraction = step / STEP_COUNT;
