@@ -6,7 +6,7 @@ import {
   type HotelSummary,
 } from '@nightpin/core';
 import { getCataloguePhotoPath } from '../cataloguePhotos/cataloguePhotoPath';
-import type { IndexedDeal } from './hotelIndex/dealIndex';
+import type { IndexedDeal } from './hotelIndex/dealTable';
 import type { CatalogueSnapshot } from './hotelIndex/snapshot';
 import type { HotelRecord } from './hotelRecord';
 

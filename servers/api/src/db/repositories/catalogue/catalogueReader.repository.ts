@@ -9,7 +9,14 @@ import {
   readHotelRatingRow,
   SELECT_HOTEL_RATINGS,
 } from './catalogueChange.repository';
-import { HOTEL_ROW_COLUMNS, type HotelRow, readHotelRow } from './hotelRow';
+import {
+  type CityNameRow,
+  type HotelRow,
+  readCityNameRow,
+  readHotelRow,
+  SELECT_CITY_NAMES,
+  SELECT_HOTELS,
+} from './hotelRow';
 import {
   type DealRow,
   readDealRow,
@@ -27,19 +34,14 @@ export interface CatalogueReader {
   readExchangeRates: () => Promise<ExchangeRates>;
   countHotels: () => Promise<number>;
   /** In the order of their ids. */
+  streamCities: () => Batches<CityNameRow>;
+  /** In the order of their ids. */
   streamHotels: (isPhotoAllowed: (url: string) => boolean) => Batches<HotelRow>;
   streamRoomRates: (date: string) => Batches<RoomRatesRow>;
   streamRatings: () => Batches<HotelRatingRow>;
   /** Active deals that last into `date` or beyond; biggest discount first, then by id. */
   streamDeals: (date: string) => Batches<DealRow>;
 }
-
-const SELECT_HOTELS = `
-  select ${HOTEL_ROW_COLUMNS}
-  from hotels
-  left join cities on cities.id = hotels.city_id
-  where not hotels.retired
-  order by hotels.id`;
 
 function createReader(client: PoolClient, signal?: AbortSignal): CatalogueReader {
   async function* streamRows<Row>(
@@ -64,6 +66,7 @@ function createReader(client: PoolClient, signal?: AbortSignal): CatalogueReader
       const text = 'select count(*) from hotels where not retired';
       return Number((await client.query<{ count: string }>(text)).rows[0]?.count);
     },
+    streamCities: () => streamRows(SELECT_CITY_NAMES, readCityNameRow),
     streamHotels: isPhotoAllowed =>
       streamRows(SELECT_HOTELS, fields => readHotelRow(fields, isPhotoAllowed)),
     streamRoomRates: date => streamRows(selectRoomRates(date), readRoomRatesRow),

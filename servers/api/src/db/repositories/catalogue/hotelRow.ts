@@ -22,11 +22,14 @@ export interface StoredHotelRow extends Omit<HotelRow, 'photoUrl'> {
   photoUrls: string[];
 }
 
-/** A `StoredHotelRow` from `hotels` joined to `cities`. One known rate serves as both ends. */
-export const HOTEL_ROW_COLUMNS = `
+export interface CityNameRow {
+  id: number;
+  name: string;
+}
+
+// One known rate serves as both ends.
+const OWN_COLUMNS = `
   hotels.id, hotels.name, hotels.lat, hotels.lng, hotels.stars, hotels.currency,
-  cities.id as "cityId",
-  cities.name as "cityName",
   coalesce(hotels.min_rate, hotels.max_rate) as "minRate",
   coalesce(hotels.max_rate, hotels.min_rate) as "maxRate",
   hotels.photo_urls as "photoUrls",
@@ -35,7 +38,12 @@ export const HOTEL_ROW_COLUMNS = `
   hotels.external_rating_count as "externalCount",
   coalesce(hotels.external_rating_source, hotels.source) as "externalSource"`;
 
-/** Reads `HOTEL_ROW_COLUMNS`, in their order. */
+/** Selects a `StoredHotelRow` from `hotels` joined to `cities`. */
+export const HOTEL_ROW_COLUMNS = `${OWN_COLUMNS}, cities.id as "cityId", cities.name as "cityName"`;
+
+export const SELECT_HOTELS = `select ${OWN_COLUMNS}, city_id from hotels where not retired order by id`;
+
+/** Reads a row of `SELECT_HOTELS`, which leaves `cityName` to `SELECT_CITY_NAMES`. */
 export function readHotelRow(
   fields: FieldReader,
   isPhotoAllowed: (url: string) => boolean,
@@ -47,8 +55,6 @@ export function readHotelRow(
     lng: fields.readDouble(),
     stars: fields.skipNull() ? null : fields.readSmallint(),
     currency: fields.skipNull() ? null : fields.readText(),
-    cityId: fields.skipNull() ? null : String(fields.readBigint()),
-    cityName: fields.skipNull() ? null : fields.readText(),
     minRate: fields.skipNull() ? null : fields.readDouble(),
     maxRate: fields.skipNull() ? null : fields.readDouble(),
     photoUrl: fields.findText(isPhotoAllowed),
@@ -56,5 +62,13 @@ export function readHotelRow(
     externalScale: fields.skipNull() ? null : fields.readDouble(),
     externalCount: fields.skipNull() ? null : fields.readInteger(),
     externalSource: fields.readText(),
+    cityId: fields.skipNull() ? null : String(fields.readBigint()),
+    cityName: null,
   };
+}
+
+export const SELECT_CITY_NAMES = 'select id, name from cities order by id';
+
+export function readCityNameRow(fields: FieldReader): CityNameRow {
+  return { id: fields.readBigint(), name: fields.readText() };
 }

@@ -5,6 +5,7 @@ import {
   STAR_LEVELS,
   type TypicalPrice,
 } from '@nightpin/core';
+import { NO_CITY_CODE } from './cityTable';
 import { groupIndexes } from './groupIndexes';
 import type { HotelTable } from './hotelTable';
 import type { PriceIndex } from './priceIndex';
@@ -45,7 +46,7 @@ export async function buildCityIndex(
       const cached = cache.get(cacheKey);
       if (cached) return cached;
       const cityCode = table.cities.findCode(cityId);
-      const rows = cityCode === undefined ? [] : listRowsOfCode(cityCode);
+      const rows = cityCode === NO_CITY_CODE ? [] : listRowsOfCode(cityCode);
       const statistics = {
         hotelCount: rows.length,
         typicalPrices: listTypicalPrices(rows, currency),

@@ -4,6 +4,7 @@ import {
   type Cluster,
   createClusterBuilder,
   type DisplayCurrency,
+  getGridX,
   type GroupAggregate,
 } from '@nightpin/core';
 import { visitBox } from './boxQuery';
@@ -22,7 +23,7 @@ export function listClusters(
   const builder = createClusterBuilder(grid);
 
   function getGroup(row: number): GroupAggregate {
-    return builder.getGroup(tree.gridX[row] ?? 0, tree.gridY[row] ?? 0, table.getStars(row));
+    return builder.getGroup(getGridX(table.getLng(row)), tree.gridY[row] ?? 0, table.getStars(row));
   }
 
   function visitRow(row: number): void {

@@ -3,21 +3,16 @@ import {
   DEAL_RADIUS_METRES,
   getDistanceMetres,
   type Interest,
-  isWithinDealPeriod,
   type Position,
   splitAtAntimeridian,
 } from '@nightpin/core';
 import KDBush from 'kdbush';
-import type { DealRow } from '../../../db/repositories/catalogue/catalogueReader.repository';
+import type { DealRow } from '../../../db/repositories/catalogue/offerRows';
 import { findFirstIndex } from './binarySearch';
+import { DealTable, type IndexedDeal } from './dealTable';
 import { groupIndexes } from './groupIndexes';
 import type { HotelTable } from './hotelTable';
-
-/** An active deal, which may not have started yet or may have ended. */
-export interface IndexedDeal extends Omit<DealRow, 'hotelId'> {
-  /** The hotel's row in the table. */
-  row: number;
-}
+import { forEachRowRange } from './timeSlicing';
 
 /** A position in the order of deals: biggest discount first, then by id. */
 export type DealRank = Pick<IndexedDeal, 'discountPct' | 'id'>;
@@ -34,33 +29,18 @@ export interface DealIndex {
   listByInterests: (interests: Interest[], range: DealRange) => IndexedDeal[];
 }
 
-function isCurrent(deal: IndexedDeal, nowMs: number): boolean {
-  return isWithinDealPeriod(deal.startsAtMs, deal.endsAtMs, nowMs);
-}
-
-function isRankedAfter(deal: DealRank | undefined, rank: DealRank | null): boolean {
-  if (!deal || !rank) return true;
+function isRankedAfter(deal: DealRank, rank: DealRank): boolean {
   return deal.discountPct === rank.discountPct
     ? deal.id > rank.id
     : deal.discountPct < rank.discountPct;
 }
 
-async function loadDeals(
-  batches: AsyncIterable<DealRow[]>,
-  table: HotelTable,
-): Promise<IndexedDeal[]> {
-  const deals: IndexedDeal[] = [];
-  // Deals with the same interests share one array.
-  const interestLists = new Map<string, Interest[]>();
+async function loadDeals(batches: AsyncIterable<DealRow[]>, table: HotelTable): Promise<DealTable> {
+  const deals = new DealTable();
   for await (const batch of batches) {
     for (const deal of batch) {
       const row = table.findRow(deal.hotelId);
-      if (row === undefined) continue;
-      const { id, title, discountPct, dealRate, startsAtMs, endsAtMs } = deal;
-      const interestKey = deal.interests.join();
-      const interests = interestLists.get(interestKey) ?? deal.interests;
-      interestLists.set(interestKey, interests);
-      deals.push({ id, row, title, discountPct, dealRate, interests, startsAtMs, endsAtMs });
+      if (row !== undefined) deals.appendDeal(deal, row);
     }
   }
   return deals;
@@ -72,42 +52,45 @@ export async function buildDealIndex(
   table: HotelTable,
 ): Promise<DealIndex> {
   const deals = await loadDeals(batches, table);
-  const listIndexesOfRow = await groupIndexes(
-    deals.length,
-    table.rowCount,
-    index => deals[index]?.row ?? 0,
+  const listIndexesOfRow = await groupIndexes(deals.dealCount, table.rowCount, index =>
+    deals.getRow(index),
   );
-  const positions = new KDBush(deals.length);
-  for (const { row } of deals) positions.add(table.getLng(row), table.getLat(row));
+  const positions = new KDBush(deals.dealCount);
+  await forEachRowRange(deals.dealCount, (start, end) => {
+    for (let index = start; index < end; index++) {
+      const { lat, lng } = table.getPosition(deals.getRow(index));
+      positions.add(lng, lat);
+    }
+  });
   positions.finish();
 
   function findStartIndex(after: DealRank | null): number {
-    return findFirstIndex(deals.length, index => isRankedAfter(deals[index], after));
+    if (!after) return 0;
+    return findFirstIndex(deals.dealCount, index => isRankedAfter(deals.readDeal(index), after));
   }
 
   function* iterateIndexesFrom(startIndex: number): Iterable<number> {
-    for (let index = startIndex; index < deals.length; index++) yield index;
+    for (let index = startIndex; index < deals.dealCount; index++) yield index;
   }
 
   function takeDeals(
     indexes: Iterable<number>,
     { nowMs, limit }: DealRange,
-    isMatch: (deal: IndexedDeal) => boolean,
+    isMatch: (index: number) => boolean,
   ): IndexedDeal[] {
     const taken: IndexedDeal[] = [];
     for (const index of indexes) {
-      const deal = deals[index];
-      if (deal && isCurrent(deal, nowMs) && isMatch(deal)) taken.push(deal);
+      if (deals.isCurrent(index, nowMs) && isMatch(index)) taken.push(deals.readDeal(index));
       if (taken.length === limit) break;
     }
     return taken;
   }
 
   return {
-    findBestDeal: (row, nowMs) =>
-      listIndexesOfRow(row)
-        .map(index => deals[index])
-        .find(deal => deal && isCurrent(deal, nowMs)),
+    findBestDeal(row, nowMs) {
+      const bestIndex = listIndexesOfRow(row).find(index => deals.isCurrent(index, nowMs));
+      return bestIndex === undefined ? undefined : deals.readDeal(bestIndex);
+    },
 
     listNear(position, range) {
       const startIndex = findStartIndex(range.after);
@@ -117,13 +100,14 @@ export async function buildDealIndex(
       return takeDeals(
         new Uint32Array(indexes).sort(),
         range,
-        deal => getDistanceMetres(position, table.getPosition(deal.row)) <= DEAL_RADIUS_METRES,
+        index =>
+          getDistanceMetres(position, table.getPosition(deals.getRow(index))) <= DEAL_RADIUS_METRES,
       );
     },
 
     listByInterests: (interests, range) =>
-      takeDeals(iterateIndexesFrom(findStartIndex(range.after)), range, deal =>
-        deal.interests.some(interest => interests.includes(interest)),
+      takeDeals(iterateIndexesFrom(findStartIndex(range.after)), range, index =>
+        deals.getInterests(index).some(interest => interests.includes(interest)),
       ),
   };
 }

@@ -1,4 +1,4 @@
-import { forEachRowRange } from './timeSlicing';
+import { forEachRowRange, ROWS_PER_RANGE } from './timeSlicing';
 
 const COLUMN_TYPES = {
   id: Float64Array,
@@ -14,11 +14,11 @@ const COLUMN_TYPES = {
   ratingCount: Uint32Array,
   externalSourceCode: Uint32Array,
   externalScore: Float64Array,
-  externalCount: Float64Array,
+  externalCount: Int32Array,
   ratingScore: Float64Array,
 };
 
-/** An unknown value is NaN in a `Float64Array` and 0 in the other columns. */
+/** An unknown value is NaN in a `Float64Array`, -1 in an `Int32Array` and 0 in the others. */
 export type HotelColumns = {
   [Name in keyof typeof COLUMN_TYPES]: InstanceType<(typeof COLUMN_TYPES)[Name]>;
 };
@@ -34,10 +34,15 @@ export async function reorderColumns(
   sourceRows: Uint32Array,
 ): Promise<void> {
   const original = new Float64Array(sourceRows.length);
+  // V8 does not optimize a loop that stores into columns of several types.
+  const values = new Float64Array(ROWS_PER_RANGE);
   for (const column of Object.values(columns)) {
     original.set(column);
     await forEachRowRange(sourceRows.length, (start, end) => {
-      for (let row = start; row < end; row++) column[row] = original[sourceRows[row] ?? 0] ?? 0;
+      for (let row = start; row < end; row++) {
+        values[row - start] = original[sourceRows[row] ?? 0] ?? 0;
+      }
+      column.set(values.subarray(0, end - start), start);
     });
   }
 }

@@ -7,16 +7,17 @@ import {
 } from '@nightpin/core';
 import type { HotelRecord } from '../hotelRecord';
 import { findFirstIndex } from './binarySearch';
-import { CityDictionary } from './cityDictionary';
+import { CityTable } from './cityTable';
 import { Dictionary } from './dictionary';
 import { createHotelColumns, type HotelColumns, reorderColumns } from './hotelColumns';
 import { TextBuffer } from './textBuffer';
 import { forEachRowRange } from './timeSlicing';
 
-// Separates a hotel's photo key from its name. PostgreSQL text cannot contain it.
-const TEXT_SEPARATOR = '\0';
+// Separates a hotel's photo key, which cannot contain it, from its name.
+const TEXT_SEPARATOR = '/';
+const UNKNOWN_COUNT = -1;
 
-function toNullable(value = NaN): number | null {
+function toNullable(value: number): number | null {
   return Number.isNaN(value) ? null : value;
 }
 
@@ -27,7 +28,7 @@ function toNullable(value = NaN): number | null {
 export class HotelTable {
   readonly rowCount: number;
   readonly currencies = new Dictionary<string>();
-  readonly cities = new CityDictionary();
+  readonly cities = new CityTable();
   private readonly externalSources = new Dictionary<Pick<ExternalRating, 'source' | 'scale'>>();
   private readonly texts = new TextBuffer();
   private readonly columns: HotelColumns;
@@ -40,7 +41,7 @@ export class HotelTable {
     this.rowsInIdOrder = new Uint32Array(rowCount);
   }
 
-  /** Records must be appended in the order of their ids. */
+  /** Records must be appended in the order of their ids, after their cities. */
   appendRecord(record: HotelRecord): void {
     const { columns } = this;
     const { cityId, externalRating } = record;
@@ -53,12 +54,12 @@ export class HotelTable {
     columns.textOffset[row] = this.texts.appendText(
       (record.photoKey ?? '') + TEXT_SEPARATOR + record.name,
     );
-    if (cityId !== null) columns.cityCode[row] = this.cities.encode(cityId, record.cityName ?? '');
+    columns.cityCode[row] = this.cities.findCode(cityId);
     if (externalRating) {
       const sourceKey = `${externalRating.scale} ${externalRating.source}`;
       columns.externalSourceCode[row] = this.externalSources.encode(sourceKey, externalRating);
       columns.externalScore[row] = externalRating.score;
-      columns.externalCount[row] = externalRating.count ?? NaN;
+      columns.externalCount[row] = externalRating.count ?? UNKNOWN_COUNT;
     }
     this.writeRates(row, record);
     this.writeRating(row, record);
@@ -145,7 +146,7 @@ export class HotelTable {
     const { columns } = this;
     const text = this.texts.readText(columns.textOffset[row] ?? 0);
     const separatorIndex = text.indexOf(TEXT_SEPARATOR);
-    const city = this.cities.decode(this.getCityCode(row));
+    const cityCode = this.getCityCode(row);
     const { currency, minRate, maxRate } = this.readRates(row);
     const avgRatingTenths = columns.avgRatingTenths[row];
     return {
@@ -153,8 +154,8 @@ export class HotelTable {
       name: text.slice(separatorIndex + 1),
       lat: this.getLat(row),
       lng: this.getLng(row),
-      cityId: city?.id ?? null,
-      cityName: city?.name ?? null,
+      cityId: this.cities.readId(cityCode),
+      cityName: this.cities.readName(cityCode),
       stars: this.getStars(row),
       currency,
       minRate,
@@ -170,10 +171,11 @@ export class HotelTable {
     const { columns } = this;
     const origin = this.externalSources.decode(columns.externalSourceCode[row]);
     if (origin === null) return null;
+    const count = columns.externalCount[row] ?? UNKNOWN_COUNT;
     return {
       score: columns.externalScore[row] ?? NaN,
       scale: origin.scale,
-      count: toNullable(columns.externalCount[row]),
+      count: count === UNKNOWN_COUNT ? null : count,
       source: origin.source,
     };
   }

@@ -10,12 +10,11 @@ import {
   PriceAggregate,
 } from '@nightpin/core';
 import type { HotelTable } from './hotelTable';
+import { hasHistograms, NodeHistograms } from './nodeHistograms';
 import { PriceFloors } from './priceFloors';
 import { isLeaf, type Quadtree, type TreeNode } from './quadtree';
 import { forEachInSlices } from './timeSlicing';
 
-// Smaller nodes are too many to keep histograms for, and are quick to scan.
-const MIN_AGGREGATED_NODE_SIZE = 512;
 const EMPTY_BUCKET_PRICES = PRICE_STOPS.map(() => Infinity);
 
 interface PriceSources {
@@ -34,7 +33,7 @@ export class PriceIndex {
   private readonly lowestPrices: Float64Array;
   private readonly highestPrices: Float64Array;
   private readonly floors: PriceFloors;
-  private readonly aggregates = new Map<TreeNode, PriceAggregate>();
+  private readonly histograms: NodeHistograms;
 
   private constructor({ table, tree, exchangeRates }: PriceSources, currency: DisplayCurrency) {
     this.table = table;
@@ -46,6 +45,7 @@ export class PriceIndex {
     this.lowestPrices = new Float64Array(tree.nodes.length);
     this.highestPrices = new Float64Array(tree.nodes.length);
     this.floors = new PriceFloors(tree.nodes.length);
+    this.histograms = new NodeHistograms(tree.nodes);
   }
 
   static async build(sources: PriceSources, currency: DisplayCurrency): Promise<PriceIndex> {
@@ -53,7 +53,7 @@ export class PriceIndex {
     await forEachInSlices(sources.tree.nodes.toReversed(), node => {
       if (isLeaf(node)) index.storeLeafBounds(node);
       else index.storeParentBounds(node);
-      if (node.positions.count >= MIN_AGGREGATED_NODE_SIZE) index.storeAggregate(node);
+      if (hasHistograms(node)) index.storeHistograms(node);
     });
     return index;
   }
@@ -84,9 +84,12 @@ export class PriceIndex {
   }
 
   addNodeTo(aggregate: PriceAggregate, node: TreeNode): void {
-    const stored = this.aggregates.get(node);
-    if (stored) aggregate.addAggregate(stored);
-    else for (let row = node.start; row < node.end; row++) this.addRowTo(aggregate, row);
+    if (hasHistograms(node)) {
+      aggregate.lowestPrice = Math.min(aggregate.lowestPrice, this.getLowestPrice(node));
+      this.histograms.addNodeTo(aggregate, node);
+    } else {
+      for (let row = node.start; row < node.end; row++) this.addRowTo(aggregate, row);
+    }
   }
 
   private getMaxPrice(row: number): number {
@@ -134,9 +137,9 @@ export class PriceIndex {
     for (const child of children) this.floors.addChild(node, child);
   }
 
-  private storeAggregate(node: TreeNode): void {
+  private storeHistograms(node: TreeNode): void {
     const aggregate = new PriceAggregate();
     for (const part of isLeaf(node) ? [node] : node.children) this.addNodeTo(aggregate, part);
-    this.aggregates.set(node, aggregate);
+    this.histograms.storeNode(node, aggregate);
   }
 }

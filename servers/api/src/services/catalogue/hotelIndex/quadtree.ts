@@ -28,7 +28,7 @@ export interface TreeNode {
 }
 
 /** One tree for each star level, so that a star filter is a choice of roots. */
-export interface Quadtree extends Pick<RowLayout, 'gridX' | 'gridY'> {
+export interface Quadtree extends Pick<RowLayout, 'gridY'> {
   roots: TreeNode[];
   /** Every node, parents before their children. */
   nodes: TreeNode[];
@@ -93,7 +93,7 @@ export async function buildQuadtree(table: HotelTable): Promise<Quadtree> {
 
   await table.reorderRows(layout.sourceRows);
   await forEachInSlices(nodes.toReversed(), node => aggregateNode(node, table));
-  return { roots, nodes, gridX: layout.gridX, gridY: layout.gridY };
+  return { roots, nodes, gridY: layout.gridY };
 }
 
 /** Keeps the bounds above `row` valid for its new score. A lower score leaves them valid as is. */

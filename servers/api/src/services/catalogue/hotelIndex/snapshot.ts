@@ -41,6 +41,9 @@ async function loadTable(
   photoFetcher: CataloguePhotoFetcher,
 ): Promise<HotelTable> {
   const table = new HotelTable(await reader.countHotels());
+  for await (const batch of reader.streamCities()) {
+    for (const city of batch) table.cities.appendCity(city);
+  }
   for await (const batch of reader.streamHotels(photoFetcher.isAllowed)) {
     for (const hotel of batch) table.appendRecord(toHotelRecord(hotel, NO_RATING));
   }

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 const SLICE_MS = 1;
-const ROWS_PER_RANGE = 8192;
+export const ROWS_PER_RANGE = 8192;
 
 /** Visits every item, yielding to the event loop each millisecond so that requests are served. */
 export async function forEachInSlices<Item>(
