@@ -1,25 +1,13 @@
-import { constants } from 'node:zlib';
 import { ApiError, DEFAULT_FILTER, type HotelFilter } from '@nightpin/core';
 import { searchHotelsSchema } from '@nightpin/core/schemas';
 import type { MapSearchService } from '../../services/catalogue/mapSearch.service';
 import { parseBBox, parsePosition } from '../queryParameters';
 import type { App } from '../routes.types';
 
-// A whole compressed reply fits one chunk, so it takes a single trip through the thread pool.
-const chunkSize = 64 * 1024;
-
 const ROUTE_OPTIONS = {
   schema: searchHotelsSchema,
   // For replies this large, JSON.stringify is faster than the serializer compiled from the schema.
   serializerCompiler: () => JSON.stringify,
-  // These levels keep the view of a continent within 45 kB.
-  compress: {
-    brotliOptions: {
-      chunkSize,
-      params: { [constants.BROTLI_PARAM_QUALITY]: 4, [constants.BROTLI_PARAM_LGWIN]: 18 },
-    },
-    zlibOptions: { chunkSize, level: 6 },
-  },
 };
 
 function parseFilter(query: { priceMin?: number; priceMax?: number; stars?: string }): HotelFilter {
