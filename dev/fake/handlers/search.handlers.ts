@@ -1,7 +1,6 @@
+import { MAX_SUGGESTIONS } from '@nightpin/api/services/listSizes';
 import type { CallContext, Handlers } from '../call.types';
 import { listSearchables, type Searchable, toSuggestion } from '../queries/destinations';
-
-const MAX_SUGGESTIONS = 8;
 
 function splitIntoWords(text: string): string[] {
   const withoutAccents = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');

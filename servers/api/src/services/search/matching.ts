@@ -1,13 +1,8 @@
 import type pg from 'pg';
 import { listDestinationsByName } from '../../db/repositories/search/destinations.repository';
 import type { DirectMatches } from '../../db/repositories/search/directMatches.repository';
-import {
-  isStrongMatch,
-  isWellKnown,
-  MAX_SUGGESTIONS,
-  scoreDestination,
-  scoreVenue,
-} from './ranking';
+import { MAX_SUGGESTIONS } from '../listSizes';
+import { isStrongMatch, isWellKnown, scoreDestination, scoreVenue } from './ranking';
 import type { Candidate, Query, SearchOptions } from './search.types';
 import { isInArea, matchNearbyVenues, matchVenueWords } from './venueMatching';
 

@@ -5,9 +5,8 @@ import type {
   DestinationMatch,
 } from '../../db/repositories/search/destinations.repository';
 import type { Venue } from '../../db/repositories/search/venues.repository';
+import { MAX_SUGGESTIONS } from '../listSizes';
 import type { Candidate, Target } from './search.types';
-
-export const MAX_SUGGESTIONS = 8;
 
 const INHABITANTS_PER_HOTEL = 1500;
 const COMPLETE_NAME_BONUS = 1.5;
@@ -111,7 +110,7 @@ function scoreProximity(position: Position, near?: Position): number {
   return MAX_PROXIMITY_BONUS / (1 + getDistanceMetres(position, near) / HALF_PROXIMITY_METRES);
 }
 
-/** Accents that the user took the trouble to type tell Münster from Munster. */
+/** Typed accents distinguish Münster from Munster. */
 function scoreAccents(name: string, typedAccents: string[]): number {
   return typedAccents.some(letter => name.toLowerCase().includes(letter)) ? ACCENT_BONUS : 0;
 }

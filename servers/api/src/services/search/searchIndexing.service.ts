@@ -14,7 +14,7 @@ import {
 import type { VenueTable } from '../../db/tables/search.tables';
 import { deriveAreas } from './areas/deriveAreas';
 
-/** Brings the search tables in line with a catalogue table. Call it in the transaction that changed that table. */
+/** Synchronises the search tables with a catalogue table. Call it in the transaction that changed that table. */
 export async function updateSearchIndex(db: Database, table: VenueTable | 'cities'): Promise<void> {
   await prepareIndexing(db, table);
   if (table === 'cities') {

@@ -49,7 +49,7 @@ function widenArea(
   return area;
 }
 
-/** The area that the map opens for a suggestion and, for a city too full for pins, all of it. */
+/** The area that the map opens for a suggestion and, for a city with more than `MAX_PINS` hotels, its whole area. */
 export function getSuggestionAreas(hotelIndex: HotelCounter, target: Target): SuggestionAreas {
   if ('bbox' in target && target.bbox) return { bbox: target.bbox, wholeArea: null };
   const isCity = target.kind === 'city';
