@@ -1,7 +1,8 @@
 import {
   createBBoxAround,
-  EARTH_RADIUS_METRES,
+  METRES_PER_DEGREE,
   type Position,
+  RADIANS_PER_DEGREE,
   splitAtAntimeridian,
 } from '@nightpin/core';
 import KDBush from 'kdbush';
@@ -13,7 +14,6 @@ export type VisitCities = (
   visit: (cityIndex: number, distanceMetres: number) => void,
 ) => void;
 
-const METRES_PER_DEGREE = (EARTH_RADIUS_METRES * Math.PI) / 180;
 /** Smaller than the default, because most queries find only a few cities. */
 const TREE_NODE_SIZE = 8;
 
@@ -24,7 +24,7 @@ export function indexCities({ lats, lngs }: CityColumns, cityIndexes: number[]):
   tree.finish();
 
   return ({ lat, lng }, radiusMetres, visit) => {
-    const lngScale = Math.cos((lat * Math.PI) / 180);
+    const lngScale = Math.cos(lat * RADIANS_PER_DEGREE);
     for (const bbox of splitAtAntimeridian(createBBoxAround({ lat, lng }, radiusMetres))) {
       for (const treeIndex of tree.range(...bbox)) {
         const index = cityIndexes[treeIndex] ?? -1;

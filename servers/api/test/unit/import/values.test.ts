@@ -230,6 +230,13 @@ describe('text', () => {
     ['fr', 'FR'],
     ['Germany', 'DE'],
     ['UK', 'GB'],
+    ['USA', 'US'],
+    ['Hong Kong', 'HK'],
+    ['Czech Republic', 'CZ'],
+    ['Turkey', 'TR'],
+    ['Trinidad & Tobago', 'TT'],
+    ['Bosnia & Herzegovina', 'BA'],
+    ['Deutschland', 'DE'],
     ['NA', 'NA'],
   ])('reads the country %s as %s', (text, expected) => {
     expect(parseCountry(text)).toBe(expected);

@@ -9,9 +9,10 @@ import { type ColumnMapping, requireFields } from '../columnMapping';
 import { OSM_HOTEL_LAYOUT } from '../layouts/openStreetMap.layouts';
 import { AGODA_LAYOUT, BOOKING_LAYOUT, EXPEDIA_LAYOUT } from '../layouts/vendor.layouts';
 import { HOTEL_SCHEMA } from './hotel.schema';
-import { listCurrencyAdvice, listPhotoHostAdvice } from './hotelAdvice';
+import { listCurrencyAdvice } from './currencyAdvice';
 import { buildHotelRow } from './hotelRow';
 import type { ImportKind } from './kind.types';
+import { createPhotoHostCollector } from './photoHostAdvice';
 import { createVenueSteps } from './venueSteps';
 
 const RATE_FIELDS = ['minRate', 'maxRate'];
@@ -69,23 +70,26 @@ export const HOTEL_KIND: ImportKind<typeof HOTEL_SCHEMA> = {
   },
 
   async createPlan(context) {
-    const { db, source, mapping } = context;
+    const { db, source, mapping, options } = context;
     if (RATE_FIELDS.some(field => mapping.sources.has(field))) requireFields(mapping, ['currency']);
     const columns = listWrittenColumns(mapping);
     const steps = await createVenueSteps(context, 'hotels');
+    const photoHosts = createPhotoHostCollector();
     const updateExpressions = { ...steps.updateExpressions, ...getUpdateExpressions(mapping) };
 
     return {
       target: createRetiringTarget('hotels', source, columns, updateExpressions),
       // Derived ids are too likely to repeat, which would waste the attempt.
       isDirectlyCopyable: mapping.sources.has('id') && !(await hasSourceHotels(db, source)),
-      buildRow: (hotel, warn) =>
-        buildHotelRow(hotel, { source, cityId: steps.findCityId(hotel, warn), warn }),
+      buildRow(hotel, warn) {
+        hotel.photoUrls.forEach(photoHosts.addUrl);
+        return buildHotelRow(hotel, { source, cityId: steps.findCityId(hotel, warn), warn });
+      },
       ...steps.identification,
       listAdvice: async rows => [
         ...(await steps.listAdvice(rows)),
         ...(columns.includes('currency') ? await listCurrencyAdvice(context, rows) : []),
-        ...(columns.includes('photoUrls') ? await listPhotoHostAdvice(context, rows) : []),
+        ...photoHosts.listAdvice(options.photoHosts ?? []),
       ],
     };
   },

@@ -5,7 +5,7 @@ import { parseDate } from '../values/dates';
 import { parseCurrency, parsePrice } from '../values/money';
 import { parseId, parseLabel } from '../values/text';
 import { InvalidValueError } from '../values/valueErrors';
-import { listCurrencyAdvice } from './hotelAdvice';
+import { listCurrencyAdvice } from './currencyAdvice';
 import type { ImportKind } from './kind.types';
 
 const RATE_SCHEMA = {

@@ -1,25 +1,33 @@
+import { getCountryNames } from '../../search/areas/areaNames';
 import { foldName, parseText } from './text';
 import type { FilledCell } from './value.types';
 import { InvalidValueError } from './valueErrors';
 
 const LETTERS = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
 
-/** Maps folded codes and English names to ISO codes. An alias such as `UK` maps to `GB`. */
+let countryCodes: Map<string, string> | undefined;
+
+/** Maps folded codes and names to ISO codes. Codes and English names win over other names. */
 function indexCountryCodes(): Map<string, string> {
-  const names = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
-  const codes = new Map<string, string>();
+  const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
+  const primaryEntries: [string, string][] = [];
+  const alternateEntries: [string, string][] = [];
   for (const code of LETTERS.flatMap(first => LETTERS.map(second => first + second))) {
-    const name = names.of(code);
+    // This also turns an alias such as `UK` into `GB`.
     const { region } = new Intl.Locale(`en-${code}`);
-    if (name && region) codes.set(foldName(code), region).set(foldName(name), region);
+    const englishName = regionNames.of(code);
+    if (!region || !englishName) continue;
+    const { name, codes, alternateNames } = getCountryNames(region);
+    for (const text of [code, englishName, name, ...codes])
+      primaryEntries.push([foldName(text), region]);
+    for (const text of alternateNames) alternateEntries.push([foldName(text), region]);
   }
-  return codes;
+  return new Map([...alternateEntries, ...primaryEntries]);
 }
 
-const COUNTRY_CODES = indexCountryCodes();
-
 export function parseCountry(cell: FilledCell): string {
-  const code = COUNTRY_CODES.get(foldName(parseText(cell)));
+  countryCodes ??= indexCountryCodes();
+  const code = countryCodes.get(foldName(parseText(cell)));
   if (!code) throw new InvalidValueError('is not a country code such as FR');
   return code;
 }

@@ -8,14 +8,16 @@ const MAX_LABEL_LENGTH = 300;
 
 /** What databases and people write for "no value". `NA` is absent: it is Namibia's code. */
 const EMPTY_CELL = /^(null|n\/a|\\N|[-–—])?$/i;
+const MAX_EMPTY_CELL_LENGTH = 'null'.length;
 /** Matches unless the text is single-spaced Latin, which is already in normal form. */
 const NEEDS_CLEANING = /[^ -~¡-ſ]| {2}/;
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
 const WHOLE_FLOAT = /^\d+\.0$/;
 
 export function isFilled(cell: Cell): cell is FilledCell {
-  if (typeof cell === 'string') return cell !== '' && !EMPTY_CELL.test(cell.trim());
-  return cell !== null && cell !== undefined;
+  if (typeof cell !== 'string') return cell !== null && cell !== undefined;
+  const text = cell.trim();
+  return text.length > MAX_EMPTY_CELL_LENGTH || !EMPTY_CELL.test(text);
 }
 
 function cleanText(text: string): string {
