@@ -1,4 +1,4 @@
-import type { CommunityOverview, Target } from '@nightpin/core';
+import type { CommunityOverview, Position, Target } from '@nightpin/core';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useAppSelector } from '../store/hooks';
 import {
@@ -10,7 +10,7 @@ import { selectCurrency } from '../store/settings.slice';
 import type { Failure } from '../utils/failure.utils';
 
 interface TargetRecordQuery {
-  currentData?: CommunityOverview & { name: string };
+  currentData?: CommunityOverview & Position & { name: string };
   error?: Failure;
   refetch: () => void;
 }

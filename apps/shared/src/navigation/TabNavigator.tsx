@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { FavouritesScreen } from '../screens/Favourites/FavouritesScreen';
 import { ModerationScreen } from '../screens/Moderation/ModerationScreen';
 import { openInitialArea } from '../store/explore/explore.thunks';
 import { useAppDispatch } from '../store/hooks';
-import type { ExploreStackParamList, TabParamList } from './navigation.types';
+import type { ExploreStackParamList, RootStackParamList, TabParamList } from './navigation.types';
 import { TabBar } from './TabBar';
 import { TabScene } from './TabScene';
 import { useTabs } from './useTabs';
@@ -36,6 +36,16 @@ function ExploreNavigator(): ReactNode {
   );
 }
 
+const SCREENS_WITH_OWN_MAP: (keyof RootStackParamList)[] = [
+  'Hotel',
+  'Directions',
+  'City',
+  'Place',
+  'Compare',
+  'WriteReview',
+  'AddPhoto',
+];
+
 const TAB_SCREENS = {
   Explore: ExploreNavigator,
   Deals: DealsScreen,
@@ -48,13 +58,15 @@ export function TabNavigator(): ReactNode {
   const dispatch = useAppDispatch();
   const tabs = useTabs();
   const isWide = useIsWideLayout();
-  const isFocused = useIsFocused();
+  const hasOwnMap = useNavigationState(({ routes, index }) =>
+    SCREENS_WITH_OWN_MAP.some(name => name === routes[index]?.name),
+  );
   const { aspect } = useMapFrame();
 
-  // The wide layout shows the results map beside every tab, also when Explore has not been opened.
+  // The wide layout shows the results map beside every other screen, also when Explore has not been opened.
   useEffect(() => {
-    if (isWide && isFocused) void dispatch(openInitialArea({}, aspect));
-  }, [aspect, dispatch, isFocused, isWide]);
+    if (isWide && !hasOwnMap) void dispatch(openInitialArea({}, aspect));
+  }, [aspect, dispatch, hasOwnMap, isWide]);
 
   return (
     <Tab.Navigator

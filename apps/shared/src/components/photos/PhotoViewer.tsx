@@ -4,7 +4,7 @@ import { Modal, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-n
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
-import { SPACING } from '../../constants/layout.constants';
+import { RADIUS, SPACING } from '../../constants/layout.constants';
 import { THEMES } from '../../constants/theme.constants';
 import { ThemeContext } from '../../contexts/ThemeContext';
 import { AppText } from '../AppText';
@@ -54,7 +54,7 @@ export default function PhotoViewer({
         <FocusScope shortcuts={shortcuts}>
           <GestureHandlerRootView style={styles.viewer}>
             <Row spreads style={[styles.header, { top: insets.top }]}>
-              <AppText variant="label" role="status">
+              <AppText variant="label" role="status" style={styles.counter}>
                 {t('photo.position', { position: index + 1, total: photos.length })}
               </AppText>
               <IconButton
@@ -96,6 +96,12 @@ export default function PhotoViewer({
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: THEMES.dark.colors.page },
   header: { position: 'absolute', right: 0, left: 0, zIndex: 1, padding: SPACING.lg },
+  counter: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.round,
+    backgroundColor: THEMES.dark.colors.card,
+  },
   caption: {
     position: 'absolute',
     right: 0,

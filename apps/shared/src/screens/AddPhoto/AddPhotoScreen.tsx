@@ -9,6 +9,7 @@ import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { Notice } from '../../components/feedback/Notice';
 import { FormScreen } from '../../components/FormScreen';
+import { useSideMap } from '../../components/map/useSideMap';
 import { type PreparedPhoto, usePhotoPicker } from '../../components/photos/usePhotoPicker';
 import { TextField } from '../../components/TextField';
 import { RADIUS } from '../../constants/layout.constants';
@@ -27,6 +28,7 @@ export function AddPhotoScreen({ route }: RootScreenProps<'AddPhoto'>): ReactNod
   const [photo, setPhoto] = useState<PreparedPhoto | null>(null);
   const [caption, setCaption] = useState('');
   const captionError = useTextError('caption', caption);
+  useSideMap(undefined, record);
 
   async function choosePhoto(source: PhotoSource): Promise<void> {
     const picked = await pickPhoto(source);

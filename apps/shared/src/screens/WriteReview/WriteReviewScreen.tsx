@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { LoadState } from '../../components/feedback/LoadState';
 import { FormScreen } from '../../components/FormScreen';
+import { useSideMap } from '../../components/map/useSideMap';
 import { MembersOnly } from '../../components/MembersOnly';
 import { useTargetRecord } from '../../hooks/useTargetRecord';
 import type { RootScreenProps } from '../../navigation/navigation.types';
@@ -11,6 +12,7 @@ export function WriteReviewScreen({
   navigation,
 }: RootScreenProps<'WriteReview'>): ReactNode {
   const { currentData: record, error, refetch } = useTargetRecord(route.params);
+  useSideMap(undefined, record);
   return (
     <MembersOnly>
       {user => (

@@ -17,6 +17,7 @@ export interface MarkerElement {
 function createText(tagName: 'span' | 'small', text: string, fontSize: number): HTMLElement {
   const element = document.createElement(tagName);
   element.textContent = text;
+  element.dir = 'auto';
   element.style.fontSize = `${fontSize}px`;
   return element;
 }
