@@ -58,8 +58,9 @@ test('deleting the account asks first, signs out and removes its content', async
   await clickInDialog(page, 'Delete');
 
   await expect(getButton(page, 'Sign in')).toBeVisible();
-  for (const table of ['users', 'contentItems'])
+  for (const table of ['users', 'contentItems']) {
     expect(await backend.db.selectFrom(table).select('id').execute()).toEqual([]);
+  }
 });
 
 test("Moderation's address takes a member to the map, with no such tab", async ({

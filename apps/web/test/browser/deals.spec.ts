@@ -9,8 +9,9 @@ test("a guest's interests give budget deals, whose cards open the hotel", async 
 
   const card = getItems(page, 'deal-card');
   await expect(card).toHaveCount(1);
-  for (const text of [AUBERGE.name, '20% off', '€24', 'Ends 15 Jun 2099'])
+  for (const text of [AUBERGE.name, '20% off', '€24', 'Ends 15 Jun 2099']) {
     await expect(card).toContainText(text);
+  }
   await card.tap();
   await expect(getScreenTitle(page, AUBERGE.name)).toBeVisible();
   await expect(getText(page, '20% off · Winter offer')).toBeVisible();

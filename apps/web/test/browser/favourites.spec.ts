@@ -66,9 +66,11 @@ test('Compare shows the picked favourites side by side', async ({ page }) => {
   await getButton(page, 'Compare 2 hotels').tap();
 
   await expect(page).toHaveURL(new RegExp(`/compare\\?ids=${AUBERGE.id}\\D.*${LUMIERE.id}$`));
-  for (const text of ['€30', 'Lowest', '€120', '20% off', '8.6/10 Guestbook (120)'])
+  for (const text of ['€30', 'Lowest', '€120', '20% off', '8.6/10 Guestbook (120)']) {
     await expect(getText(page, text)).toBeVisible();
-  for (const name of ['2 stars', '4 stars'])
+  }
+  for (const name of ['2 stars', '4 stars']) {
     await expect(page.getByRole('img', { name })).toBeVisible();
+  }
   await expect(page.getByRole('img', { name: 'Hôtel Lumière has this' })).toHaveCount(2);
 });

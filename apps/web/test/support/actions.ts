@@ -19,8 +19,9 @@ export async function searchFor(page, text) {
 /** A preview is a static card until the sheet's script has loaded, so this reopens it until then. */
 export async function openPreviewSheet(page, pin) {
   await expect(async () => {
-    if (await getItems(page, 'hotel-preview').isVisible())
+    if (await getItems(page, 'hotel-preview').isVisible()) {
       await getButton(page, 'Close preview').press('Enter');
+    }
     await pin.press('Enter');
     await expect(getItems(page, 'hotel-preview')).toBeInViewport({ ratio: 1 });
     expect(await page.getByTestId('preview-sheet').count()).toBe(1);

@@ -39,8 +39,9 @@ async function insertParis(db, photoOrigin) {
     description: 'The capital of France.',
     tips: ['Take the métro.'],
   });
-  for (const hotel of [HOSTEL, AUBERGE, MAISON, PALAIS])
+  for (const hotel of [HOSTEL, AUBERGE, MAISON, PALAIS]) {
     await insertHotel(db, { ...hotel, ...inParis });
+  }
   await insertHotel(db, {
     ...LUMIERE,
     ...inParis,

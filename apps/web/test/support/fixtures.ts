@@ -1,5 +1,5 @@
 import { importStreetNetwork } from '@nightpin/api/test/support/streetNetwork';
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { startBackend } from './backend';
 import { PARIS, USER_POSITION } from './catalogue';
 
@@ -61,8 +61,9 @@ export const test = base.extend({
       const messages = [];
       const foreignUrls = [];
       context.on('console', message => {
-        if (['error', 'warning'].includes(message.type()))
+        if (['error', 'warning'].includes(message.type())) {
           messages.push(`${message.text()} (${message.location().url})`);
+        }
       });
       context.on('weberror', webError => messages.push(webError.error().stack));
       context.on('request', request => {

@@ -40,7 +40,8 @@ describe('createStreetStyle', () => {
     const labelLayers = createStreetStyle('light').layers.filter(({ type }) => type === 'symbol');
 
     expect(labelLayers.length).toBeGreaterThan(0);
-    for (const { filter } of labelLayers)
+    for (const { filter } of labelLayers) {
       expect(filter).toEqual(['all', expect.any(Array), ['has', 'name']]);
+    }
   });
 });

@@ -1,4 +1,4 @@
-import { Type, type Static } from 'typebox';
+import { type Static, Type } from 'typebox';
 import { MAX_SEARCH_QUERY_LENGTH, SUGGESTION_KINDS } from '../constants';
 import { Nullable, StringEnum } from './builders';
 import { BBoxSchema, LatitudeSchema, LongitudeSchema, PositionTextSchema } from './common.schemas';

@@ -34,8 +34,9 @@ describe('the disk cache', () => {
   it('stays within its limit', async () => {
     const directory = createTemporaryDirectory();
     const cache = createDiskCache(directory, 1000);
-    for (let index = 0; index < 30; index++)
+    for (let index = 0; index < 30; index++) {
       await cache.writeEntry(`key ${index}`, Buffer.alloc(100));
+    }
     expect(await readdir(directory)).toHaveLength(9);
   });
 

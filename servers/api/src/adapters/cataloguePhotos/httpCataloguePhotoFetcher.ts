@@ -17,8 +17,9 @@ async function readPhoto(body: AsyncIterable<Uint8Array>): Promise<Buffer> {
     chunks.push(chunk);
   }
   const photo = Buffer.concat(chunks);
-  if (!PHOTO_SIGNATURE.test(photo.toString('latin1', 0, 12)))
+  if (!PHOTO_SIGNATURE.test(photo.toString('latin1', 0, 12))) {
     throw new Error('Reply is not a photo');
+  }
   return photo;
 }
 

@@ -42,8 +42,9 @@ export function createRoadGraphStore(dataDirectory: string): RoadGraphStore {
   async function deleteGraphsExcept(retainedGraphs: (string | null)[]): Promise<void> {
     for (const name of await readdir(roadsDirectory)) {
       const path = join(roadsDirectory, name);
-      if (name.startsWith(GRAPH_PREFIX) && !retainedGraphs.includes(path))
+      if (name.startsWith(GRAPH_PREFIX) && !retainedGraphs.includes(path)) {
         await rm(path, { recursive: true, force: true });
+      }
     }
   }
 

@@ -42,8 +42,9 @@ async function runBinary(
     });
   }
   const [exitCode, signal] = await once(child, 'close');
-  if (exitCode !== 0)
+  if (exitCode !== 0) {
     throw new OperatorError(`${name} failed (${signal ?? `exit code ${exitCode}`}): ${lastLine}`);
+  }
 }
 
 export async function buildValhallaGraph(
@@ -61,8 +62,9 @@ export async function buildValhallaGraph(
 
   function reportStage(logLine: string): void {
     for (const [index, { logText, description }] of STAGES.entries()) {
-      if (logLine.includes(logText))
+      if (logLine.includes(logText)) {
         reportProgress(`[${index + 1}/${STAGES.length}] ${description}`);
+      }
     }
   }
 

@@ -12,8 +12,9 @@ const ROUTE_OPTIONS = {
 
 function parseFilter(query: { priceMin?: number; priceMax?: number; stars?: string }): HotelFilter {
   const { priceMin = DEFAULT_FILTER.priceMin, priceMax = DEFAULT_FILTER.priceMax, stars } = query;
-  if (priceMin > priceMax)
+  if (priceMin > priceMax) {
     throw new ApiError('invalid_input', 'priceMin must be at most priceMax.');
+  }
   return { priceMin, priceMax, stars: stars ? stars.split(',').map(Number) : [] };
 }
 

@@ -119,8 +119,9 @@ function* generateDivisions(
     for (const [countyCode, countyCities] of groupCities(regionCities, 'countyCode')) {
       const id = `${regionId}.${countyCode}`;
       const names = divisionNames.get(id);
-      if (names)
+      if (names) {
         yield createArea({ id, level: 'county', ...names }, countyCities, [region, country]);
+      }
     }
   }
 }
