@@ -1,6 +1,7 @@
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import reactHooks from 'eslint-plugin-react-hooks';
+import simpleImportSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
@@ -8,6 +9,9 @@ const DEV_AND_TEST_IMPORTS = {
   regex: '^(@nightpin|\\.\\.?)(/.*)?/(dev|test|bench)(/|$)',
   message: 'Source must not import from dev/, test/ or bench/.',
 };
+
+// Side effects, Node modules, packages, relative paths, then style sheets.
+const IMPORT_ORDER = ['^\\u0000', '^node:', '^@?\\w', '^\\.', '^.+\\.css$'];
 
 function restrictImports(files, forbiddenWorkspaces) {
   const workspaces = {
@@ -33,7 +37,14 @@ export default defineConfig(
   ]),
   js.configs.recommended,
   tseslint.configs.strict,
-  { rules: { eqeqeq: 'error' } },
+  {
+    plugins: { 'simple-import-sort': simpleImportSort },
+    rules: {
+      curly: ['error', 'multi-line'],
+      eqeqeq: 'error',
+      'simple-import-sort/imports': ['error', { groups: [IMPORT_ORDER] }],
+    },
+  },
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   { files: ['apps/mobile/**/*.js'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
