@@ -3,7 +3,7 @@ import { mkdir, readdir, readFile, rm, stat, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 
-export interface DiskCache {
+interface DiskCache {
   readEntry: (key: string) => Promise<Buffer | null>;
   writeEntry: (key: string, data: Buffer) => Promise<void>;
 }

@@ -1,7 +1,7 @@
 import type { Position } from '@nightpin/core';
 import type { Database } from '../../database';
 
-export interface LocatedCity extends Position {
+interface LocatedCity extends Position {
   id: string;
   name: string;
   country: string;

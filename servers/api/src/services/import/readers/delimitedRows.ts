@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import type { SourceRecord } from './reader.types';
 import { exceedsRowLimit } from './textFile';
 
-export interface RowParser {
+interface RowParser {
   /** Takes whole lines. A row whose quoted cell is still open waits for the next call. */
   parseLines: (lines: string) => SourceRecord[];
   parseRemainder: () => SourceRecord[];
@@ -16,7 +16,7 @@ function countLines(text: string, start: number, end: number): number {
 
 /**
  * Parses delimited text into rows with their line numbers. Vendors' feeds do not escape quotes, so
- * a cell such as `"Le Petit" Hotel` would swallow the lines after it. Its line is read unquoted.
+ * a cell such as `"Le Petit" Hotel` would consume the lines after it. Its line is read unquoted.
  */
 export function createRowParser(delimiter: string): RowParser {
   // Papa sees an opening quote only directly after the delimiter. `""` may be an escaped quote.

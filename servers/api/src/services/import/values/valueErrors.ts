@@ -1,4 +1,4 @@
-/** A value that cannot be used. It costs its field or its row, and the import continues. */
+/** A value that cannot be used. Its field or its row is skipped, and the import continues. */
 export class InvalidValueError extends Error {
   override readonly name = 'InvalidValueError';
 }
