@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import {
   addToRateLimitWindow,
@@ -18,6 +19,7 @@ interface LocalWindow extends RateLimitWindow {
 
 const WINDOW_MS = 60_000;
 const SYNC_FRACTION_OF_LIMIT = 0.02;
+const SYNC_TIMEOUT_MS = 1_000;
 const MAX_TRACKED_KEYS = 50_000;
 
 /**
@@ -60,7 +62,9 @@ export function createRateLimitService({
       const localResult = { requestCount: window.requestCount, expiresAt: window.expiresAt };
       if (isOverLimit || !isSyncDue) return localResult;
       try {
-        return await syncWindow(key, window, now);
+        // A stalled database must not hold up requests that are answered from memory.
+        const timeout = setTimeout(SYNC_TIMEOUT_MS, localResult, { ref: false });
+        return await Promise.race([syncWindow(key, window, now), timeout]);
       } catch (error) {
         logger.warn({ err: error }, 'rate limit sync failed; using the count of this process');
         return localResult;

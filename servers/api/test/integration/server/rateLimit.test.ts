@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { ASSET_RATE_LIMIT_MULTIPLIER } from '../../../src/limits';
 import { createRateLimitService } from '../../../src/services/rateLimit.service';
@@ -100,5 +101,13 @@ describe('the shared count', () => {
     await server.services.rateLimit.countRequest('open', 1);
     await server.services.rateLimit.deleteExpiredWindows();
     expect(await listWindows()).toMatchObject([{ key: 'open' }]);
+  });
+});
+
+test('a map search is answered while the shared count is stalled', async () => {
+  await server.db.transaction().execute(async transaction => {
+    await sql`lock table rate_limit_windows`.execute(transaction);
+    const reply = await server.app.inject('/hotels?bbox=0,0,1,1');
+    expect(reply.statusCode).toBe(200);
   });
 });
