@@ -31,6 +31,20 @@ interface HotelDependencies extends Pick<Dependencies, 'pool' | 'cataloguePhotoF
   community: Pick<CommunityServices, 'overview'>;
 }
 
+/** Rooms without a comparable price come last. */
+function listRoomsByPrice(row: HotelWithRoomsRow, context: ReplyContext): HotelDetail['rooms'] {
+  return row.rooms
+    .map(room => ({
+      ...room,
+      displayPrice: convertRates(room, context.currency, context.snapshot.exchangeRates),
+    }))
+    .sort(
+      (first, second) =>
+        (first.displayPrice?.min ?? Number.MAX_VALUE) -
+        (second.displayPrice?.min ?? Number.MAX_VALUE),
+    );
+}
+
 function findTypicalPrice(hotel: HotelSummary, context: ReplyContext): TypicalPrice | null {
   if (hotel.cityId === null) return null;
   const { typicalPrices } = context.snapshot.cities.getStatistics(hotel.cityId, context.currency);
@@ -75,10 +89,7 @@ export function createHotelService({
         photoUrls: row.photoUrls
           .filter(url => cataloguePhotoFetcher.isAllowed(url))
           .map(url => getCataloguePhotoPath(id, getCataloguePhotoKey(url))),
-        rooms: row.rooms.map(room => ({
-          ...room,
-          displayPrice: convertRates(room, currency, context.snapshot.exchangeRates),
-        })),
+        rooms: listRoomsByPrice(row, context),
         typicalPrice: findTypicalPrice(summary, context),
         updatedAt: row.updatedAt.toISOString(),
       };

@@ -86,3 +86,12 @@ describe('room rates', () => {
     });
   });
 });
+
+test('rooms in different currencies are ordered by their converted rate', async () => {
+  const hotel = await publishHotel({}, [
+    { roomType: 'Suite', nightlyRate: 200, currency: 'EUR' },
+    { roomType: 'Single', nightlyRate: 9000, currency: 'JPY' },
+  ]);
+  const { rooms } = await getJson(server, `/hotels/${hotel.id}`);
+  expect(rooms.map(room => room.roomType)).toEqual(['Single', 'Suite']);
+});
