@@ -33,6 +33,16 @@ const PLACE_COLUMNS = `
   places.id::text, places.city_id::text as "cityId", places.kind, places.name,
   places.lat, places.lng, places.description`;
 
+// Subqueries hide the parameters from the planner, which then keeps one plan for every call.
+const ARE_PLACES_UNCHANGED = `
+  version = (select $3::integer) and (
+    select count(*) = 0 from rating_summaries
+    where changed_in >= (select pg_snapshot_xmin($4))
+      and changed_in < (select pg_snapshot_xmax(pg_current_snapshot()))
+      and not pg_visible_in_snapshot(changed_in, (select $4))
+      and (select city_id from places where target_type = 'place' and id = target_id) = $1
+  )`;
+
 const FIND_CITY = {
   name: 'catalogue_find_city',
   text: `
@@ -41,7 +51,7 @@ const FIND_CITY = {
         (select breakdown from rating_summaries
          where target_type = 'place' and target_id = places.id and 0 < any(breakdown))
       from places
-      where city_id = $1 and not retired
+      where city_id = (select $1::bigint) and not retired
     ),
     candidates as (
       select ${PLACE_COLUMNS}, breakdown as "ratingBreakdown"
@@ -54,12 +64,7 @@ const FIND_CITY = {
     select id, name, country, lat, lng, description, to_json(tips) as tips,
       (select credit from sources
        where sources.name = coalesce(cities.guide_source, cities.source)),
-      case when version = $3 and not exists (
-        select from rating_summaries
-        where changed_in >= pg_snapshot_xmin($4) and changed_in < pg_snapshot_xmax(pg_current_snapshot())
-          and not pg_visible_in_snapshot(changed_in, $4)
-          and (select city_id from places where target_type = 'place' and id = target_id) = $1
-      ) then null else json_build_object(
+      case when ${ARE_PLACES_UNCHANGED} then null else json_build_object(
         'count', (select count(*) from city_places),
         'candidates', (select coalesce(json_agg(candidates), '[]') from candidates)
       ) end as places,
