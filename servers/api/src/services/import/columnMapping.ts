@@ -120,8 +120,9 @@ export function mapColumns(
   for (const field of Object.keys(schema)) {
     const source = bindRule(rules[field] ?? [], columns);
     if (source) sources.set(field, source);
-    if (isFilled(defaults[field]))
+    if (isFilled(defaults[field])) {
       sources.set(field, addDefault(sources.get(field), defaults[field]));
+    }
   }
   const position = bindRule(rules.position ?? [], columns);
   if (position && !AXES.some(axis => sources.has(axis))) {

@@ -53,8 +53,9 @@ export function convertFile(
       const values = parseRecord(record, warn);
       const row = plan.buildRow(values, warn, record.cells);
       for (const problem of warnings) logIssue('warnings', record, problem);
-      if (result.sampleRows.length < SAMPLE_ROW_COUNT)
+      if (result.sampleRows.length < SAMPLE_ROW_COUNT) {
         result.sampleRows.push({ recordNumber, values });
+      }
       return Object.assign(row, { recordNumber });
     } catch (error) {
       if (error instanceof AmbiguousValueError) {

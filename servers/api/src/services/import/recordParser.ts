@@ -76,8 +76,9 @@ export function createRecordParser(options: RecordParserOptions): RecordParser {
     for (const { name, field, source } of mappedFields) {
       const value =
         parseCell(name, field, source.readCell(cells), values, warn) ?? field.emptyValue;
-      if (value === undefined)
+      if (value === undefined) {
         throw new InvalidValueError(source.missingReason ?? `${name} is missing`);
+      }
       values[name] = value;
     }
     return values;

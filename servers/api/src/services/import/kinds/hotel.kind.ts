@@ -8,8 +8,8 @@ import {
 import { type ColumnMapping, requireFields } from '../columnMapping';
 import { OSM_HOTEL_LAYOUT } from '../layouts/openStreetMap.layouts';
 import { AGODA_LAYOUT, BOOKING_LAYOUT, EXPEDIA_LAYOUT } from '../layouts/vendor.layouts';
-import { HOTEL_SCHEMA } from './hotel.schema';
 import { listCurrencyAdvice } from './currencyAdvice';
+import { HOTEL_SCHEMA } from './hotel.schema';
 import { buildHotelRow } from './hotelRow';
 import type { ImportKind } from './kind.types';
 import { createPhotoHostCollector } from './photoHostAdvice';

@@ -18,8 +18,9 @@ function indexCountryCodes(): Map<string, string> {
     const englishName = regionNames.of(code);
     if (!region || !englishName) continue;
     const { name, codes, alternateNames } = getCountryNames(region);
-    for (const text of [code, englishName, name, ...codes])
+    for (const text of [code, englishName, name, ...codes]) {
       primaryEntries.push([foldName(text), region]);
+    }
     for (const text of alternateNames) alternateEntries.push([foldName(text), region]);
   }
   return new Map([...alternateEntries, ...primaryEntries]);

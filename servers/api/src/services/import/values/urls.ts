@@ -12,8 +12,9 @@ const WEB_URL_PREFIX = /^https?:\/\/[^\s/]/i;
 export function parseWebsite(cell: FilledCell): string {
   const [text = ''] = parseText(cell).replace(INVISIBLE_CHARACTERS, '').split(URL_BOUNDARY);
   const url = BARE_DOMAIN.test(text) ? `https://${text}` : text;
-  if (!WEB_URL_PREFIX.test(url) || url.includes('\n') || !URL.canParse(url))
+  if (!WEB_URL_PREFIX.test(url) || url.includes('\n') || !URL.canParse(url)) {
     throw new InvalidValueError('is not an http or https URL');
+  }
   return url;
 }
 
