@@ -1,4 +1,7 @@
 import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { useToast } from '../../contexts/ToastContext';
 import type { ViewerPhoto } from './viewerPhoto';
 
 const PhotoViewer = lazy(() => import('./PhotoViewer'));
@@ -7,15 +10,25 @@ const PhotoViewer = lazy(() => import('./PhotoViewer'));
 export function usePhotoViewer(
   photos: ViewerPhoto[],
 ): [viewer: ReactNode, openViewer: (index: number) => void] {
+  const { t } = useTranslation();
+  const showToast = useToast();
   const [initialIndex, setInitialIndex] = useState<number | null>(null);
+
+  function reportDownloadFailure(): void {
+    setInitialIndex(null);
+    showToast({ message: t('photo.viewerUnavailable') });
+  }
+
   const viewer = initialIndex !== null && (
-    <Suspense>
-      <PhotoViewer
-        photos={photos}
-        initialIndex={initialIndex}
-        onClose={() => setInitialIndex(null)}
-      />
-    </Suspense>
+    <ErrorBoundary fallback={null} onError={reportDownloadFailure}>
+      <Suspense>
+        <PhotoViewer
+          photos={photos}
+          initialIndex={initialIndex}
+          onClose={() => setInitialIndex(null)}
+        />
+      </Suspense>
+    </ErrorBoundary>
   );
   return [viewer, setInitialIndex];
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { lazy, type ReactNode, Suspense } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { ActionRow } from '../../components/ActionRow';
 import { Column } from '../../components/Column';
@@ -38,9 +39,13 @@ export function FavouriteRow({ hotelId }: { hotelId: string }): ReactNode {
     );
   }
 
+  // A browser may be unable to download the gesture code; the heart still removes the row.
+  const plainRow = <HotelRow hotel={hotel} />;
   return (
-    <Suspense fallback={<HotelRow hotel={hotel} />}>
-      <SwipeToRemove hotel={hotel} onRemove={() => removeFavourite(hotelId, hotel)} />
-    </Suspense>
+    <ErrorBoundary fallback={plainRow}>
+      <Suspense fallback={plainRow}>
+        <SwipeToRemove hotel={hotel} onRemove={() => removeFavourite(hotelId, hotel)} />
+      </Suspense>
+    </ErrorBoundary>
   );
 }
