@@ -145,3 +145,11 @@ test('a new display currency reloads the results in that currency', async () => 
   await flushPromises();
   expect(store.getState().results.result.currency).toBe('EUR');
 });
+
+test('"Search this area" is offered again if the map was still gliding', async () => {
+  const store = await createTestDevice(createBackend()).startApp();
+  panMap(store, PARIS_BBOX);
+  await store.dispatch(repeatSearch());
+  store.dispatch(filterChanged({ bbox: ROME_BBOX }));
+  expect(store.getState().map.hasUserMoved).toBe(true);
+});

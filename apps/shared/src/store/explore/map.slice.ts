@@ -2,6 +2,7 @@ import type { BBox, Suggestion } from '@nightpin/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SearchArea } from '../../services/api.types';
 import type { ApiFailure } from '../callApi';
+import { filterChanged } from './filter.slice';
 import { searchSucceeded } from './results.slice';
 
 export interface MapSearch {
@@ -52,9 +53,17 @@ export const mapSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(searchSucceeded, state => {
-      state.isSearching = false;
-    }),
+    builder
+      // A map that was still gliding during "Search this area" comes to rest somewhere else.
+      .addCase(filterChanged, (state, { payload: { bbox } }) => {
+        const search = state.latestSearch;
+        if (bbox && search && !search.movesCamera && 'bbox' in search.area) {
+          state.hasUserMoved ||= String(bbox) !== String(search.area.bbox);
+        }
+      })
+      .addCase(searchSucceeded, state => {
+        state.isSearching = false;
+      }),
 });
 
 export const { cameraMoved, userMovedMap, searchStarted, searchFailed } = mapSlice.actions;
