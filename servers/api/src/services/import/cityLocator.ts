@@ -3,7 +3,7 @@ import type { Database } from '../../db/database';
 import { type CityColumns, hashCityName, loadCityColumns } from './cityColumns';
 import { indexCities, type VisitCities } from './cityIndex';
 
-interface CityLocator {
+export interface CityLocator {
   /**
    * The city that a traveller would name for `position`, or null if none is within 100 km.
    * A nearby city called `cityName` wins; otherwise the nearest in proportion to its size does.

@@ -194,3 +194,37 @@ describe('--replace', () => {
     expect(await listNames({ retired: false })).toEqual(['Inn']);
   });
 });
+
+describe('a reload finds the city', () => {
+  async function importCity() {
+    await importContent('cities', ['id,name,country,lat,lng', '7,Oasis,TD,20,20']);
+    return (await listRows('cities', { name: 'Oasis' }))[0];
+  }
+
+  it('of a new row', async () => {
+    const city = await importCity();
+    await importRows([INN]);
+    await importRows([INN, LODGE]);
+    expect(await listNames({ cityId: city.id })).toEqual(['Lodge']);
+  });
+
+  it('of a moved row', async () => {
+    const city = await importCity();
+    await importRows([INN]);
+    await importRows(['1,Inn,20,20']);
+    expect(await listNames({ cityId: city.id })).toEqual(['Inn']);
+  });
+
+  it('of a row that was stored before its city', async () => {
+    await importRows([LODGE]);
+    const city = await importCity();
+    await importRows([LODGE]);
+    expect(await listNames({ cityId: city.id })).toEqual(['Lodge']);
+  });
+
+  it('of an unmoved row unchanged', async () => {
+    await importCity();
+    await importRows([LODGE]);
+    expect(await importRows([LODGE])).toMatchObject({ unchanged: 1, advice: [] });
+  });
+});

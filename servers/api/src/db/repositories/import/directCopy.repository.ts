@@ -6,9 +6,13 @@ import type { MergeTarget } from './mergeTarget';
 
 const UNIQUE_VIOLATION = '23505';
 
-export async function hasSourceHotels(db: Database, source: string): Promise<boolean> {
+export async function hasSourceRows(
+  db: Database,
+  table: 'hotels' | 'places',
+  source: string,
+): Promise<boolean> {
   const rows = await db
-    .selectFrom('hotels')
+    .selectFrom(table)
     .select('id')
     .where('source', '=', source)
     .limit(1)

@@ -1,12 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database';
 import { SOURCE_KEY } from './mergeTarget';
-import {
-  DISTANCE_METRES,
-  executeWithoutNestedLoops,
-  matchColumns,
-  type RowSet,
-} from './sqlFragments';
+import { DISTANCE_METRES, executeWithoutNestedLoops, matchColumns } from './sqlFragments';
 
 const MAX_CORRECTION_METRES = 200;
 
@@ -54,11 +49,4 @@ export async function adoptStoredIds(db: Database, table: 'hotels' | 'places'): 
     from matches where staged.record_number = matches.record_number
   `;
   await executeWithoutNestedLoops(db, statement);
-}
-
-export async function countRowsWithoutCity(db: Database, locatedRows: RowSet): Promise<number> {
-  const { rows } = await sql<{ count: string }>`
-    select count(*) from ${locatedRows} where city_id is null
-  `.execute(db);
-  return Number(rows[0]?.count);
 }

@@ -1,4 +1,4 @@
-import { hasSourceHotels } from '../../../db/repositories/import/directCopy.repository';
+import { hasSourceRows } from '../../../db/repositories/import/directCopy.repository';
 import { createRetiringTarget } from '../../../db/repositories/import/mergeTarget';
 import type { Fragment } from '../../../db/repositories/import/sqlFragments';
 import {
@@ -80,14 +80,14 @@ export const HOTEL_KIND: ImportKind<typeof HOTEL_SCHEMA> = {
     return {
       target: createRetiringTarget('hotels', source, columns, updateExpressions),
       // Derived ids are too likely to repeat, which would waste the attempt.
-      isDirectlyCopyable: mapping.sources.has('id') && !(await hasSourceHotels(db, source)),
+      isDirectlyCopyable: mapping.sources.has('id') && !(await hasSourceRows(db, 'hotels', source)),
       buildRow(hotel, warn) {
         hotel.photoUrls.forEach(photoHosts.addUrl);
         return buildHotelRow(hotel, { source, cityId: steps.findCityId(hotel, warn), warn });
       },
       ...steps.identification,
       listAdvice: async rows => [
-        ...(await steps.listAdvice(rows)),
+        ...steps.listAdvice(),
         ...(columns.includes('currency') ? await listCurrencyAdvice(context, rows) : []),
         ...photoHosts.listAdvice(options.photoHosts ?? []),
       ],

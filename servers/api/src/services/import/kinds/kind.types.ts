@@ -28,7 +28,7 @@ export interface ImportPlan<Schema extends FieldSchema = FieldSchema> {
   buildRow(values: FieldValues<Schema>, warn: Warn, cells: Cell[]): CopyRow;
   /** Links the staged rows to stored ones, and reports those that it had to reject. */
   resolveReferences?(reportSkipped: (issues: IssueList) => void): Promise<void>;
-  listAdvice?(usableRows: RowSet): Promise<string[]>;
+  listAdvice?(usableRows: RowSet): string[] | Promise<string[]>;
 }
 
 /** Everything that differs between `import hotels`, `import rates` and the other kinds. */
