@@ -1,5 +1,5 @@
 import { connectDatabase } from '@nightpin/api/db/database';
-import type { Random } from '@nightpin/dev/world/random';
+import type { Random } from '../world/random';
 
 /** Runs SQL on a connection of its own. Without `values`, `text` may hold several statements. */
 export async function executeSql<Row extends object>(
