@@ -4,6 +4,8 @@ const setupFiles = ['packages/core/test/support/seedPropertyTests.ts'];
 
 export default defineConfig({
   test: {
+    // The default leaves one of two cores idle, and these tests often wait for PostgreSQL.
+    maxWorkers: 3,
     projects: [
       {
         test: {
@@ -22,6 +24,9 @@ export default defineConfig({
           include: ['{servers/api,dev}/test/integration/**/*.test.ts'],
           setupFiles,
           globalSetup: 'servers/api/test/support/globalSetup.ts',
+          // The server has no module-level state, and loading it again costs seconds for each file.
+          isolate: false,
+          unstubEnvs: true,
           testTimeout: 120_000,
           hookTimeout: 180_000,
         },
