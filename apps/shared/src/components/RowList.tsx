@@ -21,7 +21,7 @@ export interface RowListProps<Item> extends Omit<FlashListProps<Item>, 'onRefres
 /** A recycling list of divided rows, with pull to refresh, that ends above the tab bar. */
 export function RowList<Item>({ onRefresh, ...listProps }: RowListProps<Item>): ReactNode {
   const [isRefreshing, setIsRefreshing] = useState(false);
-  const { ListCell } = useEnvironment().platform;
+  const { ListCell, ListScrollView } = useEnvironment().platform;
   const paddingBottom = useBottomInset();
   const isFocused = useIsFocused();
 
@@ -37,6 +37,7 @@ export function RowList<Item>({ onRefresh, ...listProps }: RowListProps<Item>): 
       <Freeze freeze={Platform.OS === 'web' && !isFocused}>
         <FlashList
           CellRendererComponent={ListCell}
+          renderScrollComponent={ListScrollView}
           ItemSeparatorComponent={Divider}
           contentContainerStyle={{ paddingBottom }}
           drawDistance={DRAW_DISTANCE}

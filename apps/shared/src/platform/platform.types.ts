@@ -1,6 +1,6 @@
 import type { Position, TravelMode } from '@nightpin/core';
 import type { ComponentType, ReactNode, RefObject } from 'react';
-import type { View, ViewProps } from 'react-native';
+import type { ScrollViewProps, View, ViewProps } from 'react-native';
 import type { ThemePreference } from '../constants/theme.constants';
 import type { UploadFile } from '../services/api.types';
 import type { MapViewProps } from './map.types';
@@ -78,6 +78,8 @@ export interface Platform {
   /** These two serve a browser's keyboard. A phone's system manages the focus and its order. */
   FocusScope?: ComponentType<FocusScopeProps>;
   ListCell?: ComponentType<ListCellProps>;
+  /** A browser renders a list's rows on the thread that also paints and handles input. */
+  ListScrollView?: ComponentType<ScrollViewProps>;
   location: LocationProvider;
   photoPicker: PhotoPicker;
   tokenStorage: TokenStorage;

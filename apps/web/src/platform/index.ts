@@ -2,6 +2,7 @@ import type { Platform } from '@nightpin/shared';
 import { crashReporter } from './crashReporter';
 import { FocusScope } from './FocusScope';
 import { ListCell } from './ListCell';
+import { ListScrollView } from './ListScrollView';
 import { location } from './location';
 import { MapView } from './map/MapView';
 import { photoPicker } from './photoPicker';
@@ -15,6 +16,7 @@ export const webPlatform: Platform = {
   MapView,
   FocusScope,
   ListCell,
+  ListScrollView,
   location,
   photoPicker,
   tokenStorage,
