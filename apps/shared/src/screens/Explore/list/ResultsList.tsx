@@ -1,7 +1,15 @@
 import type { HotelSummary } from '@nightpin/core';
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { memo, type ReactNode, useCallback, useDeferredValue, useEffect, useRef } from 'react';
+import {
+  memo,
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,7 +32,7 @@ import { ResultsEmptyState } from './ResultsEmptyState';
 import { ResultsFooter } from './ResultsFooter';
 import { ResultsHeader } from './ResultsHeader';
 
-const FILTER_DEBOUNCE_MS = 100;
+const PRICE_DEBOUNCE_MS = 250;
 
 const ResultRows = memo(function ResultRows({ hotels }: { hotels: HotelSummary[] }) {
   const dispatch = useAppDispatch();
@@ -58,7 +66,11 @@ const ResultRows = memo(function ResultRows({ hotels }: { hotels: HotelSummary[]
 
 /** Rows wait for a pause in a slider drag, so that the thumb and the pins do not wait for them. */
 function FilteredRows(): ReactNode {
-  const filter = useDebouncedValue(useAppSelector(selectHotelFilter), FILTER_DEBOUNCE_MS);
+  const currentFilter = useAppSelector(selectHotelFilter);
+  const { stars } = currentFilter;
+  const priceMin = useDebouncedValue(currentFilter.priceMin, PRICE_DEBOUNCE_MS);
+  const priceMax = useDebouncedValue(currentFilter.priceMax, PRICE_DEBOUNCE_MS);
+  const filter = useMemo(() => ({ priceMin, priceMax, stars }), [priceMin, priceMax, stars]);
   const hotels = useAppSelector(state => selectMatchingHotels(state, filter));
   return <ResultRows hotels={useDeferredValue(hotels)} />;
 }
