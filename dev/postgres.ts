@@ -48,5 +48,10 @@ export async function ensureDatabase(
 }
 
 export async function dropDatabase(databaseName: string): Promise<void> {
-  await executeOnServer(sql`drop database if exists ${sql.id(databaseName)} with (force)`);
+  // `with (force)` fails for an ordinary role while autovacuum is connected; a plain drop stops it.
+  await executeOnServer(sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = ${databaseName} and usename = current_user
+  `);
+  await executeOnServer(sql`drop database if exists ${sql.id(databaseName)}`);
 }
