@@ -12,6 +12,8 @@ export interface Store extends FakeWorld {
   favourites: { userId: string; hotelId: string; addedAt: Date }[];
   blocks: { blockerId: string; blockedId: string; createdAt: Date }[];
   suspensionTimes: Map<string, Date>;
+  /** The addresses of accounts that were deleted while suspended. */
+  suspendedAddresses: Map<string, { expiresAt: Date }>;
   /** Reviews that their authors deleted while hidden. Posting again restores them as hidden. */
   tombstones: ReviewRecord[];
   /** By author id and upload id. */
@@ -47,6 +49,7 @@ export function createStore(world: Partial<FakeWorld>): Store {
     favourites: [],
     blocks: [],
     suspensionTimes: new Map(),
+    suspendedAddresses: new Map(),
     tombstones: [],
     uploadedPhotoIds: new Map(),
     imageUris: new Map(),

@@ -1,4 +1,6 @@
+import { SUSPENSION_RETENTION_MS } from '@nightpin/api/services/account/accountLimits';
 import { parseUserText } from '@nightpin/api/services/community/userText';
+import { addMilliseconds } from '@nightpin/core';
 import type { CallContext, Handlers } from '../call.types';
 import { requireAuthor, requireMember } from '../guards';
 import { storeUpload } from '../media';
@@ -26,11 +28,15 @@ export function createProfileHandlers(
     },
 
     deleteMe() {
-      const { id } = requireMember(context);
+      const { id, address } = requireMember(context);
       deleteItems(store, item => item.authorId === id);
       store.members = store.members.filter(member => member.id !== id);
       store.blocks = store.blocks.filter(block => block.blockedId !== id);
-      store.suspensionTimes.delete(id);
+      const wasSuspended = store.suspensionTimes.delete(id);
+      if (wasSuspended) {
+        const expiresAt = addMilliseconds(context.now, SUSPENSION_RETENTION_MS);
+        store.suspendedAddresses.set(address, { expiresAt });
+      }
     },
 
     uploadAvatar(file) {

@@ -37,6 +37,9 @@ function findOrCreateMember({ store, now }: CallContext, address: string): Membe
   if (existingMember) return existingMember;
   const member = buildMember({ id: generateId(store), address, displayName: null, createdAt: now });
   store.members.push(member);
+  const suspension = store.suspendedAddresses.get(address);
+  if (suspension && suspension.expiresAt > now) store.suspensionTimes.set(member.id, now);
+  store.suspendedAddresses.delete(address);
   return member;
 }
 

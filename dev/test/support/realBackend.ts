@@ -68,9 +68,9 @@ export async function startRealBackend(world, getNow) {
     refreshIndex: () => server.services.hotelIndex.refresh(),
     resetCommunity: () =>
       runCatalogueTransaction(server.pool, async ({ client }) => {
-        await client.query(
-          'delete from users; delete from sign_in_codes; delete from quota_usages',
-        );
+        for (const table of ['users', 'sign_in_codes', 'quota_usages', 'suspended_addresses']) {
+          await client.query(`delete from ${table}`);
+        }
         await copyCommunity(client, { reports: [], ...world });
       }),
     close: server.close,

@@ -162,6 +162,13 @@ describe('moderation', () => {
     expect((await ben.saveReview(REVIEW)).status).toBe('published');
   });
 
+  testBoth('a suspension outlives the deletion of its account', async ({ signIn }) => {
+    await (await signIn(MODERATOR)).suspendMember(BEN);
+    await (await signIn(BEN)).deleteMe();
+    const newAccount = await signIn(BEN);
+    expect((await newAccount.getMe()).suspended).toBe(true);
+  });
+
   testBoth('members cannot moderate', async ({ signIn }) => {
     const ben = await signIn(BEN);
     await expectRefusal(ben.listModerationQueue(null), 'forbidden');

@@ -55,6 +55,7 @@ export interface CommunityTables {
   users: UsersTable;
   signInCodes: SignInCodesTable;
   sessions: { tokenHash: Buffer; userId: string; expiresAt: Date };
+  suspendedAddresses: { addressHash: Buffer; expiresAt: Date };
   quotaUsages: { id: Generated<string>; keyHash: Buffer; expiresAt: Date };
   favourites: { userId: string; hotelId: string; addedAt: Generated<Date> };
   blocks: { blockerId: string; blockedId: string; createdAt: Generated<Date> };

@@ -11,6 +11,8 @@ export interface Quota {
 export const CODE_LIFETIME_MINUTES = 10;
 export const MAX_CODE_ATTEMPTS = 5;
 export const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;
+/** How long a suspension outlives the deletion of its account. */
+export const SUSPENSION_RETENTION_MS = 365 * DAY_MS;
 
 export const CODES_PER_ADDRESS: Quota = {
   name: 'codes-per-address',

@@ -13,6 +13,10 @@ export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
 }
 
+export function hashAddress(address: string): Buffer {
+  return createHash('sha256').update(address).digest();
+}
+
 export function generateCode(): string {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
 }

@@ -1,10 +1,13 @@
-import type { ProfileChanges, User } from '@nightpin/core';
+import { addMilliseconds, type ProfileChanges, type User } from '@nightpin/core';
+import { insertSuspendedAddress } from '../../db/repositories/account/suspendedAddress.repository';
 import { deleteUser, findUser, updateUser } from '../../db/repositories/account/user.repository';
 import { detachFiles } from '../../db/repositories/community/detachedFile.repository';
 import { listPhotoFileIds } from '../../db/repositories/community/photo.repository';
 import type { Dependencies } from '../../dependencies';
 import { parseUserText } from '../community/userText';
 import type { ImageStorage } from '../images/imageStorage.service';
+import { SUSPENSION_RETENTION_MS } from './accountLimits';
+import { hashAddress } from './credentials';
 import { assertNotSuspended, runMemberTransaction } from './memberTransaction';
 import { mapUser } from './user.mapper';
 import { createUnauthorizedError, type Viewer } from './viewer';
@@ -47,6 +50,12 @@ export function createProfileService({
           if (member.avatarFileId !== null) fileIds.push(member.avatarFileId);
           await detachFiles(transaction, fileIds, clock.getNow());
           await deleteUser(transaction, member.id);
+          if (member.suspendedAt !== null) {
+            await insertSuspendedAddress(transaction, {
+              addressHash: hashAddress(member.address),
+              expiresAt: addMilliseconds(clock.getNow(), SUSPENSION_RETENTION_MS),
+            });
+          }
           return fileIds;
         },
       );

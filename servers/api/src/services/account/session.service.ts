@@ -1,4 +1,5 @@
 import { addMilliseconds, ApiError, HOUR_MS, type Session } from '@nightpin/core';
+import type { Database } from '../../db/database';
 import {
   deleteSession,
   extendSession,
@@ -6,11 +7,16 @@ import {
   insertSession,
 } from '../../db/repositories/account/session.repository';
 import { claimCodeAttempt, deleteCode } from '../../db/repositories/account/signInCode.repository';
-import { findOrCreateUser } from '../../db/repositories/account/user.repository';
+import { deleteSuspendedAddress } from '../../db/repositories/account/suspendedAddress.repository';
+import {
+  findOrCreateUser,
+  updateUser,
+  type UserRow,
+} from '../../db/repositories/account/user.repository';
 import type { Dependencies } from '../../dependencies';
 import { MAX_CODE_ATTEMPTS, SESSION_IDLE_TIMEOUT_MS } from './accountLimits';
 import { type AddressFields, parseAddress } from './address';
-import { generateToken, hashCode, hashToken } from './credentials';
+import { generateToken, hashAddress, hashCode, hashToken } from './credentials';
 import { mapUser } from './user.mapper';
 import type { Viewer } from './viewer';
 
@@ -29,6 +35,13 @@ function createInvalidCodeError(): ApiError {
     'invalid_input',
     'That code is wrong or has expired. Check it or ask for a new one.',
   );
+}
+
+/** A new account takes over the suspension of a deleted one with the same address. */
+async function findOrCreateAccount(db: Database, address: string, now: Date): Promise<UserRow> {
+  const user = await findOrCreateUser(db, address, now);
+  const wasSuspended = await deleteSuspendedAddress(db, hashAddress(address), now);
+  return wasSuspended ? updateUser(db, user.id, { suspendedAt: now }) : user;
 }
 
 export function createSessionService({
@@ -50,7 +63,7 @@ export function createSessionService({
 
       return db.transaction().execute(async transaction => {
         if (!(await deleteCode(transaction, address, codeHash))) throw createInvalidCodeError();
-        const user = await findOrCreateUser(transaction, address, now);
+        const user = await findOrCreateAccount(transaction, address, now);
         const token = generateToken();
         await insertSession(transaction, {
           tokenHash: hashToken(token),

@@ -1,4 +1,5 @@
-import { afterAll, beforeEach, describe, expect, test } from 'vitest';
+import { DAY_MS } from '@nightpin/core';
+import { afterAll, afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { signIn, signInModerator } from '../../support/apiClient';
 import { insertCity } from '../../support/catalogueFactories';
 import { listIds } from '../../support/catalogueRequests';
@@ -115,5 +116,33 @@ describe('a suspension', () => {
     expect(
       (await moderator.send('PUT', `/moderation/suspensions/${moderator.id}`)).statusCode,
     ).toBe(403);
+  });
+});
+
+describe('after a suspended account is deleted, a new one with its address', () => {
+  let email;
+  const isSuspended = async member => (await member.call('GET', '/me')).suspended;
+
+  beforeEach(async () => {
+    const member = await signIn(server);
+    email = member.email;
+    await moderator.call('PUT', `/moderation/suspensions/${member.id}`);
+    await member.call('DELETE', '/me');
+  });
+  afterEach(() => server.clock.setNow(null));
+
+  test('starts suspended', async () => {
+    expect(await isSuspended(await signIn(server, email))).toBe(true);
+  });
+
+  test('stays reinstated at its next sign-in', async () => {
+    const { id } = await signIn(server, email);
+    await moderator.call('DELETE', `/moderation/suspensions/${id}`);
+    expect(await isSuspended(await signIn(server, email))).toBe(false);
+  });
+
+  test('is not suspended a year later', async () => {
+    server.clock.advanceTime(365 * DAY_MS);
+    expect(await isSuspended(await signIn(server, email))).toBe(false);
   });
 });
