@@ -4,6 +4,7 @@ import { registerApiReference } from './plugins/apiReference.plugin';
 import { registerAuthentication } from './plugins/authentication.plugin';
 import { registerCompression } from './plugins/compression.plugin';
 import { registerDraining } from './plugins/draining.plugin';
+import { registerEmptyBody } from './plugins/emptyBody.plugin';
 import { registerErrorHandler } from './plugins/errors/errorHandler.plugin';
 import { registerLoadShedding } from './plugins/loadShedding.plugin';
 import { registerMaintenance } from './plugins/maintenance.plugin';
@@ -30,6 +31,7 @@ export async function buildApp(
   registerSecurityHeaders(app, dependencies.settings);
   registerLoadShedding(app, dependencies);
   await registerRateLimit(app, services.rateLimit, dependencies);
+  registerEmptyBody(app);
   registerValidation(app);
   await registerMultipart(app);
   registerAuthentication(app, services.account);

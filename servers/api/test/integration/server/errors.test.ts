@@ -1,4 +1,5 @@
 import { connect } from 'node:net';
+import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
 import { sql } from 'kysely';
 import Type from 'typebox';
@@ -114,6 +115,16 @@ describe('invalid input', () => {
   test('Content-Type is ignored on a call without a body', async () => {
     const headers = { 'content-type': 'application/json' };
     const reply = await server.app.inject({ method: 'PUT', url: '/test/no-body', headers });
+    expect(reply.json()).toEqual({ isHandled: true });
+  });
+
+  test('Content-Type is ignored on a call with an empty chunked body', async () => {
+    const reply = await server.app.inject({
+      method: 'PUT',
+      url: '/test/no-body',
+      headers: { 'content-type': 'application/json', 'transfer-encoding': 'chunked' },
+      payload: Readable.from([]),
+    });
     expect(reply.json()).toEqual({ isHandled: true });
   });
 
