@@ -11,6 +11,17 @@ import {
   getText,
 } from '../support/locators';
 
+/** Returns a row that is far below the List's first screen. */
+async function openScrolledList(page) {
+  const row = getButton(page, /^Residence 2-100 /);
+  await page.goto(`${getAreaPath('/list', ROME)}&sort=price`);
+  await getItems(page, 'hotel-row').first().hover();
+  const { height } = await getItems(page, 'hotel-row').first().boundingBox();
+  await page.mouse.wheel(0, 20 * height);
+  await expect(row).toBeInViewport();
+  return row;
+}
+
 test("the map's address restores its area and filter on another device", async ({ page }) => {
   await page.goto('/');
   await searchFor(page, 'Tokyo');
@@ -37,12 +48,25 @@ test('Back leads from a linked hotel to the map', async ({ page }) => {
 });
 
 test('Back returns to the same position in the List', async ({ page }) => {
-  const row = getButton(page, /^Residence 2-100 /);
-  await page.goto(`${getAreaPath('/list', ROME)}&sort=price`);
-  await getItems(page, 'hotel-row').first().hover();
-  const { height } = await getItems(page, 'hotel-row').first().boundingBox();
-  await page.mouse.wheel(0, 20 * height);
+  const row = await openScrolledList(page);
   await row.tap();
+
+  await getButton(page, 'Back').tap();
+
+  await expect(row).toBeInViewport();
+});
+
+test('Back shows the rows of a List that was left while it scrolled', async ({ page }) => {
+  await page.clock.install();
+  const row = await openScrolledList(page);
+  await row.evaluate(async button => {
+    button.scrollIntoView({ block: 'start' });
+    await new Promise(resolve => addEventListener('scrollend', resolve, { capture: true }));
+    button.click();
+  });
+  await expect(getButton(page, 'Directions')).toBeVisible();
+  // Runs the timers that follow a scroll while the List is covered.
+  await page.clock.runFor(1_000);
 
   await getButton(page, 'Back').tap();
 

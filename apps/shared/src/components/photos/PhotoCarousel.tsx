@@ -36,9 +36,9 @@ export function PhotoCarousel({
         pagingEnabled
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={50}
-        onScroll={({ nativeEvent }) =>
-          setShownIndex(Math.round(nativeEvent.contentOffset.x / width))
-        }
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+          if (layoutMeasurement.width > 0) setShownIndex(Math.round(contentOffset.x / width));
+        }}
       >
         {photos.map((photo, index) => (
           <Touchable
