@@ -7,7 +7,8 @@ import { connectDatabase } from '../../src/db/database';
 export async function createTestDatabase(templateName = inject('templateDatabaseName')) {
   const name = `nightpin_test_${randomBytes(6).toString('hex')}`;
   const url = await ensureDatabase(name, templateName);
-  const { db, pool } = await connectDatabase(url);
+  // Without a timeout, parallel calls wait for the pool however slow the machine is.
+  const { db, pool } = await connectDatabase(url, { connectionTimeoutMillis: 0 });
   async function close() {
     await db.destroy();
     await dropDatabase(name);
