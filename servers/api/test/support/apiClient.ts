@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { createEmailAddress, insertMember } from './accountFactories';
+
+export { createEmailAddress };
 
 /** Calls the API as the holder of `token`, or as a guest. A `FormData` payload is sent as multipart. */
 export function createClient({ app }, token?) {
@@ -14,10 +17,6 @@ export function createClient({ app }, token?) {
   }
 
   return { send, call, listItems: async url => (await call('GET', url)).items };
-}
-
-export function createEmailAddress() {
-  return `${randomUUID()}@example.com`;
 }
 
 export function readLatestCode({ sentMessages }, address) {
@@ -35,18 +34,18 @@ export async function signIn(server, email = createEmailAddress()) {
   return { ...createClient(server, token), id: user.id, email, token };
 }
 
-export function signInMembers(server, memberCount) {
-  return Promise.all(Array.from({ length: memberCount }, () => signIn(server)));
+/** Like `signIn`, for a test that is not about signing in. `values` are columns of the account. */
+export async function signInMember(server, values = {}) {
+  const member = await insertMember(server.db, values, server.clock.getNow());
+  return { ...createClient(server, member.token), ...member };
 }
 
-export async function signInModerator(server) {
-  const member = await signIn(server);
-  await server.db
-    .updateTable('users')
-    .set({ role: 'moderator' })
-    .where('id', '=', member.id)
-    .execute();
-  return member;
+export function signInMembers(server, memberCount) {
+  return runInParallel(memberCount, () => signInMember(server));
+}
+
+export function signInModerator(server) {
+  return signInMember(server, { role: 'moderator' });
 }
 
 /** Returns the number of replies for each status code. */

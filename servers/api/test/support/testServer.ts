@@ -6,6 +6,7 @@ import { pino } from 'pino';
 import { createDiskPhotoStore } from '../../src/adapters/photoStore/diskPhotoStore';
 import { buildApp } from '../../src/app';
 import { loadSettings } from '../../src/config/settings';
+import { incrementCatalogueVersion } from '../../src/db/repositories/import/catalogueTransaction.repository';
 import { updateSearchIndex } from '../../src/services/search/searchIndexing.service';
 import { createTestDatabase } from './testDatabase';
 
@@ -68,14 +69,16 @@ export async function createTestServer({
   };
   const { app, services } = await buildApp(dependencies);
 
-  /** Makes directly inserted catalogue rows searchable, as an import does. */
+  /** Shows directly inserted catalogue rows on the map and in the deals. */
+  async function reloadHotelIndex() {
+    await incrementCatalogueVersion(db);
+    await services.hotelIndex.refresh();
+  }
+
+  /** Also makes them searchable by name, as an import does. This is far slower. */
   async function publishCatalogue() {
     for (const table of ['cities', 'hotels', 'places']) await updateSearchIndex(db, table);
-    await db
-      .updateTable('catalogueVersion')
-      .set(eb => ({ version: eb('version', '+', 1) }))
-      .execute();
-    await services.hotelIndex.refresh();
+    await reloadHotelIndex();
   }
 
   async function close() {
@@ -91,6 +94,7 @@ export async function createTestServer({
     databaseUrl: database.url,
     dataDirectory,
     sentMessages,
+    reloadHotelIndex,
     publishCatalogue,
     close,
   };

@@ -1,5 +1,5 @@
 import { afterAll, beforeEach, expect, test } from 'vitest';
-import { runInParallel, signIn } from '../../support/apiClient';
+import { runInParallel, signIn, signInMember } from '../../support/apiClient';
 import { insertHotel } from '../../support/catalogueFactories';
 import { listIds } from '../../support/catalogueRequests';
 import { listAllItems } from '../../support/contentFactories';
@@ -11,7 +11,7 @@ const favouriteUrl = `/me/favourites/${hotel.id}`;
 let member;
 
 beforeEach(async () => {
-  member = await signIn(server);
+  member = await signInMember(server);
 });
 afterAll(() => server.close());
 
@@ -25,7 +25,7 @@ test('a favourite follows the member to another device', async () => {
 
 test('another member does not see it', async () => {
   await member.call('PUT', favouriteUrl);
-  const otherMember = await signIn(server);
+  const otherMember = await signInMember(server);
   expect(await otherMember.listItems('/me/favourites')).toEqual([]);
 });
 

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { createClient, runInParallel, signIn } from '../../support/apiClient';
+import { createClient, runInParallel, signInMember } from '../../support/apiClient';
 import {
   createHotelTarget,
   createImage,
@@ -16,7 +16,7 @@ const guest = createClient(server);
 let member;
 
 beforeEach(async () => {
-  member = await signIn(server);
+  member = await signInMember(server);
 });
 afterAll(() => server.close());
 

@@ -26,7 +26,7 @@ async function publishDeals(hotelValues, deals = [{}]) {
   for (const deal of deals) {
     ids.push((await insertDeal(server.db, { hotelId: hotel.id, startsAt, endsAt, ...deal })).id);
   }
-  await server.publishCatalogue();
+  await server.reloadHotelIndex();
   return ids;
 }
 

@@ -12,7 +12,7 @@ let server;
 beforeAll(async () => {
   server = await createTestServer();
   await insertExchangeRates(server.db, { EUR: 0.8 });
-  await server.publishCatalogue();
+  await server.reloadHotelIndex();
 });
 afterAll(() => server.close());
 
@@ -68,7 +68,7 @@ test('a list row has the first photo that is on an allowed host', async () => {
   );
   const hotel = await insertHotel(server.db, { photoUrls, lat: -60, lng: -60 });
   const detail = await getHotel(hotel);
-  await server.publishCatalogue();
+  await server.reloadHotelIndex();
   const { hotels } = await getJson(server, '/hotels', { bbox: '-61,-61,-59,-59' });
   expect(hotels[0].photoUrls).toEqual([detail.photoUrls[0]]);
 });
@@ -96,7 +96,7 @@ test('the typical price is the median of the same star class in the same city', 
   await insertHotel(server.db, { cityId, minRate: null, maxRate: null });
   await insertHotel(server.db, { cityId, minRate: 10, stars: 2 });
   await insertHotel(server.db, { minRate: 10 });
-  await server.publishCatalogue();
+  await server.reloadHotelIndex();
   expect((await getHotel(hotel)).typicalPrice).toEqual({
     stars: 4,
     median: { amount: 100, currency: 'USD' },

@@ -22,7 +22,7 @@ beforeAll(async () => {
   );
   // These are last in every order until they are reviewed.
   distantHotels = hotels.slice(-10);
-  await server.publishCatalogue();
+  await server.reloadHotelIndex();
 });
 afterAll(() => server.close());
 
@@ -63,7 +63,7 @@ test('a review that commits after a later one is not missed', async () => {
 test('ratings survive a reload', async () => {
   const hotel = distantHotels.pop();
   await insertRatings(server.db, 'hotel', hotel.id, [5]);
-  await server.publishCatalogue();
+  await server.reloadHotelIndex();
   expect(await findAmongTopRows(hotel)).toMatchObject({ avgRating: 5 });
 });
 
@@ -82,7 +82,7 @@ test('a failed refresh is logged, keeps the loaded hotels and is retried', async
   isDatabaseDown = true;
   await expect.poll(() => logger.error, POLL_OPTIONS).toHaveBeenCalled();
   await insertHotels(server.db, [{ lat: 50, lng: 50 }]);
-  await server.publishCatalogue();
+  await server.reloadHotelIndex();
   expect(index.countHotels(WORLD_BBOX)).toBe(loadedCount);
 
   isDatabaseDown = false;

@@ -19,7 +19,7 @@ async function findOnMap({ id, lat, lng }) {
 async function publishHotel(values, roomRates = []) {
   const hotel = await insertHotel(server.db, values);
   for (const rate of roomRates) await insertRoomRate(server.db, { hotelId: hotel.id, ...rate });
-  await server.publishCatalogue();
+  await server.reloadHotelIndex();
   return hotel;
 }
 
@@ -35,7 +35,7 @@ test('rates in yen, rupiah and dinars are converted, filtered and ordered in dol
     server.db,
     rates.map(rate => ({ lat: 1, lng: 1, ...rate })),
   );
-  await server.publishCatalogue();
+  await server.reloadHotelIndex();
   const result = await getJson(server, '/hotels', { bbox: '0,0,2,2', priceMin: 50, priceMax: 120 });
   expect(sortHotels(result.hotels, 'price', result.distanceOrigin)).toMatchObject([
     { currency: 'IDR', minRate: 1_500_000, displayPrice: { currency: 'USD', min: 93.75 } },

@@ -12,7 +12,7 @@ afterAll(() => server.close());
 
 async function publishHotels(hotels) {
   const rows = await insertHotels(server.db, hotels);
-  await server.publishCatalogue();
+  await server.reloadHotelIndex();
   return rows;
 }
 
@@ -101,7 +101,8 @@ describe('around a position', () => {
 test('q opens the area of the best match, wherever bbox is', async () => {
   const position = { lat: 41.89, lng: 12.51 };
   const city = await insertCity(server.db, { name: 'Rome', country: 'IT', ...position });
-  const [hotel] = await publishHotels([{ ...position, cityId: city.id }]);
+  const hotel = await insertHotel(server.db, { ...position, cityId: city.id });
+  await server.publishCatalogue();
   const result = await searchHotels({ q: 'rome', bbox: '2,48,3,49' });
   expect(containsPosition(result.bbox, position)).toBe(true);
   expect(listIds(result.hotels)).toEqual([hotel.id]);
@@ -120,7 +121,7 @@ test('a row of the map equals the summary read from the database', async () => {
     externalRatingCount: 412,
     externalRatingSource: 'Travellers',
   });
-  await server.publishCatalogue();
+  await server.reloadHotelIndex();
   const { hotels } = await searchHotels({ bbox: '135,34,136,36' });
   expect(hotels).toEqual(await server.services.catalogue.hotels.listSummaries([hotel.id], 'USD'));
   expect(hotels).toMatchObject([{ name: hotel.name, cityName: '京都', photoUrls: { length: 1 } }]);

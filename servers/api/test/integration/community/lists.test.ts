@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
-import { createClient, signIn, signInMembers } from '../../support/apiClient';
+import { createClient, signInMember, signInMembers } from '../../support/apiClient';
 import { insertCity, insertPlace } from '../../support/catalogueFactories';
 import { listIds } from '../../support/catalogueRequests';
 import {
@@ -56,7 +56,7 @@ describe('paging through 23 reviews with one timestamp', () => {
 });
 
 test('my content lists reviews, photos and comments with their targets, newest first', async () => {
-  const author = await signIn(server);
+  const author = await signInMember(server);
   const hotelTarget = await createHotelTarget(server, { name: 'Hôtel Azur' });
   const review = await postReview(author, hotelTarget);
   const photo = await postPhoto(author, hotelTarget);

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MAX_PHOTO_BYTES } from '@nightpin/core';
 import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { buildApp } from '../../../src/app';
 import { createImageStorage } from '../../../src/services/images/imageStorage.service';
-import { countStatuses, createClient, runInParallel, signIn } from '../../support/apiClient';
+import { countStatuses, createClient, runInParallel, signInMember } from '../../support/apiClient';
 import { listIds } from '../../support/catalogueRequests';
 import {
   createHotelTarget,
@@ -27,7 +27,7 @@ const postPhotos = photoCount => runInParallel(photoCount, () => postPhoto(membe
 
 beforeEach(async () => {
   server.clock.advanceTime(DAY_MS);
-  member = await signIn(server);
+  member = await signInMember(server);
   target = await createHotelTarget(server);
 });
 afterEach(async () => {

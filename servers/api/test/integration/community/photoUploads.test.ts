@@ -1,7 +1,7 @@
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { createClient, signIn } from '../../support/apiClient';
+import { createClient, signInMember } from '../../support/apiClient';
 import {
   createHotelTarget,
   createImage,
@@ -19,7 +19,7 @@ const guest = createClient(server);
 let member, target;
 
 beforeEach(async () => {
-  member = await signIn(server);
+  member = await signInMember(server);
   target = await createHotelTarget(server);
 });
 afterAll(() => server.close());

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
-import { createClient, signIn, signInMembers, signInModerator } from '../../support/apiClient';
+import {
+  createClient,
+  signInMember,
+  signInMembers,
+  signInModerator,
+} from '../../support/apiClient';
 import {
   createHotelTarget,
   getListUrl,
@@ -62,7 +67,7 @@ const STEPS = {
   delete: ({ author }) => author.client.send('DELETE', `/reviews/${author.reviewId}`),
   async deleteAccount({ author }) {
     const reply = await author.client.send('DELETE', '/me');
-    author.client = await signIn(server);
+    author.client = await signInMember(server);
     return reply;
   },
 };

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { signIn } from '../../support/apiClient';
+import { signInMember } from '../../support/apiClient';
 import { createHotelTarget, createUploadForm, postPhoto } from '../../support/contentFactories';
 import { createTestServer } from '../../support/testServer';
 
@@ -40,7 +40,7 @@ describe.skipIf(!REAL_DATA_DIR)('real photos', () => {
     server = await createTestServer();
     target = await createHotelTarget(server);
     for (const name of photoNames) {
-      const member = await signIn(server);
+      const member = await signInMember(server);
       const { url } = await postPhoto(member, target, readPhoto(name));
       servedImages.set(name, (await member.send('GET', url)).rawPayload);
     }
@@ -69,7 +69,7 @@ describe.skipIf(!REAL_DATA_DIR)('real photos', () => {
   );
 
   test('a HEIC file is refused', async () => {
-    const member = await signIn(server);
+    const member = await signInMember(server);
     const form = createUploadForm(target, readPhoto('camera/IMG_5195.HEIC'));
     expect((await member.send('POST', '/photos', form)).json()).toEqual({
       code: 'invalid_input',

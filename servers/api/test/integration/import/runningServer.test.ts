@@ -1,6 +1,6 @@
 import { afterAll, beforeAll, beforeEach, expect, it } from 'vitest';
 import { importFile } from '../../../src/services/import/import.service';
-import { signIn } from '../../support/apiClient';
+import { signInMember } from '../../support/apiClient';
 import { pauseImports } from '../../support/pausedImport';
 import { writeTemporaryFile } from '../../support/temporaryFiles';
 import { createTestServer } from '../../support/testServer';
@@ -37,7 +37,7 @@ beforeAll(async () => {
   server = await createTestServer();
 });
 beforeEach(async () => {
-  member = await signIn(server);
+  member = await signInMember(server);
   await importHotels([INN, LODGE]);
   await server.services.hotelIndex.refresh();
   innId = (await findPin('Inn')).id;

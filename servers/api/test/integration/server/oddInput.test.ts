@@ -1,7 +1,7 @@
 import { ERROR_STATUSES } from '@nightpin/core';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { signIn, signInModerator } from '../../support/apiClient';
+import { signInMember, signInModerator } from '../../support/apiClient';
 import { insertCity, insertDeal, insertHotel, insertPlace } from '../../support/catalogueFactories';
 import { postComment, postPhoto, postReports, postReview } from '../../support/contentFactories';
 import { createRequestArbitrary } from '../../support/requestArbitraries';
@@ -40,7 +40,7 @@ afterAll(() => server.close());
 
 /** A moderator may call every route. The ids let requests get past "not found". */
 async function createCaller() {
-  const [moderator, member] = await Promise.all([signInModerator(server), signIn(server)]);
+  const [moderator, member] = await Promise.all([signInModerator(server), signInMember(server)]);
   const review = await postReview(moderator, target);
   const comment = await postComment(moderator, review);
   const photo = await postPhoto(moderator, target);

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
 import { PAGE_PATHS } from '@nightpin/core';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { signIn } from '../../support/apiClient';
+import { signInMember } from '../../support/apiClient';
 import { insertCity, insertHotel, insertPlace } from '../../support/catalogueFactories';
 import { postReview } from '../../support/contentFactories';
 import { createTestServer } from '../../support/testServer';
@@ -115,7 +115,7 @@ describe('preview tags', () => {
   });
 
   test('a place has its community rating', async () => {
-    await postReview(await signIn(server), { targetType: 'place', targetId: place.id });
+    await postReview(await signInMember(server), { targetType: 'place', targetId: place.id });
     expect(await getPreviewTags(`/place/${place.id}`)).toMatchObject({
       'og:title': 'Louvre',
       'og:description': 'Place to visit · Paris · 4.0/5 from 1 Nightpin review',
