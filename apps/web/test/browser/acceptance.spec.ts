@@ -31,7 +31,10 @@ import {
 import { recordRequests, reloadOffline } from '../support/network';
 
 function hasPaintedPixels(canvas) {
-  const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
+  // Reads a copy, because Chromium logs a warning when one canvas is read repeatedly.
+  const context = new OffscreenCanvas(canvas.width, canvas.height).getContext('2d');
+  context.drawImage(canvas, 0, 0);
+  const { data } = context.getImageData(0, 0, canvas.width, canvas.height);
   return data.some(channel => channel > 0);
 }
 

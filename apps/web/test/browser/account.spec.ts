@@ -1,25 +1,32 @@
 import { postReview, SMALL_JPEG } from '@nightpin/api/test/support/contentFactories';
-import { chooseFile, clickInDialog, HOTEL_TARGET } from '../support/actions';
+import { chooseFile, clickInDialog, HOTEL_TARGET, openAsMember } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getTab } from '../support/locators';
 
-test("a wrong code shows the server's message, and a pasted code with a space signs in", async ({
-  page,
-  backend,
-  allowConsoleMessage,
-}) => {
-  allowConsoleMessage(/status of 422/);
+/** Opens Sign in, requests a code, and returns the one that arrived. */
+async function requestCode(page, { inbox }) {
   await page.goto('/sign-in');
   await getField(page, 'Email address').fill('mia@example.com');
   await getButton(page, 'Send code').tap();
   await expect(getButton(page, /^Resend in/)).toBeDisabled();
-  const code = backend.inbox.getCode('mia@example.com');
+  return inbox.getCode('mia@example.com');
+}
 
+test("a wrong code shows the server's message", async ({ page, backend, allowConsoleMessage }) => {
+  allowConsoleMessage(/status of 422/);
+  const code = await requestCode(page, backend);
   const refusal = page.waitForResponse('/auth/session');
+
   await getField(page, 'Sign-in code').fill(code === '000000' ? '111111' : '000000');
+
   await expect(page.getByRole('alert')).toHaveText((await (await refusal).json()).message);
+});
+
+test('a pasted code with a space signs in', async ({ page, backend }) => {
+  const code = await requestCode(page, backend);
 
   await getField(page, 'Sign-in code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+
   await expect(getField(page, 'Display name')).toBeFocused();
 });
 
@@ -52,7 +59,7 @@ test('deleting the account asks first, signs out and removes its content', async
   member,
 }) => {
   await postReview(member, HOTEL_TARGET);
-  await page.goto('/account');
+  await openAsMember(page, '/account');
 
   await getButton(page, 'Delete account').tap();
   await clickInDialog(page, 'Delete');

@@ -11,8 +11,8 @@ test('a slow call shows a spinner, times out after 15 s and can be retried', asy
   await page.clock.install();
   const hotelRequest = page.waitForRequest(`/hotels/${LUMIERE.id}?*`);
   await interceptNextRequest(page, `/hotels/${LUMIERE.id}`, () => {});
-  // A successful health check would repeat the call by itself.
-  await page.route('/health', () => {});
+  // Any reply after the timeout would make the app repeat the call by itself.
+  await page.route(/\/(health|about)$/, () => {});
   await page.goto(HOTEL_PATH);
   await hotelRequest;
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();

@@ -1,4 +1,4 @@
-import { saveFavourites, signIn } from '../support/actions';
+import { openAsMember, saveFavourites, signIn } from '../support/actions';
 import { AUBERGE, LUMIERE, PALAIS } from '../support/catalogue';
 import { expect, test } from '../support/fixtures';
 import { dragWithMouse, dragWithTouch, swipeFavouriteAway } from '../support/gestures';
@@ -20,10 +20,7 @@ for (const [pointerName, drag] of Object.entries({ touch: dragWithTouch, mouse: 
   });
 }
 
-test("a guest's favourites merge into the account at sign-in, and leave the device at sign-out", async ({
-  page,
-  backend,
-}) => {
+test("a guest's favourites merge into the account at sign-in", async ({ page, backend }) => {
   const account = await backend.createMember('Mia');
   await account.call('PUT', `/me/favourites/${PALAIS.id}`);
   await page.goto('/list');
@@ -32,14 +29,29 @@ test("a guest's favourites merge into the account at sign-in, and leave the devi
   await getTab(page, 'Account').tap();
   await getButton(page, 'Sign in').tap();
   await signIn(page, backend, account.email);
+
   await getTab(page, 'Favourites').tap();
   await expect(getItems(page, 'hotel-row')).toHaveText([/Lumière/, /Palais/]);
+  expect((await account.call('GET', '/me/favourites')).items).toHaveLength(2);
+});
+
+test("sign-out removes the account's favourites from the device only", async ({
+  page,
+  backend,
+  member,
+}) => {
+  await member.call('PUT', `/me/favourites/${PALAIS.id}`);
+  await openAsMember(page, '/favourites');
+  await expect(getItems(page, 'hotel-row')).toHaveText([/Palais/]);
 
   await getTab(page, 'Account').tap();
   await getButton(page, 'Sign out').tap();
+
   await getTab(page, 'Favourites').tap();
   await expect(getText(page, EMPTY_TEXT)).toBeVisible();
-  expect((await account.call('GET', '/me/favourites')).items).toHaveLength(2);
+  expect(await backend.db.selectFrom('favourites').select('hotelId').execute()).toEqual([
+    { hotelId: PALAIS.id },
+  ]);
 });
 
 test("two browser tabs keep each other's favourites", async ({ page, context }) => {

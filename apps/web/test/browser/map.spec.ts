@@ -111,12 +111,14 @@ test('the preview steps through three hotels at one position', async ({ page }) 
 
 test('the late reply to an earlier search is dropped', async ({ page }) => {
   const releaseFirstSearch = await holdNextRequest(page, '/hotels');
+  const firstSearch = page.waitForRequest('/hotels?*');
   await page.goto(PARIS_MAP_PATH);
+  const firstRequest = await firstSearch;
   await searchFor(page, 'Tokyo');
   await expect(getText(page, '3 hotels')).toBeVisible();
 
   releaseFirstSearch();
-  await page.waitForEvent('requestfinished', request => request.url().includes('/hotels?'));
+  await (await firstRequest.response()).finished();
 
   await getButton(page, 'List').tap();
   await expect(getItems(page, 'hotel-row')).toHaveCount(3);
@@ -125,10 +127,14 @@ test('the late reply to an earlier search is dropped', async ({ page }) => {
 test.describe('with location denied', () => {
   test.use({ permissions: [] });
 
-  test('the map opens on the world, and later on the last viewed area', async ({ page }) => {
+  test('the map first opens on the world', async ({ page }) => {
     await page.goto('/');
+
     await expect(getText(page, '1,229 hotels')).toBeVisible();
-    await searchFor(page, 'Tokyo');
+  });
+
+  test('the map later opens on the last viewed area', async ({ page }) => {
+    await page.goto(getAreaPath('/', TOKYO));
     await expect(getText(page, '3 hotels')).toBeVisible();
 
     await page.goto('/');

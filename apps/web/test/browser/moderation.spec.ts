@@ -28,24 +28,26 @@ test('a guest who reports a review signs in, and the reason reaches the queue', 
   ]);
 });
 
-test("blocking hides a member's content, and Account undoes it", async ({
-  page,
-  backend,
-  member,
-}) => {
+test("blocking hides a member's content", async ({ page, backend, member }) => {
   await postReview(await backend.createMember('Ana'), HOTEL_TARGET);
   await page.goto(HOTEL_PATH);
 
   await getButton(page, 'Options for Ana’s review').tap();
   await clickInDialog(page, 'Block Ana', 'Block');
-  await expect(getItems(page, 'review')).toHaveCount(0);
 
+  await expect(getItems(page, 'review')).toHaveCount(0);
+  expect((await member.call('GET', '/me/blocks')).items).toMatchObject([{ displayName: 'Ana' }]);
+});
+
+test('Unblock ends a block', async ({ page, backend, member }) => {
+  const author = await backend.createMember('Ana');
+  await member.call('PUT', `/me/blocks/${author.id}`);
   await page.goto('/account/blocked');
+
   await getButton(page, 'Unblock').tap();
+
   await expect(getText(page, 'You haven’t blocked anyone')).toBeVisible();
-  expect((await member.call('GET', `/hotels/${HOTEL_TARGET.targetId}`)).reviews.items).toHaveLength(
-    1,
-  );
+  expect((await member.call('GET', '/me/blocks')).items).toEqual([]);
 });
 
 test('Hide takes a review from the queue and hides it', async ({ page, backend, moderator }) => {
@@ -77,18 +79,25 @@ test('a moderator sees a hidden photo, and Dismiss restores it', async ({
   expect((await getOwnItem(author)).photo.status).toBe('published');
 });
 
-test('a moderator suspends an author and reinstates them', async ({ page, backend, moderator }) => {
+test("a moderator suspends a reported item's author", async ({ page, backend, moderator }) => {
   const author = await backend.createMember('Ana');
-  const isSuspended = async () => (await author.call('GET', '/me')).suspended;
   await postReports([moderator], 'review', await postReview(author, HOTEL_TARGET));
   await page.goto('/moderate');
 
   await getButton(page, 'Suspend Ana').tap();
   await clickInDialog(page, 'Suspend');
-  await expect.poll(isSuspended).toBe(true);
+
+  await expect.poll(() => author.call('GET', '/me')).toMatchObject({ suspended: true });
+});
+
+test('a moderator reinstates a suspended member', async ({ page, backend, moderator }) => {
+  const author = await backend.createMember('Ana');
+  await moderator.call('PUT', `/moderation/suspensions/${author.id}`);
+  await page.goto('/moderate');
 
   await getTab(page, 'Suspended').tap();
   await getButton(page, 'Reinstate').tap();
+
   await expect(getText(page, 'Nobody is suspended')).toBeVisible();
-  expect(await isSuspended()).toBe(false);
+  expect((await author.call('GET', '/me')).suspended).toBe(false);
 });

@@ -80,18 +80,17 @@ test('a failed upload keeps the photo and its caption for a retry', async ({
   await expect.poll(() => listOwnPhotos(member)).toMatchObject([{ caption: 'The lobby' }]);
 });
 
-test('a wrong type, an oversized file and a file that is no image are each refused', async ({
-  page,
-}) => {
-  await page.goto(ADD_PHOTO_PATH);
+for (const [description, buffer, mimeType, expectedMessage] of [
+  ['of another type', SMALL_JPEG, 'image/heic', 'JPEG or PNG'],
+  ['over 10 MB', Buffer.alloc(MAX_PHOTO_BYTES + 1), 'image/jpeg', 'over 10 MB'],
+  ['that is no image', Buffer.from('plain text'), 'image/jpeg', 'couldn’t be read'],
+]) {
+  test(`a file ${description} is refused`, async ({ page }) => {
+    await page.goto(ADD_PHOTO_PATH);
 
-  for (const [buffer, mimeType, message] of [
-    [SMALL_JPEG, 'image/heic', 'JPEG or PNG'],
-    [Buffer.alloc(MAX_PHOTO_BYTES + 1), 'image/jpeg', 'over 10 MB'],
-    [Buffer.from('plain text'), 'image/jpeg', 'couldn’t be read'],
-  ]) {
     await chooseFile(page, 'Library', buffer, mimeType);
-    await expect(page.getByRole('alert')).toContainText(message);
+
+    await expect(page.getByRole('alert')).toContainText(expectedMessage);
     await expect(getButton(page, 'Upload photo')).toBeDisabled();
-  }
-});
+  });
+}

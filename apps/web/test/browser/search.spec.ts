@@ -3,18 +3,23 @@ import { LUMIERE } from '../support/catalogue';
 import { expect, test } from '../support/fixtures';
 import { getButton, getItems, getPin, getScreenTitle, getText } from '../support/locators';
 
-test('a suggestion moves the map, and stays among the recent searches until they are cleared', async ({
-  page,
-}) => {
+test('a suggestion moves the map', async ({ page }) => {
   await page.goto('/find');
 
   await page.getByRole('searchbox').pressSequentially('tok');
   await getButton(page, /^Tokyo City/).tap();
-  await expect(getPin(page, 'Yen Inn')).toBeInViewport();
 
+  await expect(getPin(page, 'Yen Inn')).toBeInViewport();
+});
+
+test('a search stays among the recent searches until they are cleared', async ({ page }) => {
+  await page.goto('/list');
+  await searchFor(page, 'Tokyo');
   await getButton(page, 'Search: Tokyo').tap();
   await expect(getButton(page, /^Tokyo City/)).toBeVisible();
+
   await getButton(page, 'Clear').tap();
+
   await expect(getButton(page, /^Tokyo City/)).toBeHidden();
 });
 

@@ -10,6 +10,13 @@ export function getAreaPath(path, { lat, lng }) {
   return `${path}?bbox=${[lng - 0.05, lat - 0.05, lng + 0.05, lat + 0.05].join('_')}`;
 }
 
+/** Opens `path` and waits for a member's start-up calls, which would get a 401 if the session ended first. */
+export async function openAsMember(page, path) {
+  const replies = ['/me', '/me/favourites?*'].map(url => page.waitForResponse(url));
+  await page.goto(path);
+  await Promise.all(replies);
+}
+
 export async function searchFor(page, text) {
   await getButton(page, /^Search: /).click();
   await page.getByRole('searchbox').fill(text);

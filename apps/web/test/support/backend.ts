@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { migrateDatabase } from '@nightpin/api/db/migrate';
+import { insertMember } from '@nightpin/api/test/support/accountFactories';
 import { SMALL_JPEG } from '@nightpin/api/test/support/contentFactories';
 import { createDeployment } from '@nightpin/api/test/support/deployment/deployment';
 import { callApi } from '@nightpin/api/test/support/deployment/httpClient';
@@ -24,20 +25,13 @@ export async function startBackend() {
 
   /** Returns an API client of a new account. `call` fails the test unless the request succeeds. */
   async function createMember(displayName, role = 'member') {
-    const token = await deployment.signIn(server);
+    const { id, email, token } = await insertMember(db, { displayName, role });
     async function call(method, path, body?) {
       const { status, data } = await callApi(server, `${method} ${path}`, { token, body });
       expect(status, `${method} ${path}: ${data.message}`).toBeLessThan(300);
       return data;
     }
-    const { id } = await call('PATCH', '/me', { displayName });
-    const { address } = await db
-      .updateTable('users')
-      .set({ role })
-      .where('id', '=', id)
-      .returning('address')
-      .executeTakeFirstOrThrow();
-    return { id, email: address, token, call };
+    return { id, email, token, call };
   }
 
   /** Deleting an account also deletes its content. */
