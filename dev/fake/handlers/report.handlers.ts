@@ -47,7 +47,9 @@ function resolveEntry(context: CallContext, id: string, status: ItemRecord['stat
 
 export function createReportHandlers(
   context: CallContext,
-): Handlers<'createReport' | 'listModerationQueue' | 'hideReportedItem' | 'dismissReports'> {
+): Handlers<
+  'createReport' | 'listModerationQueue' | 'hideReportedItem' | 'dismissReports' | 'reopenReports'
+> {
   const { store, now } = context;
   return {
     createReport({ itemType, itemId, reason: reasonText }) {
@@ -81,5 +83,16 @@ export function createReportHandlers(
 
     hideReportedItem: entryId => resolveEntry(context, entryId, 'hidden'),
     dismissReports: entryId => resolveEntry(context, entryId, 'published'),
+
+    reopenReports(entryId, { reportCount, firstReportedAt }) {
+      requireModerator(context);
+      const item = requireRecord(store.items, entryId, 'item');
+      if (item.firstReportedAt !== null) return;
+      const reports = store.reports.filter(report => report.itemId === entryId).slice(-reportCount);
+      if (reports.length === 0) throw new ApiError('not_found', 'This item has no reports.');
+      for (const report of reports) report.state = 'open';
+      item.status = reports.length >= REPORTS_TO_HIDE ? 'hidden' : 'published';
+      item.firstReportedAt = new Date(firstReportedAt);
+    },
   };
 }

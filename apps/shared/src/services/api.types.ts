@@ -19,6 +19,7 @@ import type {
   PlaceDetail,
   Position,
   ProfileChanges,
+  ReopenInput,
   ReportInput,
   Review,
   ReviewInput,
@@ -129,6 +130,7 @@ export interface Api {
   listModerationQueue(cursor: Cursor): Promise<Page<ModerationEntry>>;
   hideReportedItem(entryId: string): Promise<void>;
   dismissReports(entryId: string): Promise<void>;
+  reopenReports(entryId: string, input: ReopenInput): Promise<void>;
   listSuspendedMembers(cursor: Cursor): Promise<Page<Author>>;
   suspendMember(userId: string): Promise<void>;
   reinstateMember(userId: string): Promise<void>;

@@ -36,8 +36,7 @@ export function createHttpApi(baseUrl: string): Api {
   }
 
   async function sendCommand(method: string, url: string, data?: object): Promise<void> {
-    // Without a body, axios would label a POST or PUT as a form, which the server refuses.
-    await sendCall(method, url, { data: method === 'DELETE' ? undefined : (data ?? {}) });
+    await sendCall(method, url, { data });
   }
 
   function getJson<Reply>(url: string, params?: object): Promise<Reply> {
@@ -117,6 +116,7 @@ export function createHttpApi(baseUrl: string): Api {
     listModerationQueue: cursor => getJson('/moderation', { cursor }),
     hideReportedItem: entryId => sendCommand('POST', `/moderation/${entryId}/hide`),
     dismissReports: entryId => sendCommand('POST', `/moderation/${entryId}/dismiss`),
+    reopenReports: (entryId, input) => sendCommand('POST', `/moderation/${entryId}/reopen`, input),
     listSuspendedMembers: cursor => getJson('/moderation/suspensions', { cursor }),
     suspendMember: userId => sendCommand('PUT', `/moderation/suspensions/${userId}`),
     reinstateMember: userId => sendCommand('DELETE', `/moderation/suspensions/${userId}`),

@@ -53,6 +53,17 @@ export const dismissReportsSchema = {
   summary: 'Restore an item and resolve its reports',
 };
 
+export const reopenReportsSchema = {
+  ...hideReportedItemSchema,
+  summary: 'Undo Hide or Dismiss',
+  description: 'The body repeats two fields of the queue entry that is to be restored.',
+  body: Type.Object({
+    reportCount: Type.Integer({ minimum: 1, maximum: Number.MAX_SAFE_INTEGER }),
+    firstReportedAt: TimestampSchema,
+  }),
+};
+export type ReopenInput = Static<typeof reopenReportsSchema.body>;
+
 export const listSuspendedMembersSchema = {
   tags,
   summary: 'List suspended members',

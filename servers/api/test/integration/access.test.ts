@@ -175,6 +175,14 @@ const ACCESS_TABLE = [
   ['GET /moderation', MODERATORS],
   ['POST /moderation/:id/hide', MODERATORS, { prepare: prepareQueueEntry }],
   ['POST /moderation/:id/dismiss', MODERATORS, { prepare: prepareQueueEntry }],
+  [
+    'POST /moderation/:id/reopen',
+    MODERATORS,
+    {
+      prepare: prepareQueueEntry,
+      payload: { reportCount: 1, firstReportedAt: '2020-01-01T00:00:00Z' },
+    },
+  ],
   ['GET /moderation/suspensions', MODERATORS],
   [
     'PUT /moderation/suspensions/:userId',

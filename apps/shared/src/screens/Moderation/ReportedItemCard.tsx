@@ -17,8 +17,11 @@ import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { RADIUS, SPACING } from '../../constants/layout.constants';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
+import { useToast } from '../../contexts/ToastContext';
 import { useWrite } from '../../hooks/useWrite';
+import { useAppDispatch } from '../../store/hooks';
 import { changeContent } from '../../store/queries/changeContent';
+import { describeFailure } from '../../utils/failure.utils';
 import { formatDate } from '../../utils/format.utils';
 
 type Decision = 'dismissReports' | 'hideReportedItem';
@@ -27,6 +30,8 @@ export function ReportedItemCard({ entry }: { entry: ModerationEntry }): ReactNo
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const showToast = useToast();
   const write = useWrite();
   const [latestDecision, setLatestDecision] = useState<Decision | null>(null);
   const [isSuspending, setIsSuspending] = useState(false);
@@ -35,6 +40,26 @@ export function ReportedItemCard({ entry }: { entry: ModerationEntry }): ReactNo
   const isLocked = write.isDisabled || write.isBusy;
   const suspendLabel = t('moderation.suspendMember', { name: author.displayName });
   const closeDialog = (): void => setIsSuspending(false);
+
+  // The card has left the queue by now, so a failure is shown in a toast.
+  async function undoDecision(): Promise<void> {
+    const { id, reportCount, firstReportedAt } = entry;
+    const { error } = await dispatch(
+      changeContent(api => api.reopenReports(id, { reportCount, firstReportedAt })),
+    );
+    if (error)
+      showToast({
+        message: describeFailure(error, t),
+        action: { label: t('common.retry'), onPress: undoDecision },
+      });
+  }
+
+  function offerUndo(decision: Decision): void {
+    showToast({
+      message: t(`moderation.outcomes.${decision}`),
+      action: { label: t('common.undo'), onPress: undoDecision },
+    });
+  }
 
   function getDecisionProps(decision: Decision): {
     isBusy: boolean;
@@ -47,7 +72,10 @@ export function ReportedItemCard({ entry }: { entry: ModerationEntry }): ReactNo
       disabled: isLocked && !isBusy,
       onPress() {
         setLatestDecision(decision);
-        void write.run(changeContent(api => api[decision](entry.id)));
+        void write.run(
+          changeContent(api => api[decision](entry.id)),
+          () => offerUndo(decision),
+        );
       },
     };
   }

@@ -3,6 +3,7 @@ import {
   dismissReportsSchema,
   hideReportedItemSchema,
   listModerationQueueSchema,
+  reopenReportsSchema,
 } from '@nightpin/core/schemas';
 import { requireViewer } from '../../plugins/authentication.plugin';
 import type { CommunityServices } from '../../services/community';
@@ -41,6 +42,15 @@ export function registerModerationRoutes(
     { schema: dismissReportsSchema, config },
     async (request, reply) => {
       await moderation.dismissReports(requireViewer(request), request.params.id);
+      reply.status(204);
+    },
+  );
+
+  app.post(
+    '/moderation/:id/reopen',
+    { schema: reopenReportsSchema, config },
+    async (request, reply) => {
+      await moderation.reopenReports(requireViewer(request), request.params.id, request.body);
       reply.status(204);
     },
   );

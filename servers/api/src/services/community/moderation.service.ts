@@ -1,7 +1,14 @@
-import { ApiError, type ModerationEntry, type Page } from '@nightpin/core';
+import {
+  ApiError,
+  type ModerationEntry,
+  type Page,
+  type ReopenInput,
+  REPORTS_TO_HIDE,
+} from '@nightpin/core';
 import { lockItem, updateItem } from '../../db/repositories/community/contentItem.repository';
 import {
   listReportedItemRows,
+  reopenLatestReports,
   type ReportedItemRow,
   resolveReports,
 } from '../../db/repositories/community/report.repository';
@@ -16,6 +23,8 @@ export interface ModerationService {
   listQueue: (cursor?: string) => Promise<Page<ModerationEntry>>;
   hideItem: (moderator: Viewer, id: string) => Promise<void>;
   dismissReports: (moderator: Viewer, id: string) => Promise<void>;
+  /** Undoes `hideItem` or `dismissReports`. Leaves an item that is in the queue as it is. */
+  reopenReports: (moderator: Viewer, id: string, input: ReopenInput) => Promise<void>;
 }
 
 function mapEntry(row: ReportedItemRow): ModerationEntry {
@@ -31,10 +40,17 @@ function mapEntry(row: ReportedItemRow): ModerationEntry {
   };
 }
 
+function parseReportTime(text: string, now: Date): Date {
+  const time = new Date(text);
+  if (time.getTime() >= 0 && time <= now) return time;
+  throw new ApiError('invalid_input', 'firstReportedAt must be a past time in ISO 8601.');
+}
+
 export function createModerationService({
   db,
   pool,
-}: Pick<Dependencies, 'db' | 'pool'>): ModerationService {
+  clock,
+}: Pick<Dependencies, 'db' | 'pool' | 'clock'>): ModerationService {
   function resolveEntry(
     moderator: Viewer,
     id: string,
@@ -59,5 +75,17 @@ export function createModerationService({
     },
     hideItem: (moderator, id) => resolveEntry(moderator, id, 'hidden'),
     dismissReports: (moderator, id) => resolveEntry(moderator, id, 'published'),
+    reopenReports: (moderator, id, { reportCount, firstReportedAt }) =>
+      runMemberTransaction(db, moderator, async transaction => {
+        const item = await lockItem(transaction, id);
+        if (!item) throw new ApiError('not_found', 'This item has been deleted.');
+        if (item.firstReportedAt !== null) return;
+        const reopenedCount = await reopenLatestReports(transaction, id, reportCount);
+        if (reopenedCount === 0) throw new ApiError('not_found', 'This item has no reports.');
+        await updateItem(transaction, id, {
+          status: reopenedCount >= REPORTS_TO_HIDE ? 'hidden' : 'published',
+          firstReportedAt: parseReportTime(firstReportedAt, clock.getNow()),
+        });
+      }),
   };
 }

@@ -84,6 +84,58 @@ describe.each([
   });
 });
 
+describe('reopening', () => {
+  let review;
+  beforeEach(async () => {
+    review = await postReview(author, target);
+  });
+
+  const sendReopen = ({ reportCount = 1, firstReportedAt = '2020-01-01T00:00:00Z' }) =>
+    moderator.send('POST', `/moderation/${review.id}/reopen`, { reportCount, firstReportedAt });
+
+  /** Returns the entry as it was listed before `decision`. */
+  async function resolveEntry(decision) {
+    const [entry] = await listQueue();
+    await moderator.call('POST', `/moderation/${entry.id}/${decision}`);
+    return entry;
+  }
+
+  test.each([
+    ['hide', 1],
+    ['dismiss', 3],
+  ])('after %s restores an entry with %i reports', async (decision, reportCount) => {
+    await postReports(reporters.slice(0, reportCount), 'review', review);
+    const entry = await resolveEntry(decision);
+    await sendReopen(entry);
+    expect(await listQueue()).toEqual([entry]);
+  });
+
+  test('leaves the reports of an earlier decision resolved', async () => {
+    await postReports(reporters.slice(0, 2), 'review', review);
+    await resolveEntry('dismiss');
+    await postReports(reporters.slice(2), 'review', review, 'Off topic');
+    await sendReopen(await resolveEntry('hide'));
+    expect(await listQueue()).toMatchObject([{ reasons: ['Off topic'] }]);
+  });
+
+  test('does not restore a review that its author has deleted', async () => {
+    await postReports(reporters.slice(0, 1), 'review', review);
+    const entry = await resolveEntry('hide');
+    await author.call('DELETE', `/reviews/${review.id}`);
+    expect((await sendReopen(entry)).statusCode).toBe(404);
+  });
+
+  test('is refused for an item without reports', async () => {
+    expect((await sendReopen({})).statusCode).toBe(404);
+  });
+
+  test('is refused for an invalid firstReportedAt', async () => {
+    await postReports(reporters, 'review', review);
+    await resolveEntry('hide');
+    expect((await sendReopen({ firstReportedAt: 'yesterday' })).statusCode).toBe(422);
+  });
+});
+
 describe('reports', () => {
   let review;
   beforeEach(async () => {

@@ -38,6 +38,26 @@ export async function resolveReports(db: Database, itemId: string): Promise<void
   await db.updateTable('reports').set({ state: 'resolved' }).where('itemId', '=', itemId).execute();
 }
 
+/** Reopens the item's latest reports, at most `limit` of them, and returns their number. */
+export async function reopenLatestReports(
+  db: Database,
+  itemId: string,
+  limit: number,
+): Promise<number> {
+  const latestIds = db
+    .selectFrom('reports')
+    .select('id')
+    .where('itemId', '=', itemId)
+    .orderBy('id', 'desc')
+    .limit(limit);
+  const { numUpdatedRows } = await db
+    .updateTable('reports')
+    .set({ state: 'open' })
+    .where('id', 'in', latestIds)
+    .executeTakeFirstOrThrow();
+  return Number(numUpdatedRows);
+}
+
 /**
  * PostgreSQL reuses a plan only if it costs no more than one made for the actual parameters. The
  * constant `limit` and the subqueries around the cursor make the two costs equal.
