@@ -11,7 +11,7 @@ export function Avatar({ author, size = 36 }: { author: Author; size?: number })
   const [initial = ''] = author.displayName;
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size }]}>
-      <AppText variant={size > 48 ? 'pageTitle' : 'label'} color="accent" allowFontScaling={false}>
+      <AppText variant={size > 48 ? 'pageTitle' : 'label'} color="accent" scaleLimit="fixed">
         {initial.toUpperCase()}
       </AppText>
       {author.avatarUrl !== null && (

@@ -56,8 +56,8 @@ export function Button({
       <AppText
         variant="label"
         color={color}
-        allowFontScaling={!hasFixedTextSize}
-        style={[styles.label, hasFixedTextSize && styles.fixedLabel]}
+        scaleLimit={hasFixedTextSize ? 'fixed' : undefined}
+        style={styles.label}
       >
         {label}
       </AppText>
@@ -91,5 +91,4 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: SPACING.sm,
   },
   label: { textAlign: 'center' },
-  fixedLabel: { fontSize: 15, lineHeight: 20 },
 }));

@@ -1,6 +1,6 @@
 import { IMAGE_WIDTHS, type ImageWidth, MAX_PHOTO_EDGE_PX } from '@nightpin/core';
 import { Image, type ImageContentFit } from 'expo-image';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import type { IconName } from '../constants/icon.constants';
 import { useEnvironment } from '../contexts/EnvironmentContext';
@@ -37,6 +37,7 @@ export function RemoteImage({
 }: RemoteImageProps): ReactNode {
   const styles = useStyles();
   const { api } = useEnvironment();
+  const [failedUri, setFailedUri] = useState<string>();
   const pixelWidth = displayWidth * Math.min(PixelRatio.get(), MAX_PIXEL_RATIO);
   const width = IMAGE_WIDTHS.find(candidate => candidate >= pixelWidth) ?? MAX_PHOTO_EDGE_PX;
   const imageProps = useMemo(() => {
@@ -50,6 +51,7 @@ export function RemoteImage({
       placeholder:
         loadedWidth < width ? api.getImageSource(mediaPath, loadedWidth, isPrivate) : null,
       onLoad: () => loadedWidths.set(mediaPath, width),
+      onError: () => setFailedUri(source.uri),
     };
   }, [api, mediaPath, width, isPrivate]);
   return (
@@ -60,6 +62,8 @@ export function RemoteImage({
       {imageProps && (
         <Image
           {...imageProps}
+          // A browser would draw its broken-image icon over the placeholder.
+          source={imageProps.source.uri === failedUri ? null : imageProps.source}
           accessibilityLabel={description}
           contentFit={contentFit}
           placeholderContentFit={contentFit}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../constants/layout.constants';
+import { MIN_TOUCH_SIZE, SPACING } from '../constants/layout.constants';
 import { createThemedStyles } from '../contexts/ThemeContext';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { AppText } from './AppText';
 import { OfflineBanner } from './feedback/OfflineBanner';
 import { Row } from './Row';
@@ -17,11 +18,16 @@ interface ScreenProps {
 export function Screen({ title, action, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShort = useIsShortWindow();
   return (
     <View style={styles.screen}>
       {title !== undefined && (
-        <Row spreads wraps style={[styles.header, { marginTop: insets.top }]}>
-          <AppText variant="pageTitle" headingLevel={1}>
+        <Row
+          spreads
+          wraps
+          style={[styles.header, isShort && styles.shortHeader, { marginTop: insets.top }]}
+        >
+          <AppText variant={isShort ? 'title' : 'pageTitle'} scaleLimit="bar" headingLevel={1}>
             {title}
           </AppText>
           {action}
@@ -41,4 +47,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: SPACING.sm,
     alignContent: 'center',
   },
+  shortHeader: { minHeight: MIN_TOUCH_SIZE, paddingTop: 0 },
 }));

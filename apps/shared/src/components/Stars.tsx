@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { ICONS } from '../constants/icon.constants';
+import { scaleWithText } from '../constants/typography.constants';
 import { useTheme } from '../contexts/ThemeContext';
 
 /** The side of the square in which each 576 by 512 Font Awesome star is centred. */
@@ -37,10 +38,15 @@ export const Stars = memo(function Stars({ value, kind, size = 14 }: StarsProps)
   const levels = STAR_LEVELS.filter(level => kind === 'rating' || level <= value);
   const nearestHalf = Math.round(value * 2) / 2;
   return (
-    <View accessible role="img" aria-label={label}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={{ width: scaleWithText(size * levels.length), height: scaleWithText(size) }}
+    >
       <Svg
-        width={size * levels.length}
-        height={size}
+        width="100%"
+        height="100%"
         viewBox={`-32 -64 ${STAR_PITCH * levels.length} ${STAR_PITCH}`}
         aria-hidden
       >

@@ -2,7 +2,7 @@ import { countCharacters, TEXT_LIMITS, type TextField as TextFieldName } from '@
 import type { ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { RADIUS, SPACING } from '../constants/layout.constants';
-import { MAX_TEXT_SCALE, TEXT_STYLES } from '../constants/typography.constants';
+import { MAX_TEXT_SCALES, TEXT_STYLES } from '../constants/typography.constants';
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
 import { formatNumber } from '../utils/format.utils';
 import { AppText } from './AppText';
@@ -41,10 +41,10 @@ export function TextField({
         aria-label={label}
         aria-invalid={Boolean(error)}
         keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={MAX_TEXT_SCALES.content}
         placeholderTextColor={colors.muted}
         style={[
-          TEXT_STYLES.input,
+          TEXT_STYLES.content.input,
           styles.input,
           inputProps.multiline && styles.multiline,
           Boolean(error) && styles.invalid,

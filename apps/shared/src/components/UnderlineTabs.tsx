@@ -27,7 +27,11 @@ export function UnderlineTabs<Key extends string>({
           onPress={() => onSelect(key)}
           style={[styles.tab, key === selectedKey && styles.selected]}
         >
-          <AppText variant="tab" color={key === selectedKey ? 'accent' : 'muted'}>
+          <AppText
+            variant="label"
+            scaleLimit="bar"
+            color={key === selectedKey ? 'accent' : 'muted'}
+          >
             {label}
           </AppText>
         </Touchable>

@@ -58,6 +58,7 @@ import { faRotateRight } from '@fortawesome/free-solid-svg-icons/faRotateRight';
 import { faScaleBalanced } from '@fortawesome/free-solid-svg-icons/faScaleBalanced';
 import { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
 import { faShirt } from '@fortawesome/free-solid-svg-icons/faShirt';
+import { faSliders } from '@fortawesome/free-solid-svg-icons/faSliders';
 import { faSnowflake } from '@fortawesome/free-solid-svg-icons/faSnowflake';
 import { faSpa } from '@fortawesome/free-solid-svg-icons/faSpa';
 import { faSquareParking } from '@fortawesome/free-solid-svg-icons/faSquareParking';
@@ -109,6 +110,7 @@ export const ICONS = {
   external: faArrowUpRightFromSquare,
   family: faChildren,
   ferry: faFerry,
+  filter: faSliders,
   forward: faChevronRight,
   guide: faBookOpen,
   gym: faDumbbell,

@@ -1,4 +1,5 @@
 import { PixelRatio, Platform, StyleSheet, type TextStyle } from 'react-native';
+import { mapValues } from '../utils/mapValues';
 
 const isWeb = Platform.OS === 'web';
 
@@ -13,56 +14,60 @@ export const FONT_FAMILIES = {
   bold: `Inter-Bold${FALLBACK_FONTS}`,
 };
 
-export const MAX_TEXT_SCALE = 2;
-/** As in the system's bars, page titles and tabs grow less, so that they leave room for the content. */
-const MAX_BAR_TEXT_SCALE = 1.5;
+/** How far text follows the user's size. As in the system's bars, what does not scroll grows less. */
+export const MAX_TEXT_SCALES = { content: 2, bar: 1.5, fixed: 1 };
+export type TextScaleLimit = keyof typeof MAX_TEXT_SCALES;
 
-// Phones apply the user's text size to points; browsers apply it only to rem.
-function toScalableSize(points: number, maxScale = MAX_TEXT_SCALE): number {
-  return isWeb ? (`min(${points / 16}rem, ${points * maxScale}px)` as unknown as number) : points;
+const TEXT_VARIANTS = {
+  brand: { weight: 'bold', size: 32, lineHeight: 38 },
+  pageTitle: { weight: 'bold', size: 28, lineHeight: 34 },
+  title: { weight: 'bold', size: 20, lineHeight: 26 },
+  section: { weight: 'semiBold', size: 18, lineHeight: 24 },
+  figure: { weight: 'bold', size: 17, lineHeight: 22 },
+  rowTitle: { weight: 'semiBold', size: 16, lineHeight: 21 },
+  input: { weight: 'regular', size: 16, lineHeight: 22 },
+  label: { weight: 'semiBold', size: 15, lineHeight: 20 },
+  body: { weight: 'regular', size: 15, lineHeight: 22 },
+  chip: { weight: 'semiBold', size: 13, lineHeight: 18 },
+  meta: { weight: 'regular', size: 13, lineHeight: 18 },
+  tag: { weight: 'semiBold', size: 12, lineHeight: 16 },
+  caption: { weight: 'regular', size: 12, lineHeight: 16 },
+} as const;
+export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** Headings stop at this size, or at 150% if that is more, so that a long word fits a phone's width. */
+const MAX_HEADING_SIZE = 32;
+
+export function getMaxTextScale(variant: TextVariant, limit: TextScaleLimit): number {
+  return limitScale(TEXT_VARIANTS[variant].size, MAX_TEXT_SCALES[limit]);
 }
 
-function createTextStyle(
-  weight: keyof typeof FONT_FAMILIES,
-  size: number,
-  lineHeight: number,
-  maxScale?: number,
-): TextStyle {
-  return {
-    flexShrink: 1,
-    fontFamily: FONT_FAMILIES[weight],
-    fontWeight: isWeb ? FALLBACK_WEIGHTS[weight] : undefined,
-    fontSize: toScalableSize(size, maxScale),
-    lineHeight: toScalableSize(lineHeight, maxScale),
-  };
+function limitScale(size: number, maxScale: number): number {
+  return Math.min(maxScale, Math.max(MAX_TEXT_SCALES.bar, MAX_HEADING_SIZE / size));
+}
+
+// Phones apply the user's text size to points; browsers apply it only to rem.
+function toScalableSize(points: number, maxScale: number): number {
+  return isWeb ? (`min(${points / 16}rem, ${points * maxScale}px)` as unknown as number) : points;
 }
 
 /** A length that grows with the user's text size, for a box that has to hold text. */
 export function scaleWithText(points: number): number {
   return isWeb
-    ? toScalableSize(points)
-    : points * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALE);
+    ? toScalableSize(points, MAX_TEXT_SCALES.content)
+    : points * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALES.content);
 }
 
-export const TEXT_STYLES = StyleSheet.create({
-  brand: createTextStyle('bold', 32, 38),
-  pageTitle: createTextStyle('bold', 28, 34, MAX_BAR_TEXT_SCALE),
-  title: createTextStyle('bold', 20, 26),
-  section: createTextStyle('semiBold', 18, 24),
-  figure: createTextStyle('bold', 17, 22),
-  rowTitle: createTextStyle('semiBold', 16, 21),
-  input: createTextStyle('regular', 16, 22),
-  label: createTextStyle('semiBold', 15, 20),
-  tab: createTextStyle('semiBold', 15, 20, MAX_BAR_TEXT_SCALE),
-  body: createTextStyle('regular', 15, 22),
-  chip: createTextStyle('semiBold', 13, 18),
-  meta: createTextStyle('regular', 13, 18),
-  tag: createTextStyle('semiBold', 12, 16),
-  caption: createTextStyle('regular', 12, 16),
-});
-
-export type TextVariant = keyof typeof TEXT_STYLES;
-
-export function getMaxTextScale(variant: TextVariant): number {
-  return variant === 'pageTitle' || variant === 'tab' ? MAX_BAR_TEXT_SCALE : MAX_TEXT_SCALE;
+function createTextStyles(maxScale: number): Record<TextVariant, TextStyle> {
+  return StyleSheet.create(
+    mapValues(TEXT_VARIANTS, ({ weight, size, lineHeight }): TextStyle => ({
+      flexShrink: 1,
+      fontFamily: FONT_FAMILIES[weight],
+      fontWeight: isWeb ? FALLBACK_WEIGHTS[weight] : undefined,
+      fontSize: toScalableSize(size, limitScale(size, maxScale)),
+      lineHeight: toScalableSize(lineHeight, limitScale(size, maxScale)),
+    })),
+  );
 }
+
+export const TEXT_STYLES = mapValues(MAX_TEXT_SCALES, createTextStyles);

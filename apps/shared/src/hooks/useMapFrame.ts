@@ -3,24 +3,25 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PANE_WIDTH, TAB_BAR_HEIGHT, TOP_BAR_HEIGHT } from '../constants/layout.constants';
-import { MAX_TEXT_SCALE } from '../constants/typography.constants';
 import type { MapInsets } from '../platform/map.types';
 import { useIsWideLayout } from './useIsWideLayout';
+import { useTextScale } from './useTextScale';
 
 // Half a price label, so that a pin at the edge of the searched area is whole.
 const EDGE_INSET = 28;
 const SEARCH_BAR_INSET = 80;
+const FILTER_BUTTON_INSET = 84;
 const FILTER_CARD_INSET = 186;
-/** How much taller the filter card is at twice the text size. */
-const FILTER_CARD_GROWTH = 48;
-const MIN_HEIGHT_FOR_FILTER_CARD = 480;
+/** With larger text the chips grow, and the card's first row may be two. */
+const LARGE_TEXT_FILTER_CARD_INSET = 226;
+const MIN_UNCOVERED_HEIGHT = 220;
 
 interface MapFrame {
   /** The edges of the results map that controls cover. */
   insets: MapInsets;
   /** The width of the uncovered map over its height. */
   aspect: number;
-  /** False where the filters are only in the List: beside it, and in a window that the card would fill. */
+  /** False beside the List, which has the filters, and in a window that the card would fill. */
   hasFilterCard: boolean;
 }
 
@@ -28,13 +29,13 @@ export function useMapFrame(): MapFrame {
   const window = useWindowDimensions();
   const safeArea = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const hasFilterCard = !isWide && window.height >= MIN_HEIGHT_FOR_FILTER_CARD;
-  const textGrowth = clampNumber(window.fontScale, 1, MAX_TEXT_SCALE) - 1;
-  const cardInset = hasFilterCard
-    ? FILTER_CARD_INSET + FILTER_CARD_GROWTH * textGrowth
-    : EDGE_INSET;
+  const cardInset = useTextScale() > 1 ? LARGE_TEXT_FILTER_CARD_INSET : FILTER_CARD_INSET;
   const top = isWide ? EDGE_INSET : safeArea.top + SEARCH_BAR_INSET;
-  const bottom = isWide ? EDGE_INSET : safeArea.bottom + TAB_BAR_HEIGHT + cardInset;
+  const tabBarInset = safeArea.bottom + TAB_BAR_HEIGHT;
+  const hasFilterCard =
+    !isWide && window.height - top - tabBarInset - cardInset >= MIN_UNCOVERED_HEIGHT;
+  const filterInset = hasFilterCard ? cardInset : FILTER_BUTTON_INSET;
+  const bottom = isWide ? EDGE_INSET : tabBarInset + filterInset;
   const insets = useMemo(
     () => ({ top, bottom, left: EDGE_INSET, right: EDGE_INSET }),
     [top, bottom],

@@ -14,7 +14,13 @@ export function BrowserHeader({ navigation, options }: NativeStackHeaderProps): 
   return (
     <Row gap="xs" style={styles.header}>
       <IconButton icon="back" label={t('common.back')} onPress={navigation.goBack} />
-      <AppText variant="section" headingLevel={1} numberOfLines={1} style={styles.title}>
+      <AppText
+        variant="section"
+        scaleLimit="bar"
+        headingLevel={1}
+        numberOfLines={1}
+        style={styles.title}
+      >
         {options.title}
       </AppText>
       {options.headerRight?.({ canGoBack: true })}

@@ -36,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <AppText
                 variant="tag"
                 color={color}
-                allowFontScaling={false}
+                scaleLimit="fixed"
                 numberOfLines={1}
                 style={styles.label}
               >

@@ -1,19 +1,17 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import { useInitialSideArea } from '../hooks/useInitialSideArea';
 import { useIsWideLayout } from '../hooks/useIsWideLayout';
-import { useMapFrame } from '../hooks/useMapFrame';
 import { AccountScreen } from '../screens/Account/AccountScreen';
 import { DealsScreen } from '../screens/Deals/DealsScreen';
 import { ListScreen } from '../screens/Explore/ListScreen';
 import { MapScreen } from '../screens/Explore/MapScreen';
 import { FavouritesScreen } from '../screens/Favourites/FavouritesScreen';
 import { ModerationScreen } from '../screens/Moderation/ModerationScreen';
-import { openInitialArea } from '../store/explore/explore.thunks';
-import { useAppDispatch } from '../store/hooks';
 import type { ExploreStackParamList, RootStackParamList, TabParamList } from './navigation.types';
 import { TabBar } from './TabBar';
 import { TabScene } from './TabScene';
@@ -55,18 +53,12 @@ const TAB_SCREENS = {
 };
 
 export function TabNavigator(): ReactNode {
-  const dispatch = useAppDispatch();
   const tabs = useTabs();
   const isWide = useIsWideLayout();
   const hasOwnMap = useNavigationState(({ routes, index }) =>
     SCREENS_WITH_OWN_MAP.some(name => name === routes[index]?.name),
   );
-  const { aspect } = useMapFrame();
-
-  // The wide layout shows the results map beside every other screen, also when Explore has not been opened.
-  useEffect(() => {
-    if (isWide && !hasOwnMap) void dispatch(openInitialArea({}, aspect));
-  }, [aspect, dispatch, hasOwnMap, isWide]);
+  useInitialSideArea(!hasOwnMap);
 
   return (
     <Tab.Navigator

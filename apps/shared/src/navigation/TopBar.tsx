@@ -10,6 +10,7 @@ import { Row } from '../components/Row';
 import { Touchable } from '../components/Touchable';
 import { SPACING, TOP_BAR_HEIGHT } from '../constants/layout.constants';
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { useAppDispatch } from '../store/hooks';
 import { settingsChanged } from '../store/settings.slice';
 import { useTabs } from './useTabs';
@@ -22,12 +23,15 @@ export function TopBar({ currentTabName }: { currentTabName: string }): ReactNod
   const tabs = useTabs();
   const otherScheme = useTheme().colorScheme === 'dark' ? 'light' : 'dark';
   const insets = useSafeAreaInsets();
+  const scaleLimit = useIsShortWindow() ? 'fixed' : 'bar';
 
   return (
     <Row role="banner" gap="xl" style={[styles.bar, { paddingTop: insets.top }]}>
       <Row>
         <BrandMark size={28} />
-        <AppText variant="title">{t('app.name')}</AppText>
+        <AppText variant="title" scaleLimit={scaleLimit}>
+          {t('app.name')}
+        </AppText>
       </Row>
       <Row wraps role="tablist" gap="xs" style={styles.tabs}>
         {tabs.map(({ name, label, icon }) => {
@@ -41,7 +45,7 @@ export function TopBar({ currentTabName }: { currentTabName: string }): ReactNod
               style={styles.tab}
             >
               <Icon name={icon} color={color} />
-              <AppText variant="label" color={color}>
+              <AppText variant="label" scaleLimit={scaleLimit} color={color}>
                 {label}
               </AppText>
             </Touchable>

@@ -80,6 +80,8 @@ export interface Platform {
   ListCell?: ComponentType<ListCellProps>;
   /** A browser renders a list's rows on the thread that also paints and handles input. */
   ListScrollView?: ComponentType<ScrollViewProps>;
+  /** The browser's text size over the default. react-native-web always reports a `fontScale` of 1. */
+  fontScale?: number;
   location: LocationProvider;
   photoPicker: PhotoPicker;
   tokenStorage: TokenStorage;

@@ -11,12 +11,14 @@ import { openSystemMaps } from './systemMaps';
 import { tokenStorage } from './tokenStorage';
 
 const HAPTIC_TAP_MS = 10;
+const DEFAULT_FONT_SIZE = 16;
 
 export const webPlatform: Platform = {
   MapView,
   FocusScope,
   ListCell,
   ListScrollView,
+  fontScale: parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE,
   location,
   photoPicker,
   tokenStorage,

@@ -5,6 +5,7 @@ import { formatDate } from '../../utils/format.utils';
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Column } from '../Column';
+import { NameText } from '../NameText';
 import { Row } from '../Row';
 import { Tag } from '../Tag';
 
@@ -22,7 +23,7 @@ export function Byline({ content, children }: BylineProps): ReactNode {
     <Row gap="md">
       <Avatar author={content.author} />
       <Column fills>
-        <AppText variant="label">{content.author.displayName}</AppText>
+        <NameText variant="label">{content.author.displayName}</NameText>
         <Row wraps>
           <AppText variant="meta" color="muted">
             {content.editedAt ? t('community.editedDate', { date }) : date}

@@ -2,11 +2,11 @@ import type { Author } from '@nightpin/core';
 import type { ReactElement, ReactNode } from 'react';
 import type { PagedItems } from '../../hooks/usePagedItems';
 import { useWrite, type WriteThunk } from '../../hooks/useWrite';
-import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
 import { Button } from '../Button';
 import { Column } from '../Column';
 import { Notice } from '../feedback/Notice';
+import { NameText } from '../NameText';
 import { PagedList } from '../PagedList';
 import { Row } from '../Row';
 
@@ -31,7 +31,7 @@ function MemberRow({
       <Row gap="md">
         <Avatar author={member} />
         <Column fills>
-          <AppText variant="rowTitle">{member.displayName}</AppText>
+          <NameText variant="rowTitle">{member.displayName}</NameText>
         </Column>
         <Button
           variant="plain"

@@ -13,6 +13,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Column } from '../Column';
 import { Ratings } from '../hotel/Ratings';
+import { NameText } from '../NameText';
 
 interface DestinationSummaryProps {
   record: CityGuide | PlaceDetail;
@@ -62,9 +63,9 @@ export function DestinationSummary({
   return (
     <>
       <Column gap="xs">
-        <AppText variant="title" headingLevel={2}>
+        <NameText variant="title" headingLevel={2}>
           {record.name}
-        </AppText>
+        </NameText>
         <AppText variant="meta" color="muted">
           {subtitle}
         </AppText>

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../constants/layout.constants';
+import { useTheme } from '../../contexts/ThemeContext';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { Card } from '../Card';
+import { SkeletonLines } from '../feedback/SkeletonRows';
 import { LocationMap, type LocationMapProps } from '../map/LocationMap';
 import { PhotoCarousel } from '../photos/PhotoCarousel';
 import type { ViewerPhoto } from '../photos/viewerPhoto';
+import { Spinner } from '../Spinner';
 
 const MAX_COVER_HEIGHT = 260;
 const MAX_COVER_WINDOW_SHARE = 0.36;
@@ -17,11 +20,34 @@ interface DetailHeaderProps {
   children: ReactNode;
 }
 
+function useCoverHeight(): number {
+  return Math.min(
+    MAX_COVER_HEIGHT,
+    Math.round(useWindowDimensions().height * MAX_COVER_WINDOW_SHARE),
+  );
+}
+
+/** The shape of `DetailHeader`, for a record that is loading. */
+export function DetailSkeleton(): ReactNode {
+  const { colors } = useTheme();
+  const height = useCoverHeight();
+  return (
+    <>
+      <View style={[styles.emptyCover, { height, backgroundColor: colors.surface }]}>
+        <Spinner />
+      </View>
+      <Card style={[styles.summary, styles.overCover]}>
+        <SkeletonLines />
+        <SkeletonLines />
+      </Card>
+    </>
+  );
+}
+
 /** A summary card that reaches over a cover of photos or a map. */
 export function DetailHeader({ photos, location, children }: DetailHeaderProps): ReactNode {
   const isWide = useIsWideLayout();
-  const windowHeight = useWindowDimensions().height;
-  const height = Math.min(MAX_COVER_HEIGHT, Math.round(windowHeight * MAX_COVER_WINDOW_SHARE));
+  const height = useCoverHeight();
   const hasPhotos = photos.length > 0;
   const showsMap = !hasPhotos && !isWide;
 
@@ -36,5 +62,6 @@ export function DetailHeader({ photos, location, children }: DetailHeaderProps):
 
 const styles = StyleSheet.create({
   summary: { margin: SPACING.lg, marginBottom: SPACING.sm },
+  emptyCover: { justifyContent: 'center' },
   overCover: { marginTop: -COVER_OVERLAP },
 });

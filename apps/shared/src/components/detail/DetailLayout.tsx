@@ -4,6 +4,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { Column } from '../Column';
 import type { LocationMapProps } from '../map/LocationMap';
@@ -44,6 +45,7 @@ export function DetailLayout({
   const runAsMember = useMemberAction();
   const paddingBottom = useBottomInset();
   const windowHeight = useWindowDimensions().height;
+  const hasLargeText = useHasLargeText();
   const [tab, setTab] = useState<DetailTab>('overview');
   const scrollView = useRef<ScrollView>(null);
   const headerHeight = useRef(0);
@@ -69,9 +71,11 @@ export function DetailLayout({
   }
 
   const isOverview = tab === 'overview' || community === undefined;
+  // With large text, the count would push the last tab to a second line.
+  const shownReviewCount = hasLargeText ? 0 : (community?.ratingCount ?? 0);
   const tabs: { key: DetailTab; label: string }[] = [
     { key: 'overview', label: t('detail.overview') },
-    { key: 'reviews', label: t('detail.reviewsTab', { count: community?.ratingCount ?? 0 }) },
+    { key: 'reviews', label: t('detail.reviewsTab', { count: shownReviewCount }) },
     { key: 'photos', label: t('detail.photosTab') },
   ];
 

@@ -10,6 +10,7 @@ import { FavouriteButton } from '../hotel/FavouriteButton';
 import { IconButton } from '../IconButton';
 import { KeyboardAvoidingScreen } from '../KeyboardAvoidingScreen';
 import { Row } from '../Row';
+import { DetailSkeleton } from './DetailHeader';
 
 type NamedRecord = (Rated & { id: string; name: string }) | HotelSummary;
 
@@ -58,9 +59,10 @@ export function RecordScreen({
     });
   }, [navigation, record, targetType]);
 
+  const placeholder = loadState.error ? <ScreenLoadState {...loadState} /> : <DetailSkeleton />;
   return (
     <KeyboardAvoidingScreen key={record?.id}>
-      {record ? children : <ScreenLoadState {...loadState} />}
+      {record ? children : placeholder}
     </KeyboardAvoidingScreen>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { describeFailure, type Failure } from '../../utils/failure.utils';
@@ -12,9 +13,17 @@ export function ErrorState({
   onRetry: () => void;
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   if (failure.code === 'not_found') {
     return (
-      <EmptyState icon="search" title={t('errors.notFoundTitle')} hint={t('errors.notFoundHint')} />
+      <EmptyState icon="search" title={t('errors.notFoundTitle')} hint={t('errors.notFoundHint')}>
+        <Button
+          variant="outlined"
+          icon="map"
+          label={t('favourites.explore')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Explore' }, { pop: true })}
+        />
+      </EmptyState>
     );
   }
   return (

@@ -41,7 +41,7 @@ export function Notice({
           {message}
         </AppText>
       </Row>
-      {action && <Button variant="plain" {...action} />}
+      {action && <Button variant="plain" style={styles.action} {...action} />}
     </Row>
   );
 }
@@ -49,5 +49,6 @@ export function Notice({
 const styles = StyleSheet.create({
   notice: { maxWidth: '100%', paddingHorizontal: SPACING.md, borderRadius: RADIUS.card },
   message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.sm },
-  besideAction: { width: scaleWithText(180) },
+  besideAction: { width: scaleWithText(160) },
+  action: { marginLeft: 'auto' },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { SPACING } from '../../constants/layout.constants';
+import { TextScaleLimitContext } from '../../contexts/TextScaleLimitContext';
 import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
 import { Notice } from './Notice';
@@ -15,7 +16,9 @@ export function OfflineBanner({
   const isOffline = useAppSelector(selectIsOffline);
   return (
     isOffline && (
-      <Notice tone="warning" icon="offline" message={t('common.offline')} style={style} />
+      <TextScaleLimitContext value="bar">
+        <Notice tone="warning" icon="offline" message={t('common.offline')} style={style} />
+      </TextScaleLimitContext>
     )
   );
 }

@@ -9,6 +9,11 @@ import { Spinner } from '../Spinner';
 const ROW_KEYS = [1, 2, 3];
 const LINE_WIDTHS = ['75%', '45%', '60%'] as const;
 
+export function SkeletonLines(): ReactNode {
+  const styles = useStyles();
+  return LINE_WIDTHS.map(width => <View key={width} style={[styles.line, { width }]} />);
+}
+
 export function SkeletonRows(): ReactNode {
   const styles = useStyles();
   return (
@@ -17,9 +22,7 @@ export function SkeletonRows(): ReactNode {
         <Row key={key} gap="md">
           <View style={styles.picture} />
           <Column fills gap="md">
-            {LINE_WIDTHS.map(width => (
-              <View key={width} style={[styles.line, { width }]} />
-            ))}
+            <SkeletonLines />
           </Column>
         </Row>
       ))}
@@ -29,6 +32,6 @@ export function SkeletonRows(): ReactNode {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  picture: { width: 80, height: 80, borderRadius: RADIUS.card, backgroundColor: colors.surface },
-  line: { height: 14, borderRadius: RADIUS.tag, backgroundColor: colors.surface },
+  picture: { width: 80, height: 80, borderRadius: RADIUS.card, backgroundColor: colors.divider },
+  line: { height: 14, borderRadius: RADIUS.tag, backgroundColor: colors.divider },
 }));

@@ -8,6 +8,7 @@ import { useOpenHotel } from '../../hooks/useOpenHotel';
 import { formatDistance } from '../../utils/format.utils';
 import { getLowestRateLabel } from '../../utils/price.utils';
 import { AppText } from '../AppText';
+import { NameText } from '../NameText';
 import { RemoteImage } from '../RemoteImage';
 import { Row } from '../Row';
 import { Stars } from '../Stars';
@@ -23,6 +24,8 @@ interface HotelRowProps {
   hotel: HotelSummary;
   /** Shows the distance from here in place of the city. */
   origin?: Position;
+  /** Leaves out the photo and shortens the name, for large text that cannot scroll. */
+  isCompact?: boolean;
   ignoresPress?: boolean;
   onHoverChange?: (hotelId: string | null) => void;
 }
@@ -31,6 +34,7 @@ interface HotelRowProps {
 export const HotelRow = memo(function HotelRow({
   hotel,
   origin,
+  isCompact,
   ignoresPress,
   onHoverChange,
 }: HotelRowProps) {
@@ -46,16 +50,20 @@ export const HotelRow = memo(function HotelRow({
         onHoverOut={() => onHoverChange?.(null)}
         style={styles.row}
       >
-        <RemoteImage
-          mediaPath={hotel.photoUrls[0]}
-          displayWidth={PHOTO_SIZE}
-          placeholderIcon="hotel"
-          style={styles.photo}
-        />
+        {!isCompact && (
+          <RemoteImage
+            mediaPath={hotel.photoUrls[0]}
+            displayWidth={PHOTO_SIZE}
+            placeholderIcon="hotel"
+            style={styles.photo}
+          />
+        )}
         <View style={styles.details}>
-          <AppText variant="rowTitle" numberOfLines={3} style={styles.name}>
-            {hotel.name}
-          </AppText>
+          <View style={styles.name}>
+            <NameText variant="rowTitle" numberOfLines={isCompact ? 2 : 3}>
+              {hotel.name}
+            </NameText>
+          </View>
           <Row wraps>
             {hotel.stars !== null && <Stars kind="class" value={hotel.stars} />}
             {location !== null && (
@@ -89,7 +97,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   photo: { width: PHOTO_SIZE, maxWidth: '28%', height: PHOTO_SIZE, borderRadius: RADIUS.card },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: scaleWithText(115), gap: SPACING.xs },
+  details: { flexGrow: 1, flexShrink: 1, flexBasis: scaleWithText(135), gap: SPACING.xs },
   name: { marginRight: 32 },
   footer: { alignItems: 'flex-end', marginTop: 'auto' },
   heart: { position: 'absolute', top: 1, right: SPACING.xs },

@@ -24,7 +24,7 @@ export function Price({
   const { t } = useTranslation();
   if (label === null) {
     return (
-      <AppText variant="meta" color="muted">
+      <AppText variant="meta" color="muted" style={styles[align]}>
         {t('hotel.noRate')}
       </AppText>
     );

@@ -53,7 +53,10 @@ export default function PhotoViewer({
         <StatusBar barStyle="light-content" />
         <FocusScope shortcuts={shortcuts}>
           <GestureHandlerRootView style={styles.viewer}>
-            <Row spreads style={[styles.header, { top: insets.top }]}>
+            <Row
+              spreads
+              style={[styles.header, { top: insets.top, left: insets.left, right: insets.right }]}
+            >
               <AppText variant="label" role="status" style={styles.counter}>
                 {t('photo.position', { position: index + 1, total: photos.length })}
               </AppText>
@@ -80,10 +83,20 @@ export default function PhotoViewer({
                 />
               )}
             />
-            <PagerArrows index={index} count={photos.length} onSelect={showPhoto} />
+            <View style={[styles.arrows, { left: insets.left, right: insets.right }]}>
+              <PagerArrows index={index} count={photos.length} onSelect={showPhoto} />
+            </View>
             {caption !== undefined && (
-              <View style={[styles.caption, { paddingBottom: insets.bottom + SPACING.lg }]}>
-                <AppText>{caption}</AppText>
+              <View
+                style={[
+                  styles.caption,
+                  {
+                    paddingBottom: insets.bottom + SPACING.lg,
+                    paddingHorizontal: Math.max(insets.left, insets.right) + SPACING.lg,
+                  },
+                ]}
+              >
+                <AppText scaleLimit="bar">{caption}</AppText>
               </View>
             )}
           </GestureHandlerRootView>
@@ -95,7 +108,8 @@ export default function PhotoViewer({
 
 const styles = StyleSheet.create({
   viewer: { flex: 1, backgroundColor: THEMES.dark.colors.page },
-  header: { position: 'absolute', right: 0, left: 0, zIndex: 1, padding: SPACING.lg },
+  header: { position: 'absolute', zIndex: 1, padding: SPACING.lg },
+  arrows: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'box-none' },
   counter: {
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
@@ -107,7 +121,8 @@ const styles = StyleSheet.create({
     right: 0,
     bottom: 0,
     left: 0,
-    padding: SPACING.lg,
-    backgroundColor: THEMES.dark.colors.scrim,
+    paddingTop: SPACING.lg,
+    // Dark enough for white text over a white photo.
+    backgroundColor: 'rgba(0, 0, 0, 0.7)',
   },
 });

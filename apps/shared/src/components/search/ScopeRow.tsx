@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/layout.constants';
+import { TextScaleLimitContext } from '../../contexts/TextScaleLimitContext';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Row } from '../Row';
@@ -10,12 +11,14 @@ import { Row } from '../Row';
 export function ScopeRow({ text, onChange }: { text: string; onChange: () => void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row spreads style={styles.row}>
-      <AppText variant="meta" color="muted">
-        {text}
-      </AppText>
-      <Button variant="plain" label={t('common.change')} onPress={onChange} />
-    </Row>
+    <TextScaleLimitContext value="bar">
+      <Row spreads style={styles.row}>
+        <AppText variant="meta" color="muted">
+          {text}
+        </AppText>
+        <Button variant="plain" label={t('common.change')} onPress={onChange} />
+      </Row>
+    </TextScaleLimitContext>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../constants/layout.constants';
-import { MAX_TEXT_SCALE, TEXT_STYLES } from '../../constants/typography.constants';
+import { MAX_TEXT_SCALES, TEXT_STYLES } from '../../constants/typography.constants';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
@@ -44,9 +44,9 @@ export function SearchField({
         autoCorrect={false}
         enterKeyHint="search"
         keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={MAX_TEXT_SCALES.bar}
         maxLength={MAX_SEARCH_QUERY_LENGTH}
-        style={[TEXT_STYLES.input, styles.input]}
+        style={[TEXT_STYLES.bar.input, styles.input, value === '' && styles.empty]}
       />
       <View style={styles.leading}>
         {isBusy ? <Spinner /> : <Icon name="search" size={18} color="muted" />}
@@ -74,6 +74,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
     color: colors.text,
   },
+  empty: { paddingRight: 0 },
   leading: {
     position: 'absolute',
     width: MIN_TOUCH_SIZE,

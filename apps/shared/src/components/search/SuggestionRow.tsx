@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '../../constants/icon.constants';
 import { SPACING } from '../../constants/layout.constants';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { AppText } from '../AppText';
 import { Column } from '../Column';
 import { IconDisc } from '../IconDisc';
+import { NameText } from '../NameText';
 import { Row } from '../Row';
 import { Tag } from '../Tag';
 import { Touchable } from '../Touchable';
@@ -31,13 +33,14 @@ export function SuggestionRow({
   onOpenGuide,
 }: SuggestionRowProps): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { kind, name, context } = suggestion;
   return (
     <Row style={styles.row}>
       <Touchable onPress={() => onSelect(suggestion)} style={styles.choice}>
-        <IconDisc icon={KIND_ICONS[kind]} />
+        {!hasLargeText && <IconDisc icon={KIND_ICONS[kind]} />}
         <Column fills>
-          <AppText variant="rowTitle">{name}</AppText>
+          <NameText variant="rowTitle">{name}</NameText>
           <AppText variant="meta" color="muted">
             {[t(`kinds.${kind}`), context].filter(Boolean).join(' · ')}
           </AppText>
@@ -45,7 +48,11 @@ export function SuggestionRow({
       </Touchable>
       {kind === 'city' && onOpenGuide && (
         <Touchable aria-label={t('city.guideTo', { name })} onPress={() => onOpenGuide(suggestion)}>
-          <Tag icon="guide" label={t('search.guide')} />
+          {hasLargeText ? (
+            <IconDisc icon="guide" />
+          ) : (
+            <Tag icon="guide" label={t('search.guide')} />
+          )}
         </Touchable>
       )}
     </Row>

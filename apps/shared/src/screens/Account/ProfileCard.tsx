@@ -11,6 +11,7 @@ import { Dialog } from '../../components/dialogs/Dialog';
 import { TextEditor } from '../../components/dialogs/TextEditor';
 import { Notice } from '../../components/feedback/Notice';
 import { IconButton } from '../../components/IconButton';
+import { NameText } from '../../components/NameText';
 import { usePhotoPicker } from '../../components/photos/usePhotoPicker';
 import { Row } from '../../components/Row';
 import { useWrite } from '../../hooks/useWrite';
@@ -34,9 +35,9 @@ export function ProfileCard({ user }: { user: User }): ReactNode {
       <Row gap="md">
         <Avatar author={user} size={64} />
         <Column fills>
-          <AppText variant="title" headingLevel={2}>
+          <NameText variant="title" headingLevel={2}>
             {user.displayName}
-          </AppText>
+          </NameText>
           <AppText variant="meta" color="muted">
             {t(`account.since.${user.role}`, { date: formatDate(user.createdAt) })}
           </AppText>

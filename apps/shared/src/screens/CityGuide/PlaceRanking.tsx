@@ -7,6 +7,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
+import { NameText } from '../../components/NameText';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
@@ -37,7 +38,7 @@ export function PlaceRanking({
                 {index + 1}
               </AppText>
               <Column fills>
-                <AppText variant="label">{name}</AppText>
+                <NameText variant="label">{name}</NameText>
                 <AppText variant="meta" color="muted">
                   {ratingCount > 0
                     ? t('rating.reviewCount', { count: ratingCount })

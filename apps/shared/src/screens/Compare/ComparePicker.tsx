@@ -6,6 +6,7 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { Icon } from '../../components/Icon';
+import { NameText } from '../../components/NameText';
 import { RemoteImage } from '../../components/RemoteImage';
 import { RowList } from '../../components/RowList';
 import { Touchable } from '../../components/Touchable';
@@ -52,7 +53,7 @@ export function ComparePicker({ hotels, onCompare }: ComparePickerProps): ReactN
           style={styles.photo}
         />
         <Column fills>
-          <AppText variant="rowTitle">{hotel.name}</AppText>
+          <NameText variant="rowTitle">{hotel.name}</NameText>
           <AppText variant="meta" color="muted">
             {[hotel.cityName, getPinPrice(hotel)].filter(Boolean).join(' · ')}
           </AppText>

@@ -6,12 +6,15 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Column } from '../../components/Column';
 import { Price } from '../../components/hotel/Price';
+import { NameText } from '../../components/NameText';
 import { RemoteImage } from '../../components/RemoteImage';
 import { Row } from '../../components/Row';
 import { Stars } from '../../components/Stars';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, SPACING } from '../../constants/layout.constants';
+import { scaleWithText } from '../../constants/typography.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOpenHotel } from '../../hooks/useOpenHotel';
 import { formatDealExpiry } from '../../utils/deal.utils';
 import { formatDistance } from '../../utils/format.utils';
@@ -23,6 +26,7 @@ export const DealCard = memo(function DealCard({ deal }: { deal: DealListing }) 
   const { t } = useTranslation();
   const styles = useStyles();
   const openHotel = useOpenHotel();
+  const isShort = useIsShortWindow();
   const { hotel, distance } = deal;
   const location = [hotel.cityName, distance !== null && formatDistance(distance, t)]
     .filter(Boolean)
@@ -35,11 +39,13 @@ export const DealCard = memo(function DealCard({ deal }: { deal: DealListing }) 
           mediaPath={hotel.photoUrls[0]}
           displayWidth={PHOTO_WIDTH}
           placeholderIcon="hotel"
-          style={styles.photo}
+          style={isShort ? styles.shortPhoto : styles.photo}
         />
         <Row wraps gap="md" style={styles.details}>
-          <Column fills gap="xs" style={styles.description}>
-            <AppText variant="rowTitle">{hotel.name}</AppText>
+          <Column gap="xs" style={styles.description}>
+            <NameText variant="rowTitle" numberOfLines={3}>
+              {hotel.name}
+            </NameText>
             <Row wraps>
               {hotel.stars !== null && <Stars kind="class" value={hotel.stars} />}
               <AppText variant="meta" color="muted">
@@ -69,8 +75,9 @@ const useStyles = createThemedStyles(colors => ({
   item: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   photo: { height: 140 },
+  shortPhoto: { height: 72 },
   details: { padding: SPACING.md },
-  description: { minWidth: '50%' },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: scaleWithText(135) },
   figures: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
   discount: {
     position: 'absolute',

@@ -40,6 +40,7 @@ export const SearchBar = memo(function SearchBar({ floats }: { floats?: boolean 
         <AppText
           variant={destination ? 'rowTitle' : 'input'}
           color={destination ? 'text' : 'muted'}
+          scaleLimit="bar"
           numberOfLines={1}
         >
           {text}

@@ -11,6 +11,7 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { TipsBox } from '../../components/TipsBox';
 import { SPACING } from '../../constants/layout.constants';
+import { scaleWithText } from '../../constants/typography.constants';
 import { HotelContact } from './HotelContact';
 import { HotelRates } from './HotelRates';
 
@@ -61,5 +62,11 @@ export function HotelOverview({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
-  facility: { minWidth: '50%', maxWidth: '100%', paddingRight: SPACING.xs },
+  facility: {
+    flexGrow: 1,
+    flexBasis: scaleWithText(130),
+    minWidth: '50%',
+    maxWidth: '100%',
+    paddingRight: SPACING.xs,
+  },
 });

@@ -7,9 +7,11 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { Price } from '../../components/hotel/Price';
 import { Ratings } from '../../components/hotel/Ratings';
+import { NameText } from '../../components/NameText';
 import { Row } from '../../components/Row';
 import { Stars } from '../../components/Stars';
 import { RADIUS, SPACING } from '../../constants/layout.constants';
+import { scaleWithText } from '../../constants/typography.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useIsDealCurrent } from '../../hooks/useIsDealCurrent';
 import { formatDealExpiry } from '../../utils/deal.utils';
@@ -28,9 +30,9 @@ export function HotelSummaryCard({ hotel }: { hotel: HotelSummary | HotelDetail 
   return (
     <>
       <Column gap="xs">
-        <AppText variant="title" headingLevel={2}>
+        <NameText variant="title" headingLevel={2}>
           {hotel.name}
-        </AppText>
+        </NameText>
         {hotel.stars !== null && <Stars kind="class" value={hotel.stars} size={17} />}
         {location !== null && (
           <AppText variant="meta" color="muted" numberOfLines={1}>
@@ -51,7 +53,7 @@ export function HotelSummaryCard({ hotel }: { hotel: HotelSummary | HotelDetail 
       </Row>
       {isDealCurrent(deal) && (
         <Row wraps style={styles.deal}>
-          <Column fills style={styles.dealText}>
+          <Column style={styles.dealText}>
             <AppText
               variant="chip"
               color="success"
@@ -75,5 +77,5 @@ export function HotelSummaryCard({ hotel }: { hotel: HotelSummary | HotelDetail 
 const useStyles = createThemedStyles(colors => ({
   rate: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
   deal: { padding: SPACING.md, borderRadius: RADIUS.control, backgroundColor: colors.successTint },
-  dealText: { minWidth: '55%' },
+  dealText: { flexGrow: 1, flexShrink: 1, flexBasis: scaleWithText(130) },
 }));

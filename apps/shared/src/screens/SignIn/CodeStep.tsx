@@ -58,7 +58,7 @@ export function CodeStep({
         error={write.errorMessage}
         inputMode="numeric"
         autoComplete="one-time-code"
-        style={[TEXT_STYLES.title, styles.code]}
+        style={[TEXT_STYLES.content.title, styles.code]}
       />
       <Button
         label={t('signIn.title')}

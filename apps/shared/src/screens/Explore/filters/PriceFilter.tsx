@@ -1,10 +1,12 @@
 import { PRICE_LIMIT, PRICE_STOPS } from '@nightpin/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
 import { useScreenWidth } from '../../../hooks/useScreenWidth';
+import { useTextScale } from '../../../hooks/useTextScale';
 import { selectMatchCount } from '../../../store/explore/explore.selectors';
 import { filterChanged, selectHotelFilter } from '../../../store/explore/filter.slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -15,6 +17,8 @@ import { type IndexRange, RangeSlider } from './RangeSlider';
 
 /** On a narrower screen, "a night" would push the number of matches to a second line. */
 const MIN_WIDTH_FOR_UNIT = 375;
+/** Below this the range always has its own line, so that the slider stays still as the figures change. */
+const MIN_WIDTH_FOR_ONE_LINE = 320;
 
 function getStopPrice(index: number): number {
   return PRICE_STOPS[index] ?? PRICE_LIMIT;
@@ -31,7 +35,7 @@ export function PriceFilter(): ReactNode {
   const currency = useAppSelector(
     state => state.results.result?.currency ?? state.settings.currency,
   );
-  const hasRoomForUnit = useScreenWidth() >= MIN_WIDTH_FOR_UNIT;
+  const unscaledWidth = useScreenWidth() / useTextScale();
   const range = { low: PRICE_STOPS.indexOf(priceMin), high: PRICE_STOPS.indexOf(priceMax) };
 
   function describeStop(index: number): string {
@@ -46,9 +50,9 @@ export function PriceFilter(): ReactNode {
   return (
     <Column>
       <Row wraps>
-        <AppText variant="label">
+        <AppText variant="label" style={unscaledWidth < MIN_WIDTH_FOR_ONE_LINE && styles.fullLine}>
           {`${describeStop(range.low)} – ${describeStop(range.high)} `}
-          {hasRoomForUnit && (
+          {unscaledWidth >= MIN_WIDTH_FOR_UNIT && (
             <AppText variant="meta" color="muted">
               {t('hotel.perNight')}
             </AppText>
@@ -71,3 +75,5 @@ export function PriceFilter(): ReactNode {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ fullLine: { width: '100%' } });

@@ -15,18 +15,20 @@ export function ResultsEmptyState(): ReactNode {
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectResultStatus);
   const hasRows = useAppSelector(state => selectListedHotels(state).length > 0);
-  const hasFailed = useAppSelector(state => state.map.searchError !== null);
+  const searchError = useAppSelector(state => state.map.searchError);
 
   switch (status) {
     case 'none':
-      return hasFailed ? (
-        <EmptyState
-          icon="offline"
-          title={t('explore.nothingSaved')}
-          hint={t('explore.nothingSavedHint')}
-        />
-      ) : (
-        <SkeletonRows />
+      if (searchError === null) return <SkeletonRows />;
+      // `SearchErrorNotice` explains every other failure.
+      return (
+        searchError.code === 'offline' && (
+          <EmptyState
+            icon="offline"
+            title={t('explore.nothingSaved')}
+            hint={t('explore.nothingSavedHint')}
+          />
+        )
       );
     case 'noHotels':
       return (

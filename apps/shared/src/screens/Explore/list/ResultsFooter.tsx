@@ -1,9 +1,13 @@
 import { memo } from 'react';
 import { Column } from '../../../components/Column';
 import { DataCredits } from '../../../components/DataCredits';
+import { selectListedHotels } from '../../../store/explore/explore.selectors';
+import { useAppSelector } from '../../../store/hooks';
 import { WholeAreaButton } from '../WholeAreaButton';
 
 export const ResultsFooter = memo(function ResultsFooter() {
+  const hasRows = useAppSelector(state => selectListedHotels(state).length > 0);
+  if (!hasRows) return null;
   return (
     <Column isPadded gap="lg">
       <WholeAreaButton variant="outlined" />

@@ -50,7 +50,8 @@ function DistanceNote(): ReactNode {
   const { t } = useTranslation();
   const result = useAppSelector(selectResult);
   const destination = useAppSelector(selectDestination);
-  if (result === null || result.total === 0) return null;
+  // An empty line keeps the rows from moving down when the result arrives.
+  if (result === null || result.total === 0) return <AppText variant="caption"> </AppText>;
   const { kind } = result.distanceOrigin;
   return (
     <AppText variant="caption" color="muted">

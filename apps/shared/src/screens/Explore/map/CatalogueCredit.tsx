@@ -16,7 +16,7 @@ export function CatalogueCredit({ edge }: { edge: 'top' | 'bottom' }): ReactNode
     .replace(LICENCE_NAME, '');
   if (!text) return null;
   return (
-    <AppText numberOfLines={1} allowFontScaling={false} style={[styles.credit, { [edge]: 0 }]}>
+    <AppText numberOfLines={1} scaleLimit="fixed" style={[styles.credit, { [edge]: 0 }]}>
       {t('common.credit', { text })}
     </AppText>
   );

@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
+import { Row } from '../../../components/Row';
 import {
   FLOATING_SHADOW,
   MAP_CARD_MAX_WIDTH,
   RADIUS,
   SPACING,
 } from '../../../constants/layout.constants';
+import { TextScaleLimitContext } from '../../../contexts/TextScaleLimitContext';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
@@ -18,6 +20,7 @@ import { PriceFilter } from '../filters/PriceFilter';
 import { StarFilter } from '../filters/StarFilter';
 import { SearchBar } from '../SearchBar';
 import { CatalogueCredit } from './CatalogueCredit';
+import { FilterButton } from './FilterButton';
 import { HotelPreview } from './HotelPreview';
 import { LocateButton } from './LocateButton';
 import { MapNotices } from './MapNotices';
@@ -34,37 +37,40 @@ export const ExploreMap = memo(function ExploreMap() {
   const bottom = useBottomInset();
 
   return (
-    <View style={styles.container}>
-      <View style={[StyleSheet.absoluteFill, styles.controls, { top, bottom }]}>
-        {!isWide && (
-          <View style={styles.searchRow}>
-            <SearchBar floats />
-            <Button
-              variant="floating"
-              icon="list"
-              hasFixedTextSize
-              label={t('explore.list')}
-              onPress={() =>
-                navigation.navigate('Tabs', { screen: 'Explore', params: { screen: 'List' } })
-              }
-            />
-          </View>
-        )}
-        <MapNotices />
-        <View style={styles.locate}>
-          <LocateButton />
+    <TextScaleLimitContext value="bar">
+      <View style={styles.container}>
+        <View style={[StyleSheet.absoluteFill, styles.controls, { top, bottom }]}>
+          {!isWide && (
+            <View style={styles.searchRow}>
+              <SearchBar floats />
+              <Button
+                variant="floating"
+                icon="list"
+                hasFixedTextSize
+                label={t('explore.list')}
+                onPress={() =>
+                  navigation.navigate('Tabs', { screen: 'Explore', params: { screen: 'List' } })
+                }
+              />
+            </View>
+          )}
+          <MapNotices />
+          <Row style={styles.buttonRow}>
+            {!isWide && !hasFilterCard && <FilterButton />}
+            <LocateButton />
+          </Row>
+          {hasFilterCard && (
+            <View testID="filter-card" style={styles.filterCard}>
+              <PriceFilter />
+              <StarFilter />
+            </View>
+          )}
+          <CatalogueCredit edge={isWide ? 'top' : 'bottom'} />
         </View>
-        {hasFilterCard && (
-          <View style={styles.filterCard}>
-            <PriceFilter />
-            <StarFilter />
-          </View>
-        )}
-        <CatalogueCredit edge={hasFilterCard ? 'bottom' : 'top'} />
+        <ResultsMap />
+        <HotelPreview bottomInset={bottom} />
       </View>
-      <ResultsMap />
-      <HotelPreview bottomInset={bottom} />
-    </View>
+    </TextScaleLimitContext>
   );
 });
 
@@ -73,7 +79,7 @@ const useStyles = createThemedStyles(colors => ({
   // First in reading order, so that the controls come before hundreds of pins.
   controls: { zIndex: 1, gap: SPACING.sm, padding: SPACING.md, pointerEvents: 'box-none' },
   searchRow: { flexDirection: 'row', gap: SPACING.sm },
-  locate: { alignSelf: 'flex-end' },
+  buttonRow: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   filterCard: {
     alignSelf: 'center',
     width: '100%',

@@ -6,6 +6,7 @@ import { HotelRow } from '../../../components/hotel/HotelRow';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Row';
 import { SPACING } from '../../../constants/layout.constants';
+import { useTextScale } from '../../../hooks/useTextScale';
 import { selectListedHotels } from '../../../store/explore/explore.selectors';
 import { selectionChanged } from '../../../store/explore/selection.slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -14,6 +15,7 @@ import { PreviewCard, type PreviewProps } from './PreviewCard';
 
 /** Pins closer than this cannot be told apart at any zoom. */
 const SAME_SPOT_METRES = 5;
+const MAX_TEXT_SCALE_WITH_PHOTO = 1.25;
 
 let loadedSheet: typeof PreviewCard | undefined;
 
@@ -78,6 +80,7 @@ export function HotelPreview({ bottomInset }: { bottomInset: number }): ReactNod
   const dispatch = useAppDispatch();
   const hotel = useAppSelector(selectPreviewedHotel);
   const hasResult = useAppSelector(state => state.results.result !== null);
+  const hasLargeText = useTextScale() > MAX_TEXT_SCALE_WITH_PHOTO;
 
   useEffect(() => {
     if (hasResult) loadSheet();
@@ -89,7 +92,7 @@ export function HotelPreview({ bottomInset }: { bottomInset: number }): ReactNod
       bottomInset={bottomInset + SPACING.md}
       onClose={() => dispatch(selectionChanged({ previewedHotelId: null }))}
     >
-      <HotelRow hotel={hotel} />
+      <HotelRow hotel={hotel} isCompact={hasLargeText} />
       <SamePositionPager hotel={hotel} />
     </PreviewFrame>
   );

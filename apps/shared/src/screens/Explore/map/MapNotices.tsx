@@ -6,7 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Notice, type NoticeProps } from '../../../components/feedback/Notice';
 import { OfflineBanner } from '../../../components/feedback/OfflineBanner';
-import { FLOATING_SHADOW, SPACING } from '../../../constants/layout.constants';
+import {
+  FLOATING_SHADOW,
+  MAP_CARD_MAX_WIDTH,
+  MIN_TOUCH_SIZE,
+  SPACING,
+} from '../../../constants/layout.constants';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { type ResultStatus, selectResultStatus } from '../../../store/explore/explore.selectors';
 import { repeatSearch } from '../../../store/explore/explore.thunks';
@@ -40,7 +45,7 @@ export function MapNotices(): ReactNode {
   const notice = notices[status];
 
   return (
-    <View style={styles.notices}>
+    <View style={[styles.notices, isWide && styles.besideZoomButtons]}>
       {!isWide && <OfflineBanner style={styles.floating} />}
       {hasUserMoved ? (
         <Button
@@ -51,8 +56,14 @@ export function MapNotices(): ReactNode {
         />
       ) : (
         <>
-          <SearchErrorNotice style={styles.floating} />
-          {notice && <Notice tone="accent" style={styles.floating} {...notice} />}
+          <SearchErrorNotice style={[styles.floating, styles.withAction]} />
+          {notice && (
+            <Notice
+              tone="accent"
+              style={[styles.floating, notice.action && styles.withAction]}
+              {...notice}
+            />
+          )}
           <WholeAreaButton variant="floating" />
         </>
       )}
@@ -62,5 +73,7 @@ export function MapNotices(): ReactNode {
 
 const styles = StyleSheet.create({
   notices: { flex: 1, alignItems: 'center', gap: SPACING.sm, pointerEvents: 'box-none' },
+  besideZoomButtons: { paddingHorizontal: MIN_TOUCH_SIZE + SPACING.sm },
+  withAction: { width: '100%', maxWidth: MAP_CARD_MAX_WIDTH },
   floating: { boxShadow: FLOATING_SHADOW },
 });
