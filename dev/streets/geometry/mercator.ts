@@ -1,22 +1,23 @@
-import { type Position, RADIANS_PER_DEGREE, type TileAddress, wrapLongitude } from '@nightpin/core';
+import {
+  type Position,
+  projectLatitude,
+  type TileAddress,
+  unprojectLatitude,
+  wrapLongitude,
+} from '@nightpin/core';
 import type { Bounds, Point } from './segments';
 
 // All lengths in the street plan are Web Mercator units: metres at the equator, less elsewhere.
 const SPHERE_RADIUS = 6_378_137;
 const WORLD_SIZE = 2 * Math.PI * SPHERE_RADIUS;
+const UNITS_PER_DEGREE = WORLD_SIZE / 360;
 
 export function projectPosition({ lat, lng }: Position): Point {
-  return [
-    SPHERE_RADIUS * lng * RADIANS_PER_DEGREE,
-    SPHERE_RADIUS * Math.asinh(Math.tan(lat * RADIANS_PER_DEGREE)),
-  ];
+  return [lng * UNITS_PER_DEGREE, projectLatitude(lat) * UNITS_PER_DEGREE];
 }
 
 export function unprojectPoint([x, y]: Point): Position {
-  return {
-    lat: Math.atan(Math.sinh(y / SPHERE_RADIUS)) / RADIANS_PER_DEGREE,
-    lng: wrapLongitude(x / SPHERE_RADIUS / RADIANS_PER_DEGREE),
-  };
+  return { lat: unprojectLatitude(y / UNITS_PER_DEGREE), lng: wrapLongitude(x / UNITS_PER_DEGREE) };
 }
 
 export function getTileSize(zoom: number): number {

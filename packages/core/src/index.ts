@@ -11,6 +11,7 @@ export * from './rules/deals';
 export * from './rules/filter';
 export * from './rules/geometry';
 export * from './rules/grid';
+export * from './rules/mercator';
 export * from './rules/money';
 export * from './rules/ordering';
 export * from './rules/ratings';

@@ -1,25 +1,13 @@
 import {
   type BBox,
-  clampNumber,
   getLongitudeSpan,
   normalizeBBox,
-  RADIANS_PER_DEGREE,
+  projectLatitude,
+  unprojectLatitude,
 } from '@nightpin/core';
 import type { MapInsets, MapViewport } from '../platform/map.types';
 
-const MAX_LATITUDE = 85.0511;
-
-/** The Web Mercator ordinate, scaled to match degrees of longitude. */
-export function projectLatitude(lat: number): number {
-  return (
-    Math.asinh(Math.tan(clampNumber(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS_PER_DEGREE)) /
-    RADIANS_PER_DEGREE
-  );
-}
-
-export function unprojectLatitude(y: number): number {
-  return Math.atan(Math.sinh(y * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
-}
+export { projectLatitude };
 
 /** Points per degree of longitude. A map that shows the whole world along one axis overstates it on that axis. */
 export function getMapScale({ bbox, width, height }: MapViewport): number {

@@ -1,8 +1,8 @@
+import { projectLatitude } from '@nightpin/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { shrinkCoveredLabels } from '../../src/components/map/labelLayout';
 import { getMarkerSize } from '../../src/constants/marker.constants';
-import { projectLatitude } from '../../src/utils/mercator.utils';
 
 function createPin(lat, lng) {
   return { id: `${lat},${lng}`, kind: 'price', lat, lng, label: '$120', caption: '' };

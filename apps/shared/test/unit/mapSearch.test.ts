@@ -146,7 +146,7 @@ test('a new display currency reloads the results in that currency', async () => 
   expect(store.getState().results.result.currency).toBe('EUR');
 });
 
-test('"Search this area" is offered again if the map was still gliding', async () => {
+test('"Search this area" is offered again if a kinetic pan was still running', async () => {
   const store = await createTestDevice(createBackend()).startApp();
   panMap(store, PARIS_BBOX);
   await store.dispatch(repeatSearch());

@@ -1,5 +1,6 @@
 import type { BBox } from '../schemas';
 import { clampNumber } from './geometry';
+import { projectLatitude } from './mercator';
 
 /** Level `n` divides the Web Mercator square into 2^n by 2^n cells. The finest are 2.4 m wide. */
 export const FINEST_GRID_LEVEL = 24;
@@ -29,7 +30,7 @@ export function getGridX(lng: number): number {
 
 /** The row at the finest level, counted from the north. Polar positions fall in the outer rows. */
 export function getGridY(lat: number): number {
-  return toGridCoordinate(0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI));
+  return toGridCoordinate(0.5 - projectLatitude(lat) / 360);
 }
 
 function createGrid([west, south, east, north]: BBox, level: number): Grid {

@@ -10,7 +10,7 @@ function createUniformCounter(hotelsPerSquareKilometre) {
     (east - west) * (north - south) * KILOMETRES_PER_DEGREE ** 2 * hotelsPerSquareKilometre;
 }
 
-test('a crowded area is narrowed to just under 500 hotels', () => {
+test('a dense area is narrowed to just under 500 hotels', () => {
   fc.assert(
     fc.property(fc.integer({ min: 2, max: 10_000 }), density => {
       const countHotels = createUniformCounter(density);

@@ -1,6 +1,12 @@
-import { type BBox, getLongitudeSpan, normalizeBBox, wrapLongitude } from '@nightpin/core';
+import {
+  type BBox,
+  getLongitudeSpan,
+  normalizeBBox,
+  projectLatitude,
+  unprojectLatitude,
+  wrapLongitude,
+} from '@nightpin/core';
 import type { MapCamera, MapInsets } from '@nightpin/shared/platform/map.types';
-import { projectLatitude, unprojectLatitude } from '@nightpin/shared/utils/mercator.utils';
 import { Platform } from 'react-native';
 import type { Region } from 'react-native-maps';
 

@@ -6,13 +6,13 @@ import {
   getClusterFromPrice,
   type HotelFilter,
   type Position,
+  projectLatitude,
   wrapLongitude,
 } from '@nightpin/core';
 import type { TFunction } from 'i18next';
 import { createMarker } from '../../../components/map/markers';
 import type { MapMarker } from '../../../platform/map.types';
 import { formatCompactCount, formatMoney } from '../../../utils/format.utils';
-import { projectLatitude } from '../../../utils/mercator.utils';
 
 // The size of the largest cluster marker, in points.
 const CLUSTER_WIDTH = 78;
