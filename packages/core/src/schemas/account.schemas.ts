@@ -33,7 +33,7 @@ export const UserSchema = Type.Object({
 });
 export type User = Static<typeof UserSchema>;
 
-export const FavouriteSchema = Type.Object({
+const FavouriteSchema = Type.Object({
   hotelId: IdSchema,
   addedAt: TimestampSchema,
   hotel: HotelSummarySchema,
@@ -56,7 +56,7 @@ export const requestCodeSchema = {
   response: { 204: NoContentSchema },
 };
 
-export const SessionSchema = Type.Object({ token: Type.String(), user: UserSchema });
+const SessionSchema = Type.Object({ token: Type.String(), user: UserSchema });
 export type Session = Static<typeof SessionSchema>;
 
 export const createSessionSchema = {

@@ -18,7 +18,7 @@ export function UserText(field: TextField): TString {
   return Type.String({ description: `${min} to ${max} code points after trimming` });
 }
 
-export const TargetSchema = Type.Object({
+const TargetSchema = Type.Object({
   targetType: StringEnum(TARGET_TYPES),
   targetId: IdSchema,
 });
@@ -41,7 +41,7 @@ const authoredFields = {
 
 const StarRatingSchema = Type.Integer({ minimum: 1, maximum: 5 });
 
-export const ReviewSchema = Type.Object({
+const ReviewSchema = Type.Object({
   ...authoredFields,
   ...TargetSchema.properties,
   rating: StarRatingSchema,
@@ -52,7 +52,7 @@ export const ReviewSchema = Type.Object({
 });
 export type Review = Static<typeof ReviewSchema>;
 
-export const PhotoSchema = Type.Object({
+const PhotoSchema = Type.Object({
   ...authoredFields,
   ...TargetSchema.properties,
   fileId: Type.String(),
@@ -63,7 +63,7 @@ export const PhotoSchema = Type.Object({
 });
 export type Photo = Static<typeof PhotoSchema>;
 
-export const CommentSchema = Type.Object({
+const CommentSchema = Type.Object({
   ...authoredFields,
   reviewId: IdSchema,
   body: Type.String(),
@@ -150,7 +150,7 @@ export const ImageFileSchema = Type.Unsafe<Uint8Array>({
   description: 'A JPEG or PNG file',
 });
 
-export const PhotoFieldsSchema = Type.Object({
+const PhotoFieldsSchema = Type.Object({
   ...TargetSchema.properties,
   caption: Type.Optional(UserText('caption')),
   uploadId: Type.Optional(

@@ -14,13 +14,13 @@ import {
 } from './common.schemas';
 import { CommunityOverviewSchema, CommunityRatingSchema } from './community.schemas';
 
-export const PriceRangeSchema = Type.Object(
+const PriceRangeSchema = Type.Object(
   { currency: Type.String(), min: Type.Number(), max: Type.Number() },
   { description: 'Rates in the requested currency; null without a rate or an exchange rate' },
 );
 export type PriceRange = Static<typeof PriceRangeSchema>;
 
-export const ExternalRatingSchema = Type.Object({
+const ExternalRatingSchema = Type.Object({
   score: Type.Number(),
   scale: Type.Number(),
   count: Nullable(Type.Integer()),

@@ -1,5 +1,6 @@
 import { type Static, Type } from 'typebox';
 import { DISPLAY_CURRENCIES, MAX_SEARCH_QUERY_LENGTH } from '../constants';
+import { PRICE_LIMIT } from '../rules/filter';
 import { Nullable, StringEnum } from './builders';
 import {
   BBoxSchema,
@@ -77,9 +78,13 @@ export const searchHotelsSchema = {
       }),
     ),
     currency: DisplayCurrencySchema,
-    priceMin: Type.Optional(Type.Number({ minimum: 0, maximum: 1000 })),
+    priceMin: Type.Optional(Type.Number({ minimum: 0, maximum: PRICE_LIMIT })),
     priceMax: Type.Optional(
-      Type.Number({ minimum: 0, maximum: 1000, description: '1000 means no limit' }),
+      Type.Number({
+        minimum: 0,
+        maximum: PRICE_LIMIT,
+        description: `${PRICE_LIMIT} means no limit`,
+      }),
     ),
     stars: Type.Optional(Type.String({ pattern: '^([1-5](,[1-5]){0,4})?$' })),
     near: Type.Optional(PositionTextSchema),

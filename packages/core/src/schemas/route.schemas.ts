@@ -34,7 +34,7 @@ const RouteStepSchema = Type.Object({
 });
 export type RouteStep = Static<typeof RouteStepSchema>;
 
-export const RouteSchema = Type.Object({
+const RouteSchema = Type.Object({
   ...distanceAndDuration,
   line: Type.Array(Type.Unsafe<LngLat>(Type.Array(Type.Number(), { description: '`[lng, lat]`' }))),
   steps: Type.Array(RouteStepSchema),

@@ -2,7 +2,7 @@ import { type Static, Type } from 'typebox';
 import { SIGN_IN_CHANNELS } from '../constants';
 import { StringEnum } from './builders';
 
-export const ServiceInfoSchema = Type.Object({
+const ServiceInfoSchema = Type.Object({
   signInChannels: Type.Array(StringEnum(SIGN_IN_CHANNELS)),
   contactEmail: Type.String(),
   credits: Type.Array(Type.String(), { description: 'Attributions of the catalogue sources' }),

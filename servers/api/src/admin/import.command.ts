@@ -1,24 +1,12 @@
 import { loadPartialSettings } from '../config/settings';
-import { connectDatabase, type DatabaseConnection } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
 import { OperatorError } from '../operatorError';
 import { importFile } from '../services/import/import.service';
-import type { ImportOptions, ImportReport } from '../services/import/import.types';
+import type { ImportOptions } from '../services/import/import.types';
 import { initializeCatalogue } from '../services/import/init.service';
 import type { ImportKindName } from '../services/import/kinds';
 import { formatImportReport } from './importReport';
-
-async function runWithDatabase(
-  run: (connection: DatabaseConnection) => Promise<ImportReport>,
-): Promise<ImportReport> {
-  const { DATABASE_URL } = loadPartialSettings(process.env, ['DATABASE_URL']);
-  const connection = await connectDatabase(DATABASE_URL);
-  try {
-    return await run(connection);
-  } finally {
-    await connection.db.destroy();
-  }
-}
+import { runWithDatabase } from './runWithDatabase';
 
 export async function runInitCommand(): Promise<void> {
   const report = await runWithDatabase(connection =>

@@ -1,10 +1,9 @@
 import { ApiError, type Role } from '@nightpin/core';
-import { loadPartialSettings } from '../config/settings';
-import { connectDatabase } from '../db/database';
 import { migrateDatabase } from '../db/migrate';
 import { updateUserRole } from '../db/repositories/account/user.repository';
 import { OperatorError } from '../operatorError';
 import { parseAddress } from '../services/account/address';
+import { runWithDatabase } from './runWithDatabase';
 
 function parseAddressArgument(text: string): string {
   try {
@@ -19,17 +18,14 @@ function parseAddressArgument(text: string): string {
 
 export async function runRoleCommand(addressText: string, role: Role): Promise<void> {
   const address = parseAddressArgument(addressText);
-  const { DATABASE_URL } = loadPartialSettings(process.env, ['DATABASE_URL']);
-  const { db } = await connectDatabase(DATABASE_URL);
-  try {
+  const hasAccount = await runWithDatabase(async ({ db }) => {
     await migrateDatabase(db);
-    if (!(await updateUserRole(db, address, role))) {
-      throw new OperatorError(
-        `No account has the address ${address}. Its owner must sign in once first.`,
-      );
-    }
-  } finally {
-    await db.destroy();
+    return updateUserRole(db, address, role);
+  });
+  if (!hasAccount) {
+    throw new OperatorError(
+      `No account has the address ${address}. Its owner must sign in once first.`,
+    );
   }
   console.log(`${address} is now a ${role}.`);
 }

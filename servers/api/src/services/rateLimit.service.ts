@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { addMilliseconds, MINUTE_MS } from '@nightpin/core';
 import { LRUCache } from 'lru-cache';
 import {
   addToRateLimitWindow,
@@ -17,7 +18,6 @@ interface LocalWindow extends RateLimitWindow {
   unsyncedCount: number;
 }
 
-const WINDOW_MS = 60_000;
 const SYNC_FRACTION_OF_LIMIT = 0.02;
 const SYNC_TIMEOUT_MS = 1_000;
 const MAX_TRACKED_KEYS = 50_000;
@@ -36,7 +36,7 @@ export function createRateLimitService({
   function getOpenWindow(key: string, now: Date): LocalWindow {
     const existingWindow = windows.get(key);
     if (existingWindow && existingWindow.expiresAt > now) return existingWindow;
-    const expiresAt = new Date(now.getTime() + WINDOW_MS);
+    const expiresAt = addMilliseconds(now, MINUTE_MS);
     const window = { requestCount: 0, unsyncedCount: 0, expiresAt };
     windows.set(key, window);
     return window;

@@ -130,7 +130,7 @@ it("answers 404 for a key that is not the hotel's", async () => {
   expect((await server.app.inject(path)).statusCode).toBe(404);
 });
 
-it('gives up on a reply that never ends', async () => {
+it('times out on a reply that never ends', async () => {
   const fetcher = createHttpCataloguePhotoFetcher([allowedVendor.host], { timeoutMs: 100 });
   await expect(fetcher.fetchPhoto(`${allowedVendor.origin}/stalled`)).rejects.toThrow('timeout');
 });

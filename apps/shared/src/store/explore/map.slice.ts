@@ -54,7 +54,7 @@ export const mapSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      // A map that was still gliding during "Search this area" comes to rest somewhere else.
+      // A kinetic pan that was still running during "Search this area" ends in another area.
       .addCase(filterChanged, (state, { payload: { bbox } }) => {
         const search = state.latestSearch;
         if (bbox && search && !search.movesCamera && 'bbox' in search.area) {

@@ -9,8 +9,8 @@ import PinchZoom from 'ol/interaction/PinchZoom';
 import Kinetic from 'ol/Kinetic';
 import type { MapOptions } from 'ol/Map';
 
-/** OpenLayers' defaults for a map that glides on after a drag. */
-const GLIDE = { decay: -0.005, minVelocity: 0.05, delayMs: 100 };
+/** OpenLayers' defaults for kinetic panning after a drag. */
+const KINETIC_PAN = { decay: -0.005, minVelocity: 0.05, delayMs: 100 };
 
 /** With reduced motion, the map jumps to each new view and stops when a drag ends. */
 export function createMapInputs(
@@ -18,7 +18,7 @@ export function createMapInputs(
 ): Pick<MapOptions, 'controls' | 'interactions'> {
   const reducesMotion = matchMedia('(prefers-reduced-motion: reduce)').matches;
   const animation = reducesMotion ? { duration: 0 } : {};
-  const kinetic = new Kinetic(GLIDE.decay, GLIDE.minVelocity, GLIDE.delayMs);
+  const kinetic = new Kinetic(KINETIC_PAN.decay, KINETIC_PAN.minVelocity, KINETIC_PAN.delayMs);
   return {
     controls: [new Zoom({ ...zoomLabels, ...animation }), new Attribution({ collapsible: false })],
     interactions: [

@@ -13,7 +13,7 @@ interface LocatedColumns extends ImportedColumns {
   lng: number;
 }
 
-export interface CitiesTable extends LocatedColumns {
+interface CitiesTable extends LocatedColumns {
   country: string;
   population: Generated<number>;
   featureCode: string | null;
@@ -52,7 +52,7 @@ export interface HotelsTable extends LocatedColumns {
 /** Written as `YYYY-MM-DD`. Select it cast to text: `pg` would read it in the local time zone. */
 type DateColumn = ColumnType<string, string, string>;
 
-export interface RoomRatesTable extends ImportedColumns {
+interface RoomRatesTable extends ImportedColumns {
   hotelId: string;
   roomType: string;
   nightlyRate: number;
@@ -61,7 +61,7 @@ export interface RoomRatesTable extends ImportedColumns {
   validTo: DateColumn;
 }
 
-export interface DealsTable extends ImportedColumns {
+interface DealsTable extends ImportedColumns {
   hotelId: string;
   title: string;
   discountPct: number;
@@ -72,7 +72,7 @@ export interface DealsTable extends ImportedColumns {
   active: Generated<boolean>;
 }
 
-export interface PlacesTable extends LocatedColumns {
+interface PlacesTable extends LocatedColumns {
   cityId: string | null;
   kind: PlaceKind;
   description: string | null;

@@ -1,4 +1,10 @@
-import { type CityGuide, type PlaceSummary, sortPlaces, summarizeRatings } from '@nightpin/core';
+import {
+  type CityGuide,
+  MINUTE_MS,
+  type PlaceSummary,
+  sortPlaces,
+  summarizeRatings,
+} from '@nightpin/core';
 import { LRUCache } from 'lru-cache';
 import type { CatalogueState } from '../../db/repositories/catalogue/catalogueChange.repository';
 import type {
@@ -12,7 +18,7 @@ const TOP_PLACE_COUNT = 10;
 const MIN_CACHED_PLACE_COUNT = 50;
 const MAX_CACHED_CITY_COUNT = 1_000;
 // A check reads every rating that changed since the previous one, so an unused entry expires.
-const CACHE_TTL_MS = 10 * 60_000;
+const CACHE_TTL_MS = 10 * MINUTE_MS;
 
 type TopPlaces = Pick<CityGuide, 'topPlaces' | 'topRestaurants'>;
 type FindCity = (

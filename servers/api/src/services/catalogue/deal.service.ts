@@ -13,7 +13,7 @@ import type { DealRank } from './hotelIndex/dealIndex';
 import { type CreateReplyContext, readHotelSummary, toDeal } from './hotelSummary';
 
 /** With `near`, `interests` is ignored. */
-export interface DealRequest {
+interface DealRequest {
   near?: Position;
   interests: Interest[];
   currency: DisplayCurrency;

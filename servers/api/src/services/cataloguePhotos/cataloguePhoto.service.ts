@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { ApiError, type ImageWidth, MAX_PHOTO_EDGE_PX } from '@nightpin/core';
+import { ApiError, type ImageWidth, MAX_PHOTO_EDGE_PX, MINUTE_MS } from '@nightpin/core';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import { listHotelPhotoUrls } from '../../db/repositories/cataloguePhoto.repository';
@@ -15,7 +15,7 @@ export interface CataloguePhotoService {
 const MAX_CACHE_BYTES = 1024 ** 3;
 const MAX_CONCURRENT_DOWNLOADS = 16;
 const MAX_QUEUED_DOWNLOADS = 500;
-const RETRY_DELAY_MS = 60_000;
+const RETRY_DELAY_MS = MINUTE_MS;
 
 export function createCataloguePhotoService({
   db,

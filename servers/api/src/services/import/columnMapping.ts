@@ -8,7 +8,7 @@ import type { Cell } from './readers/reader.types';
 import { splitPosition } from './values/position';
 import { isFilled } from './values/text';
 
-export interface FieldSource {
+interface FieldSource {
   /** Empty when the value comes from an option or from the layout. */
   columns: string[];
   readCell: (cells: Cell[]) => Cell;

@@ -5,7 +5,7 @@ export interface Field<Value> {
   /** The value of an empty cell. A field without one is required. */
   emptyValue?: Value;
   /** An invalid cell counts as empty, with a warning. Otherwise it skips the row. */
-  isDispensable?: boolean;
+  ignoresInvalidCell?: boolean;
 }
 
 /** Fields are parsed in order, so `currency` precedes the amounts. */
@@ -21,13 +21,13 @@ export const Field = {
   Optional: <Value>(parse: CellParser<Value>): Field<Value | null> => ({
     parse,
     emptyValue: null,
-    isDispensable: true,
+    ignoresInvalidCell: true,
   }),
 
   List: <Item>(parse: CellParser<Item[]>): Field<Item[]> => ({
     parse,
     emptyValue: [],
-    isDispensable: true,
+    ignoresInvalidCell: true,
   }),
 
   /** May be empty, but ignoring an invalid cell would change what the row means. */

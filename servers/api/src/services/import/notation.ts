@@ -11,12 +11,12 @@ import {
   type Notation,
 } from './values/value.types';
 
-interface Evidence<Option> {
+interface Detector<Option> {
   addRecord: (record: SourceRecord) => void;
   /** The only option that some value requires; undefined if none or both are required. */
-  getVerdict: () => Option | undefined;
-  /** Some value has two readings, and no value has settled them yet. */
-  isUnsettled: () => boolean;
+  getDetectedOption: () => Option | undefined;
+  /** Some value has two readings, and no value has resolved them yet. */
+  isUnresolved: () => boolean;
 }
 
 const DATE_FIELDS = ['validFrom', 'validTo', 'startsAt', 'endsAt'];
@@ -24,12 +24,12 @@ const AMOUNT_FIELDS = ['minRate', 'maxRate', 'nightlyRate', 'dealRate', 'perUsd'
 const COORDINATE_FIELDS = ['lat', 'lng'];
 const MIN_SAMPLE_SIZE = 2_000;
 
-function createEvidence<Option>(
+function createDetector<Option>(
   mapping: ColumnMapping,
   fields: string[],
   [first, second]: readonly [Option, Option],
   read: (text: string, option: Option) => unknown,
-): Evidence<Option> {
+): Detector<Option> {
   const sources = fields.flatMap(field => mapping.sources.get(field) ?? []);
   const requiredOptions = new Set<Option>();
   let hasAmbiguousValue = false;
@@ -48,8 +48,8 @@ function createEvidence<Option>(
         if (typeof cell === 'string') addText(cell.normalize('NFKC').trim());
       }
     },
-    getVerdict: () => (requiredOptions.size === 1 ? [...requiredOptions][0] : undefined),
-    isUnsettled: () => hasAmbiguousValue && requiredOptions.size === 0,
+    getDetectedOption: () => (requiredOptions.size === 1 ? [...requiredOptions][0] : undefined),
+    isUnresolved: () => hasAmbiguousValue && requiredOptions.size === 0,
   };
 }
 
@@ -59,31 +59,31 @@ function readAmount(text: string, separator: DecimalSeparator): number | null {
 
 /**
  * Learns how the file writes dates and amounts from its unambiguous values: `25/04/2027` settles
- * `03/04/2027`. It reads a sample, and continues while an ambiguous value is unsettled.
+ * `03/04/2027`. It reads a sample, and continues while an ambiguous value is unresolved.
  */
 export async function inferNotation(
   table: SourceTable,
   mapping: ColumnMapping,
   { dateOrder, decimalSeparator }: ImportOptions,
 ): Promise<Notation> {
-  const dates = createEvidence(mapping, DATE_FIELDS, DATE_ORDERS, readDate);
-  const amounts = createEvidence(mapping, AMOUNT_FIELDS, DECIMAL_SEPARATORS, readAmount);
-  const coordinates = createEvidence(mapping, COORDINATE_FIELDS, DECIMAL_SEPARATORS, readNumber);
+  const dates = createDetector(mapping, DATE_FIELDS, DATE_ORDERS, readDate);
+  const amounts = createDetector(mapping, AMOUNT_FIELDS, DECIMAL_SEPARATORS, readAmount);
+  const coordinates = createDetector(mapping, COORDINATE_FIELDS, DECIMAL_SEPARATORS, readNumber);
 
   let recordCount = 0;
   for await (const records of table.readBatches()) {
     for (const record of records.filter(({ defect }) => !defect)) {
-      for (const evidence of [dates, amounts, coordinates]) evidence.addRecord(record);
+      for (const detector of [dates, amounts, coordinates]) detector.addRecord(record);
     }
     recordCount += records.length;
-    const isUnsettled =
-      (!dateOrder && dates.isUnsettled()) || (!decimalSeparator && amounts.isUnsettled());
-    if (recordCount >= MIN_SAMPLE_SIZE && !isUnsettled) break;
+    const isUnresolved =
+      (!dateOrder && dates.isUnresolved()) || (!decimalSeparator && amounts.isUnresolved());
+    if (recordCount >= MIN_SAMPLE_SIZE && !isUnresolved) break;
   }
 
   return {
-    dateOrder: dateOrder ?? dates.getVerdict(),
-    decimalSeparator: decimalSeparator ?? amounts.getVerdict(),
-    likelyDecimalSeparator: coordinates.getVerdict() ?? table.likelyDecimalSeparator,
+    dateOrder: dateOrder ?? dates.getDetectedOption(),
+    decimalSeparator: decimalSeparator ?? amounts.getDetectedOption(),
+    likelyDecimalSeparator: coordinates.getDetectedOption() ?? table.likelyDecimalSeparator,
   };
 }

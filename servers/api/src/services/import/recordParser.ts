@@ -63,7 +63,7 @@ export function createRecordParser(options: RecordParserOptions): RecordParser {
       const reason = `${name} ${quoteCell(cell)} ${(error as Error).message}`;
       if (error instanceof AmbiguousValueError) throw new AmbiguousValueError(reason);
       if (!(error instanceof InvalidValueError)) throw error;
-      if (!field.isDispensable) throw new InvalidValueError(reason);
+      if (!field.ignoresInvalidCell) throw new InvalidValueError(reason);
       warn(`${reason}; imported without it`);
       return null;
     }

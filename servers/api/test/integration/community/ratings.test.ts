@@ -29,9 +29,9 @@ test.each([
   ['loses its account', author => author.call('DELETE', '/me')],
 ])('ratings 5, 5 and 1 give 5.0 from 2 once the 1 %s', async (_name, removeReview) => {
   const target = await createHotelTarget(server);
-  const [critic, ...admirers] = await signInMembers(server, 3);
-  await Promise.all(admirers.map(author => postReview(author, target, { rating: 5 })));
-  await removeReview(critic, await postReview(critic, target, { rating: 1 }));
+  const [lowRatingAuthor, ...otherAuthors] = await signInMembers(server, 3);
+  await Promise.all(otherAuthors.map(author => postReview(author, target, { rating: 5 })));
+  await removeReview(lowRatingAuthor, await postReview(lowRatingAuthor, target, { rating: 1 }));
   expect(await getHotel(target)).toMatchObject({ avgRating: 5, ratingCount: 2 });
 });
 

@@ -42,10 +42,10 @@ function tryDelimiter(file: TextFile, delimiter: string, options: ReaderOptions)
 function detectDialect(file: TextFile, options: ReaderOptions): Dialect {
   return DELIMITERS.map(delimiter => tryDelimiter(file, delimiter, options)).reduce(
     (best, next) => {
-      const advantage =
+      const scoreDifference =
         next.knownColumnCount - best.knownColumnCount ||
         next.regularRowCount * next.namedColumnCount - best.regularRowCount * best.namedColumnCount;
-      return advantage > 0 ? next : best;
+      return scoreDifference > 0 ? next : best;
     },
   );
 }

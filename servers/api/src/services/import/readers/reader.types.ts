@@ -10,7 +10,7 @@ export interface SourceRecord {
   defect?: string;
 }
 
-export type RecordBatches = Iterable<SourceRecord[]> | AsyncIterable<SourceRecord[]>;
+type RecordBatches = Iterable<SourceRecord[]> | AsyncIterable<SourceRecord[]>;
 
 /** What every reader makes of its format. */
 export interface SourceTable {

@@ -23,12 +23,12 @@ async function readSheets(file: InputFile, options: ReaderOptions): Promise<Shee
 }
 
 function chooseSheet(sheets: Sheet[], requestedName: string | undefined): Sheet {
-  const [best, runnerUp] = sheets
+  const [best, secondBest] = sheets
     .filter(({ name }) => requestedName === undefined || name === requestedName)
     .sort(compareHeaders);
   const advice = `Pass --sheet with one of: ${sheets.map(({ name }) => name).join(', ')}.`;
   if (!best) throw new OperatorError(`The workbook has no sheet "${requestedName}". ${advice}`);
-  if (best.knownColumnCount > 0 && best.knownColumnCount === runnerUp?.knownColumnCount) {
+  if (best.knownColumnCount > 0 && best.knownColumnCount === secondBest?.knownColumnCount) {
     throw new OperatorError(`Several sheets have the expected columns. ${advice}`);
   }
   return best;
