@@ -12,7 +12,7 @@ import { AuthorSchema, ContentItemSchema, UserText } from './community.schemas';
 
 const itemFields = { itemType: StringEnum(ITEM_TYPES), itemId: IdSchema };
 
-export const ModerationEntrySchema = Type.Object({
+const ModerationEntrySchema = Type.Object({
   id: IdSchema,
   ...itemFields,
   item: ContentItemSchema,

@@ -3,9 +3,9 @@ import { fileURLToPath } from 'node:url';
 import { PAGE_PATHS } from '@nightpin/core';
 import { afterAll, expect, test } from 'vitest';
 import { getCataloguePhotoKey } from '../../src/services/cataloguePhotos/cataloguePhotoPath';
+import { createEmailAddress } from '../support/accountFactories';
 import {
   createClient,
-  createEmailAddress,
   readLatestCode,
   signIn,
   signInMembers,

@@ -2,8 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { createEmailAddress, insertMember } from './accountFactories';
 
-export { createEmailAddress };
-
 /** Calls the API as the holder of `token`, or as a guest. A `FormData` payload is sent as multipart. */
 export function createClient({ app }, token?) {
   const headers = token ? { authorization: `Bearer ${token}` } : {};

@@ -2,7 +2,8 @@ import { createHash } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@nightpin/core';
 import { afterAll, afterEach, describe, expect, test, vi } from 'vitest';
 import { runRoleCommand } from '../../../src/admin/role.command';
-import { createClient, createEmailAddress, signIn, signInModerator } from '../../support/apiClient';
+import { createEmailAddress } from '../../support/accountFactories';
+import { createClient, signIn, signInModerator } from '../../support/apiClient';
 import { createTestServer } from '../../support/testServer';
 
 const server = await createTestServer();

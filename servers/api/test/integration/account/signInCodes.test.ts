@@ -1,9 +1,9 @@
 import { HOUR_MS, MINUTE_MS } from '@nightpin/core';
 import { afterAll, afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { createEmailAddress } from '../../support/accountFactories';
 import {
   countStatuses,
   createClient,
-  createEmailAddress,
   readLatestCode,
   runInParallel,
   signIn,
