@@ -24,7 +24,7 @@ export function createCommentHandlers(
           cursor,
           order: 'oldestFirst',
           getSortKey: getItemSortKey,
-          mapRow: comment => mapComment(toContentRow(store, comment)),
+          mapRow: comment => mapComment(toContentRow(context, comment)),
         },
       );
     },
@@ -41,7 +41,7 @@ export function createCommentHandlers(
         body: parseUserText('commentBody', body),
       };
       store.items.push(comment);
-      return mapComment(toContentRow(store, comment));
+      return mapComment(toContentRow(context, comment));
     },
 
     updateComment(id, body) {
@@ -49,7 +49,7 @@ export function createCommentHandlers(
       const comment = requireOwnItem(context, 'comment', id);
       comment.body = parseUserText('commentBody', body);
       comment.editedAt = now;
-      return mapComment(toContentRow(store, comment));
+      return mapComment(toContentRow(context, comment));
     },
 
     deleteComment(id) {

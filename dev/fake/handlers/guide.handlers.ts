@@ -74,7 +74,7 @@ export function createGuideHandlers(
         cursor,
         order: 'newestFirst',
         getSortKey: getItemSortKey,
-        mapRow: item => toContentItem(store, item),
+        mapRow: item => toContentItem(context, item),
       });
     },
   };

@@ -23,20 +23,20 @@ export function createPhotoHandlers(
       const uploadKey = `${fields.authorId}/${uploadId ?? fields.id}`;
       const firstAttemptId = store.uploadedPhotoIds.get(uploadKey);
       const firstAttempt = listItems(store, 'photo').find(photo => photo.id === firstAttemptId);
-      if (firstAttempt) return mapPhoto(toContentRow(store, firstAttempt));
+      if (firstAttempt) return mapPhoto(toContentRow(context, firstAttempt));
 
       const photo = buildPhoto({ ...fields, body, fileId: storeUpload(store, file) });
       consumeQuota(context, `photos/${fields.authorId}`, PHOTOS_PER_MEMBER);
       store.items.push(photo);
       store.uploadedPhotoIds.set(uploadKey, photo.id);
-      return mapPhoto(toContentRow(store, photo));
+      return mapPhoto(toContentRow(context, photo));
     },
 
     updatePhoto(id, caption) {
       requireAuthor(context);
       const photo = requireOwnItem(context, 'photo', id);
       photo.body = parseUserText('caption', caption);
-      return mapPhoto(toContentRow(store, photo));
+      return mapPhoto(toContentRow(context, photo));
     },
 
     deletePhoto(id) {

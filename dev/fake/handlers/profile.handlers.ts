@@ -58,7 +58,7 @@ export function createProfileHandlers(
         cursor,
         order: 'newestFirst',
         getSortKey: getItemSortKey,
-        mapRow: item => toContentItem(store, item),
+        mapRow: item => toContentItem(context, item),
       });
     },
   };

@@ -23,13 +23,15 @@ function countOpenReporters(store: Store, itemId: string): number {
   return listOpenReports(store, itemId).filter(report => memberIds.has(report.reporterId)).length;
 }
 
-function toModerationEntry(store: Store, item: ReportedItem): ModerationEntry {
+function toModerationEntry(context: CallContext, item: ReportedItem): ModerationEntry {
+  const { store } = context;
   const reasons = listOpenReports(store, item.id).map(report => report.reason);
   return {
     id: item.id,
     itemType: item.itemType,
     itemId: item.id,
-    item: toContentItem(store, item),
+    // A moderator's own blocks do not apply to the queue.
+    item: toContentItem({ ...context, viewer: null }, item),
     reasons,
     reportCount: reasons.length,
     firstReportedAt: item.firstReportedAt.toISOString(),
@@ -77,7 +79,7 @@ export function createReportHandlers(
         cursor,
         order: 'oldestFirst',
         getSortKey: ({ firstReportedAt, id }) => ({ timestamp: firstReportedAt, id }),
-        mapRow: item => toModerationEntry(store, item),
+        mapRow: item => toModerationEntry(context, item),
       });
     },
 

@@ -42,7 +42,7 @@ export function createReviewHandlers(
         : { ...fields, ...content, itemType: 'review' };
       store.tombstones = store.tombstones.filter(tombstone => tombstone !== previous);
       store.items = [...store.items.filter(item => item !== previous), review];
-      return mapReview(toContentRow(store, review));
+      return mapReview(toContentRow(context, review));
     },
 
     deleteReview(id) {

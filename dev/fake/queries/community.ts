@@ -50,7 +50,7 @@ export function selectReviews(
       pageSize,
       order: 'newestFirst',
       getSortKey: getItemSortKey,
-      mapRow: review => mapReview(toContentRow(store, review)),
+      mapRow: review => mapReview(toContentRow(context, review)),
     },
   );
 }
@@ -71,7 +71,7 @@ export function selectPhotos(
       pageSize,
       order: 'newestFirst',
       getSortKey: getItemSortKey,
-      mapRow: photo => mapPhoto(toContentRow(store, photo)),
+      mapRow: photo => mapPhoto(toContentRow(context, photo)),
     },
   );
 }
@@ -87,6 +87,6 @@ export function getOverview(context: CallContext, target: Target): CommunityOver
     ratingBreakdown,
     reviews: selectReviews(context, target, null, OVERVIEW_REVIEW_COUNT),
     photos: selectPhotos(context, target, null, OVERVIEW_PHOTO_COUNT),
-    myReview: ownReview ? mapReview(toContentRow(store, ownReview)) : null,
+    myReview: ownReview ? mapReview(toContentRow(context, ownReview)) : null,
   };
 }

@@ -42,10 +42,11 @@ export function getItemSortKey({ createdAt, id }: ItemRecord): SortKey {
 
 /** Returns `item` in the form that the server's mappers take. */
 export function toContentRow<Item extends ItemRecord>(
-  store: Store,
+  context: CallContext,
   item: Item,
 ): ContentRowOf<Item['itemType']>;
-export function toContentRow(store: Store, item: ItemRecord): ContentRow {
+export function toContentRow(context: CallContext, item: ItemRecord): ContentRow {
+  const { store } = context;
   const { displayName, avatarFileId } = requireRecord(store.members, item.authorId, 'member');
   const row = {
     ...item,
@@ -56,14 +57,14 @@ export function toContentRow(store: Store, item: ItemRecord): ContentRow {
   };
   if (row.itemType !== 'review') return row;
   const comments = listItems(store, 'comment').filter(
-    comment => comment.reviewId === item.id && comment.status === 'published',
+    comment => comment.reviewId === item.id && isVisible(context, comment),
   );
   return { ...row, commentCount: comments.length };
 }
 
-export function toContentItem(store: Store, item: ItemRecord): ContentItem {
+export function toContentItem(context: CallContext, item: ItemRecord): ContentItem {
   return mapContentItem({
-    ...toContentRow(store, item),
-    targetName: requireTarget(store, item).name,
+    ...toContentRow(context, item),
+    targetName: requireTarget(context.store, item).name,
   });
 }

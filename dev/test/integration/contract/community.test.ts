@@ -72,6 +72,13 @@ describe('reviews and comments', () => {
     ]);
   });
 
+  testBoth("a review's comment count leaves out a blocked member", async ({ signIn }) => {
+    const ada = await signIn(ADA);
+    await ada.blockMember(BEN);
+    expect((await ada.getHotel('1', 'USD')).myReview.commentCount).toBe(0);
+    expect((await ada.saveReview(REVIEW)).commentCount).toBe(0);
+  });
+
   testBoth("a city's activity starts with the newest item", async ({ signIn }) => {
     const cleo = await signIn(CLEO);
     await cleo.createComment(REVIEW_ID, 'Agreed.');
@@ -143,6 +150,16 @@ describe('moderation', () => {
     await moderator.dismissReports(REVIEW_ID);
     expect((await moderator.listModerationQueue(null)).items).toEqual([]);
     expect(listIds((await guest.listReviews(REVIEWED_HOTEL, null)).items)).toEqual([REVIEW_ID]);
+  });
+
+  testBoth('reopening the reports restores the queue entry', async ({ signIn }) => {
+    await reportReview(signIn, [BEN]);
+    const moderator = await signIn(MODERATOR);
+    const queue = await moderator.listModerationQueue(null);
+    const { reportCount, firstReportedAt } = queue.items[0];
+    await moderator.hideReportedItem(REVIEW_ID);
+    await moderator.reopenReports(REVIEW_ID, { reportCount, firstReportedAt });
+    expect(await moderator.listModerationQueue(null)).toEqual(queue);
   });
 
   testBoth('a hidden review stays hidden when deleted and posted again', async ({ signIn }) => {

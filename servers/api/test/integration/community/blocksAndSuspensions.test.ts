@@ -50,6 +50,16 @@ describe('a block', () => {
     });
   });
 
+  test("leaves the member's comments out of a review's count", async () => {
+    const otherTarget = await createHotelTarget(server);
+    const ownReview = await postReview(blocker, otherTarget);
+    for (const commenter of [author, moderator]) await postComment(commenter, ownReview);
+
+    const url = getListUrl('/reviews', otherTarget);
+    expect(await blocker.listItems(url)).toMatchObject([{ commentCount: 1 }]);
+    expect(await moderator.listItems(url)).toMatchObject([{ commentCount: 2 }]);
+  });
+
   test('is listed once when repeated', async () => {
     await blocker.call('PUT', `/me/blocks/${author.id}`);
     expect(await blocker.listItems('/me/blocks')).toEqual([review.author]);

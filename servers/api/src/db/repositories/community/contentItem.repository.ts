@@ -3,7 +3,7 @@ import type { ItemType, Target } from '@nightpin/core';
 import { type Insertable, type Selectable, sql, type Updateable } from 'kysely';
 import type { Database } from '../../database';
 import type { ContentItemsTable } from '../../tables/community.tables';
-import { CONTENT_COLUMNS, CONTENT_TABLES, type ContentRowOf } from './contentRow';
+import { CONTENT_TABLES, type ContentRowOf, listContentColumns } from './contentRow';
 
 export type ItemRecord = Selectable<ContentItemsTable>;
 export type NewItem = Insertable<ContentItemsTable>;
@@ -20,14 +20,14 @@ export function findTarget(
     .executeTakeFirst();
 }
 
-/** Reads an item that the current transaction has written or locked, with its author. */
+/** Reads an item that the current transaction has written or locked, as its author sees it. */
 export async function getContentRow<Type extends ItemType>(
   db: Database,
   itemType: Type,
   id: string,
 ): Promise<ContentRowOf<Type>> {
   const { rows } = await sql<ContentRowOf<Type>>`
-    select ${sql.raw(CONTENT_COLUMNS)} from ${sql.raw(CONTENT_TABLES)}
+    select ${sql.raw(listContentColumns('author.id'))} from ${sql.raw(CONTENT_TABLES)}
     where item.id = ${id} and item.item_type = ${itemType}`.execute(db);
   assert(rows[0], `No ${itemType} has the id ${id}`);
   return rows[0];

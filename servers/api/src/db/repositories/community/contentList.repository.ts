@@ -3,9 +3,10 @@ import type { Pool, QueryResultRow } from 'pg';
 import type { RowRange } from '../../keyset';
 import {
   type CommentRow,
-  CONTENT_COLUMNS,
   CONTENT_TABLES,
-  NAMED_CONTENT_COLUMNS,
+  listContentColumns,
+  listNamedContentColumns,
+  matchVisibleItems,
   type NamedContentRow,
   type PhotoRow,
   type ReviewRow,
@@ -27,9 +28,9 @@ interface ListQuery {
   direction: 'asc' | 'desc';
 }
 
-export const IS_VISIBLE = `
-  (item.status = 'published' or (item.status = 'hidden' and item.author_id = $1))
-  and item.author_id not in (select blocked_id from blocks where blocker_id = $1)`;
+const CONTENT_COLUMNS = listContentColumns('$1');
+const NAMED_CONTENT_COLUMNS = listNamedContentColumns('$1');
+const IS_VISIBLE = matchVisibleItems('item', '$1');
 
 async function listRows<Row extends QueryResultRow>(
   pool: Pool,

@@ -1,8 +1,13 @@
 import assert from 'node:assert';
 import type { Target } from '@nightpin/core';
 import type { Pool } from 'pg';
-import { IS_VISIBLE } from './contentList.repository';
-import { CONTENT_COLUMNS, CONTENT_TABLES, type PhotoRow, type ReviewRow } from './contentRow';
+import {
+  CONTENT_TABLES,
+  listContentColumns,
+  matchVisibleItems,
+  type PhotoRow,
+  type ReviewRow,
+} from './contentRow';
 
 interface OverviewRequest extends Target {
   viewerId: string | null;
@@ -20,8 +25,9 @@ interface OverviewRow {
 function selectNewestItems(condition: string, limit: string): string {
   return `to_json(array(
     select content from (
-      select ${CONTENT_COLUMNS} from ${CONTENT_TABLES}
-      where item.target_type = $2 and item.target_id = $3 and ${condition} and ${IS_VISIBLE}
+      select ${listContentColumns('$1')} from ${CONTENT_TABLES}
+      where item.target_type = $2 and item.target_id = $3 and ${condition}
+        and ${matchVisibleItems('item', '$1')}
       order by item.created_at desc, item.id desc limit ${limit}
     ) content
   ))`;

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database';
 import type { ItemRecord } from './contentItem.repository';
-import { CONTENT_COLUMNS, CONTENT_TABLES, type PhotoRow } from './contentRow';
+import { CONTENT_TABLES, listContentColumns, type PhotoRow } from './contentRow';
 
 export async function findUploadedPhoto(
   db: Database,
@@ -9,7 +9,7 @@ export async function findUploadedPhoto(
   uploadId: string,
 ): Promise<PhotoRow | undefined> {
   const { rows } = await sql<PhotoRow>`
-    select ${sql.raw(CONTENT_COLUMNS)} from ${sql.raw(CONTENT_TABLES)}
+    select ${sql.raw(listContentColumns('author.id'))} from ${sql.raw(CONTENT_TABLES)}
     where item.author_id = ${authorId} and item.upload_id = ${uploadId}`.execute(db);
   return rows[0];
 }

@@ -1,7 +1,7 @@
 import type { Pool } from 'pg';
 import type { Database } from '../../database';
 import type { RowRange } from '../../keyset';
-import { CONTENT_TABLES, NAMED_CONTENT_COLUMNS, type NamedContentRow } from './contentRow';
+import { CONTENT_TABLES, listNamedContentColumns, type NamedContentRow } from './contentRow';
 
 export type ReportedItemRow = NamedContentRow & {
   firstReportedAt: Date;
@@ -68,7 +68,7 @@ export async function listReportedItemRows(
 ): Promise<ReportedItemRow[]> {
   const { rows } = await pool.query<ReportedItemRow>({
     name: `list_reported_items_${limit}`,
-    text: `select ${NAMED_CONTENT_COLUMNS},
+    text: `select ${listNamedContentColumns('null')},
              item.first_reported_at as "firstReportedAt",
              author.suspended_at is not null as "authorSuspended",
              to_json(array(
