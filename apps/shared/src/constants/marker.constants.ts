@@ -3,6 +3,7 @@ import type { ColorName, ThemeColors } from './theme.constants';
 
 export const MARKER_LABEL_FONT_SIZE = 13;
 export const MARKER_CAPTION_FONT_SIZE = 10;
+export const DOT_SIZE = 9;
 export const ROUTE_LINE_WIDTH = 6;
 
 // Upper estimates for Inter, so that the layout needs no text measurement.
@@ -41,7 +42,7 @@ export function getMarkerSize({
     case 'cluster':
       return { width: Math.max(width, 40), height: 40 };
     case 'dot':
-      return { width: 9, height: 9 };
+      return { width: DOT_SIZE, height: DOT_SIZE };
     case 'origin':
     case 'user':
       return { width: 20, height: 20 };

@@ -15,11 +15,13 @@
   contain: strict;
 }
 
-.map-markers > svg {
+.map-dots {
   position: absolute;
   z-index: 1;
   width: 100%;
   height: 100%;
+  /* Each frame replaces the paths, which would end a touch that began on one. */
+  pointer-events: none;
 }
 
 .marker {
@@ -49,10 +51,6 @@ div.marker {
   display: flex;
   justify-content: center;
   pointer-events: none;
-}
-
-.marker-dot {
-  cursor: pointer;
 }
 
 .marker-cluster {

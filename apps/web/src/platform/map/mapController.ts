@@ -9,7 +9,8 @@ import View from 'ol/View';
 import { createBaseMap } from './baseMap';
 import { createMapInputs } from './mapInputs';
 import { fitCamera, getViewport } from './mapViewport';
-import { createMarkerLayer, findMarkerId, type MarkerLayer } from './markerLayer';
+import { findMarkerId } from './markerElement';
+import { createMarkerLayer, type MarkerLayer } from './markerLayer';
 
 const MAX_ZOOM = 20;
 
@@ -39,6 +40,10 @@ function listenForPresses(
     const markerId = findMarkerId(originalEvent.target) ?? findNearestId(pixel);
     if (markerId === undefined) getCallbacks().onBackgroundPress?.();
     else getCallbacks().onMarkerPress?.(markerId);
+  });
+  map.on('pointermove', ({ dragging, pixel }) => {
+    const isOverMarker = !dragging && findNearestId(pixel) !== undefined;
+    map.getTargetElement()?.style.setProperty('cursor', isOverMarker ? 'pointer' : null);
   });
   // The browser's own click follows a touch later, and would land on whatever the tap has opened.
   map.getViewport()?.addEventListener('touchend', event => {
@@ -110,9 +115,12 @@ export function createMapController(
       applyPendingCamera();
     },
     setColorScheme: baseMap.setColorScheme,
-    async setRoute(...route) {
+    async setRoute(line, highlightedLine, colors) {
+      // An empty layer would still add a full-size canvas to every frame.
+      routeLayers.setVisible(line !== undefined);
+      if (line === undefined) return;
       const { createRouteLayer } = await import('./routeLayer');
-      routeLayers.setLayers(new Collection([createRouteLayer(...route)]));
+      routeLayers.setLayers(new Collection([createRouteLayer(line, highlightedLine, colors)]));
     },
     dispose() {
       document.removeEventListener('pointerdown', stopGliding);

@@ -11,14 +11,13 @@ import Style from 'ol/style/Style';
 const CASING_WIDTH = ROUTE_LINE_WIDTH + 4;
 
 export function createRouteLayer(
-  line: LngLat[] | undefined,
+  line: LngLat[],
   highlightedLine: LngLat[] | undefined,
   colors: ThemeColors,
 ): VectorLayer {
   const source = new VectorSource();
 
-  function addLine(coordinates: LngLat[] | undefined, color: string, width: number): void {
-    if (coordinates === undefined) return;
+  function addLine(coordinates: LngLat[], color: string, width: number): void {
     const feature = new Feature(new LineString(coordinates).transform('EPSG:4326', 'EPSG:3857'));
     feature.setStyle(
       new Style({ stroke: new Stroke({ color, width }), zIndex: source.getFeatures().length }),
@@ -28,6 +27,6 @@ export function createRouteLayer(
 
   addLine(line, colors.onFill, CASING_WIDTH);
   addLine(line, colors.accentFill, ROUTE_LINE_WIDTH);
-  addLine(highlightedLine, colors.star, ROUTE_LINE_WIDTH);
+  if (highlightedLine) addLine(highlightedLine, colors.star, ROUTE_LINE_WIDTH);
   return new VectorLayer({ source, zIndex: 10, className: 'map-route' });
 }
