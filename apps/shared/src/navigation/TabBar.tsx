@@ -1,13 +1,49 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { TAB_BAR_HEIGHT } from '../constants/layout.constants';
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
-import { useTabs } from './useTabs';
+import { type Tab, useTabs } from './useTabs';
+
+interface TabButtonProps extends Tab {
+  isSelected: boolean;
+  onSelect: (name: string) => void;
+}
+
+// The navigator renders the bar again on every change of address, and so after every filter change.
+const TabButton = memo(function TabButton({
+  name,
+  label,
+  icon,
+  isSelected,
+  onSelect,
+}: TabButtonProps) {
+  const styles = useStyles();
+  const color = isSelected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
+      <Icon name={icon} size={23} color={color} />
+      <AppText
+        variant="tag"
+        color={color}
+        scaleLimit="fixed"
+        numberOfLines={1}
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+});
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
@@ -22,29 +58,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, label, icon }) => {
-          const color = name === currentTabName ? 'accent' : 'muted';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={name === currentTabName}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <Icon name={icon} size={23} color={color} />
-              <AppText
-                variant="tag"
-                color={color}
-                scaleLimit="fixed"
-                numberOfLines={1}
-                style={styles.label}
-              >
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {tabs.map(tab => (
+          <TabButton
+            key={tab.name}
+            {...tab}
+            isSelected={tab.name === currentTabName}
+            onSelect={navigation.navigate}
+          />
+        ))}
       </View>
     </BlurView>
   );

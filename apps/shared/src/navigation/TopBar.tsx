@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
@@ -15,7 +15,7 @@ import { useAppDispatch } from '../store/hooks';
 import { settingsChanged } from '../store/settings.slice';
 import { useTabs } from './useTabs';
 
-export function TopBar({ currentTabName }: { currentTabName: string }): ReactNode {
+export const TopBar = memo(function TopBar({ currentTabName }: { currentTabName: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -60,7 +60,7 @@ export function TopBar({ currentTabName }: { currentTabName: string }): ReactNod
       />
     </Row>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   bar: {

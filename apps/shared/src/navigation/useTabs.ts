@@ -4,7 +4,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectIsModerator } from '../store/session/session.slice';
 import type { TabParamList } from './navigation.types';
 
-interface Tab {
+export interface Tab {
   name: keyof TabParamList;
   label: string;
   icon: IconName;

@@ -7,11 +7,11 @@ import { Column } from '../../../components/Column';
 import { Row } from '../../../components/Row';
 import { useScreenWidth } from '../../../hooks/useScreenWidth';
 import { useTextScale } from '../../../hooks/useTextScale';
-import { selectMatchCount } from '../../../store/explore/explore.selectors';
-import { filterChanged, selectHotelFilter } from '../../../store/explore/filter.slice';
+import { filterChanged } from '../../../store/explore/filter.slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { formatMoney } from '../../../utils/format.utils';
 import { CurrencyButton } from './CurrencyButton';
+import { MatchCount } from './MatchCount';
 import { PriceHistogram } from './PriceHistogram';
 import { type IndexRange, RangeSlider } from './RangeSlider';
 
@@ -27,10 +27,8 @@ function getStopPrice(index: number): number {
 export function PriceFilter(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { priceMin, priceMax } = useAppSelector(selectHotelFilter);
-  const matchCount = useAppSelector(state =>
-    state.results.result ? selectMatchCount(state) : null,
-  );
+  const priceMin = useAppSelector(state => state.filter.priceMin);
+  const priceMax = useAppSelector(state => state.filter.priceMax);
   // Saved results keep the currency in which they were loaded.
   const currency = useAppSelector(
     state => state.results.result?.currency ?? state.settings.currency,
@@ -59,9 +57,7 @@ export function PriceFilter(): ReactNode {
           )}
         </AppText>
         <CurrencyButton />
-        <AppText variant="chip" color="muted" role="status" aria-live="polite">
-          {matchCount !== null && t('explore.hotelCount', { count: matchCount })}
-        </AppText>
+        <MatchCount />
       </Row>
       <RangeSlider
         range={range}
