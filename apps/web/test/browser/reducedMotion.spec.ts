@@ -29,7 +29,7 @@ test('with reduced motion, the map jumps when it is zoomed or panned', async ({ 
   // An animation would never leave its start while the clock stands still.
   await page.clock.setFixedTime(Date.now());
 
-  for (const key of ['-', 'ArrowLeft']) {
+  for (const key of ['+', 'ArrowLeft']) {
     const initialBox = await pin.boundingBox();
     await page.getByRole('application').press(key);
     await expect.poll(() => pin.boundingBox()).not.toEqual(initialBox);
