@@ -7,8 +7,6 @@ import {
 } from '@nightpin/core';
 import type { MapInsets, MapViewport } from '../platform/map.types';
 
-export { projectLatitude };
-
 /** Points per degree of longitude. A map that shows the whole world along one axis overstates it on that axis. */
 export function getMapScale({ bbox, width, height }: MapViewport): number {
   return Math.min(

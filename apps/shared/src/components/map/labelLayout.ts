@@ -1,7 +1,6 @@
-import { wrapLongitude } from '@nightpin/core';
+import { projectLatitude, wrapLongitude } from '@nightpin/core';
 import { getMarkerSize } from '../../constants/marker.constants';
 import type { MapMarker } from '../../platform/map.types';
-import { projectLatitude } from '../../utils/mercator.utils';
 
 // Leaves a pin its 44-point touch target, and lets the streets show between labels.
 const LABEL_GAP = 16;

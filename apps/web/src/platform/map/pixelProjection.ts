@@ -1,5 +1,4 @@
-import { type Position, wrapLongitude } from '@nightpin/core';
-import { projectLatitude } from '@nightpin/shared/utils/mercator.utils';
+import { type Position, projectLatitude, wrapLongitude } from '@nightpin/core';
 import { getWidth } from 'ol/extent';
 import type { FrameState } from 'ol/Map';
 
