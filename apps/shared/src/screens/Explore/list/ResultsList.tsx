@@ -55,6 +55,7 @@ const ResultRows = memo(function ResultRows({ hotels }: { hotels: HotelSummary[]
     <RowList
       ref={list}
       data={hotels}
+      keyExtractor={hotel => hotel.id}
       renderItem={renderRow}
       onRefresh={() => dispatch(repeatSearch())}
       ListHeaderComponent={ResultsHeader}
