@@ -50,7 +50,7 @@ test('check 1: the map centres on the user and shows hotel pins with prices', as
 });
 
 test('check 2: stars 4 and 5 leave only those pins, with no network call', async ({ page }) => {
-  await page.goto('/');
+  await Promise.all([page.waitForResponse('/about'), page.goto('/')]);
   await expect(getMarkers(page, 'price')).toHaveCount(5);
   const apiCalls = [];
   page.on('request', request => request.resourceType() === 'xhr' && apiCalls.push(request.url()));
