@@ -6,6 +6,7 @@ import { getButton, getHotelRow, getScreenTitle, getText } from '../support/loca
 import { interceptNextRequest, reloadOffline } from '../support/network';
 
 const OFFLINE_BANNER = 'Offline — showing saved results';
+const TILE_SET_PATH = '/basemap/tiles.json';
 
 test('a slow call shows a spinner, times out after 15 s and can be retried', async ({ page }) => {
   await page.clock.install();
@@ -39,6 +40,17 @@ test.describe('offline', () => {
     await getHotelRow(page, LUMIERE.name).tap();
 
     await expect(getButton(page, /^1 Market Street, Paris/)).toBeVisible();
+  });
+
+  test("the map finds the basemap in the browser's cache", async ({ page }) => {
+    await Promise.all([page.waitForResponse(TILE_SET_PATH), page.goto('/')]);
+
+    const [response] = await Promise.all([
+      page.waitForResponse(TILE_SET_PATH),
+      reloadOffline(page),
+    ]);
+
+    expect(response.ok()).toBe(true);
   });
 
   test('favourite changes survive a restart, and reach the server without a tap', async ({

@@ -4,13 +4,17 @@ import { type ColorScheme, PALETTES } from './palette';
 import { createPlaceLabelLayer } from './placeLabelLayer';
 import { createWorldOutlineLayer } from './worldOutlineLayer';
 
+const TILE_SET_PATH = '/basemap/tiles.json';
 const NO_CONTENT_STATUS = 204;
 
 async function addStreetLayer(
   layers: Collection<BaseLayer>,
   colorScheme: ColorScheme,
 ): Promise<void> {
-  const response = await fetch('/basemap/tiles.json');
+  // Offline, the last reply leads to the tiles that the browser has cached.
+  const response = await fetch(TILE_SET_PATH).catch(() =>
+    fetch(TILE_SET_PATH, { cache: 'force-cache' }),
+  );
   if (!response.ok || response.status === NO_CONTENT_STATUS) return;
   const { createStreetLayer } = await import('./streetLayer');
   layers.push(createStreetLayer(await response.json(), colorScheme));
