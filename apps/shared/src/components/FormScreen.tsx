@@ -1,15 +1,22 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '../constants/layout.constants';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { KeyboardAvoidingScreen } from './KeyboardAvoidingScreen';
 
 /** A centred, scrolling form. */
-export function FormScreen({ children }: { children: ReactNode }): ReactNode {
+export function FormScreen({
+  ref,
+  children,
+}: {
+  ref?: Ref<ScrollView>;
+  children: ReactNode;
+}): ReactNode {
   const paddingBottom = useBottomInset() + SPACING.lg;
   return (
     <KeyboardAvoidingScreen>
       <ScrollView
+        ref={ref}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.form, { paddingBottom }]}
       >

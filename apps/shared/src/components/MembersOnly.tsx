@@ -6,7 +6,7 @@ import { useAppSelector } from '../store/hooks';
 import { selectUser } from '../store/session/session.slice';
 import { Button } from './Button';
 import { EmptyState } from './feedback/EmptyState';
-import { Screen } from './Screen';
+import { FormScreen } from './FormScreen';
 
 /** Guards a screen that a guest can reach by its address or after their session has ended. */
 export function MembersOnly({ children }: { children: (user: User) => ReactNode }): ReactNode {
@@ -15,10 +15,10 @@ export function MembersOnly({ children }: { children: (user: User) => ReactNode 
   const user = useAppSelector(selectUser);
   if (user) return children(user);
   return (
-    <Screen>
+    <FormScreen>
       <EmptyState icon="account" title={t('signIn.required')}>
         <Button label={t('signIn.title')} onPress={() => navigation.navigate('SignIn')} />
       </EmptyState>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -47,9 +47,9 @@ export function RemoteImage({
     return {
       source,
       recyclingKey: source.uri,
-      // A row's small picture shows at once while the large one downloads.
+      // The cached size shows at once while this one downloads, and stays if that fails.
       placeholder:
-        loadedWidth < width ? api.getImageSource(mediaPath, loadedWidth, isPrivate) : null,
+        loadedWidth !== width ? api.getImageSource(mediaPath, loadedWidth, isPrivate) : null,
       onLoad: () => loadedWidths.set(mediaPath, width),
       onError: () => setFailedUri(source.uri),
     };

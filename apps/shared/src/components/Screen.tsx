@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MIN_TOUCH_SIZE, SPACING } from '../constants/layout.constants';
+import { TextScaleLimitContext } from '../contexts/TextScaleLimitContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
+import { useHasLargeText } from '../hooks/useHasLargeText';
 import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { AppText } from './AppText';
 import { OfflineBanner } from './feedback/OfflineBanner';
@@ -19,6 +21,7 @@ export function Screen({ title, action, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isShort = useIsShortWindow();
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.screen}>
       {title !== undefined && (
@@ -27,10 +30,14 @@ export function Screen({ title, action, children }: ScreenProps): ReactNode {
           wraps
           style={[styles.header, isShort && styles.shortHeader, { marginTop: insets.top }]}
         >
-          <AppText variant={isShort ? 'title' : 'pageTitle'} scaleLimit="bar" headingLevel={1}>
+          <AppText
+            variant={isShort || hasLargeText ? 'title' : 'pageTitle'}
+            scaleLimit="bar"
+            headingLevel={1}
+          >
             {title}
           </AppText>
-          {action}
+          <TextScaleLimitContext value="bar">{action}</TextScaleLimitContext>
         </Row>
       )}
       <OfflineBanner />

@@ -1,4 +1,4 @@
-import { PixelRatio, Platform, StyleSheet, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 import { mapValues } from '../utils/mapValues';
 
 const isWeb = Platform.OS === 'web';
@@ -56,6 +56,11 @@ export function scaleWithText(points: number): number {
   return isWeb
     ? toScalableSize(points, MAX_TEXT_SCALES.content)
     : points * Math.min(PixelRatio.getFontScale(), MAX_TEXT_SCALES.content);
+}
+
+/** For text in a wrapping row: it takes the free width, and the row wraps before it is narrower than `minWidth`. */
+export function createTextColumnStyle(minWidth: number): ViewStyle {
+  return { flexGrow: 1, flexShrink: 1, flexBasis: scaleWithText(minWidth) };
 }
 
 function createTextStyles(maxScale: number): Record<TextVariant, TextStyle> {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/feedback/EmptyState';
 import { createThemedStyles } from '../contexts/ThemeContext';
@@ -10,14 +10,15 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <View role="main" style={styles.screen}>
+    <ScrollView role="main" style={styles.screen} contentContainerStyle={styles.content}>
       <EmptyState icon="warning" title={t('crash.title')} hint={t('crash.hint')}>
         <Button icon="map" label={t('crash.backToMap')} onPress={resetErrorBoundary} />
       </EmptyState>
-    </View>
+    </ScrollView>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  screen: { flex: 1, justifyContent: 'center', backgroundColor: colors.page },
+  screen: { backgroundColor: colors.page },
+  content: { flexGrow: 1, justifyContent: 'center' },
 }));

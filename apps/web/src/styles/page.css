@@ -20,6 +20,10 @@ html {
   scrollbar-width: thin;
 }
 
+input {
+  text-overflow: ellipsis;
+}
+
 :focus-visible {
   outline: 2px solid light-dark(#0062cc, #52a8ff);
   outline-offset: -2px;

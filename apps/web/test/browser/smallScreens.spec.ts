@@ -1,7 +1,7 @@
 import { clickInDialog } from '../support/actions';
 import { AUBERGE, PALAIS } from '../support/catalogue';
 import { expect, test } from '../support/fixtures';
-import { getButton, getItems, getMarkers, getPin } from '../support/locators';
+import { getButton, getField, getItems, getMarkers, getPin, getText } from '../support/locators';
 
 test.describe('on a small phone on its side', () => {
   test.use({ viewport: { width: 667, height: 375 } });
@@ -16,6 +16,16 @@ test.describe('on a small phone on its side', () => {
     await expect(getPin(page, AUBERGE.name)).toBeHidden();
     await expect(getPin(page, PALAIS.name)).toBeVisible();
   });
+
+  test('submitting a review without a rating scrolls to the error', async ({ page, member }) => {
+    await page.goto(`/write-review/hotel/${PALAIS.id}`);
+    await getField(page, 'Your review').fill('A quiet room and kind staff.');
+
+    await getButton(page, 'Submit review').tap();
+
+    await expect(getText(page, 'Choose a rating from 1 to 5.')).toBeInViewport();
+    expect((await member.call('GET', '/me/content')).items).toEqual([]);
+  });
 });
 
 test.describe('with 200% text', () => {
@@ -27,6 +37,7 @@ test.describe('with 200% text', () => {
   test("the filter card leaves the basemap's credit uncovered", async ({ page }) => {
     await page.goto('/');
     await expect(getMarkers(page, 'price').first()).toBeVisible();
+    await expect(page.locator('.ol-attribution')).toBeVisible();
 
     const credit = await page.locator('.ol-attribution').boundingBox();
     const card = await getItems(page, 'filter-card').boundingBox();

@@ -2,6 +2,8 @@ import type { ContentItem, Photo } from '@nightpin/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/layout.constants';
 import { useScreenWidth } from '../../hooks/useScreenWidth';
 import { TARGET_SCREENS } from '../../navigation/navigation.types';
 import { AppText } from '../AppText';
@@ -49,9 +51,10 @@ export function ContentItemView({
       <Touchable
         role="link"
         onPress={() => navigation.navigate(TARGET_SCREENS[targetType], { id: targetId })}
+        style={styles.link}
       >
         <Row gap="xs">
-          <AppText variant="chip" color="accent">
+          <AppText variant="chip" color="accent" numberOfLines={2}>
             {t(`community.about.${item.itemType}`, { name })}
           </AppText>
           <Icon name="forward" size={11} color="accent" />
@@ -66,3 +69,5 @@ export function ContentItemView({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ link: { paddingVertical: SPACING.sm } });

@@ -1,5 +1,7 @@
 import type { Author } from '@nightpin/core';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { createTextColumnStyle } from '../../constants/typography.constants';
 import type { PagedItems } from '../../hooks/usePagedItems';
 import { useWrite, type WriteThunk } from '../../hooks/useWrite';
 import { Avatar } from '../Avatar';
@@ -28,9 +30,9 @@ function MemberRow({
   const write = useWrite();
   return (
     <Column isPadded gap="sm">
-      <Row gap="md">
+      <Row wraps gap="md">
         <Avatar author={member} />
-        <Column fills>
+        <Column style={styles.name}>
           <NameText variant="rowTitle">{member.displayName}</NameText>
         </Column>
         <Button
@@ -39,6 +41,7 @@ function MemberRow({
           isBusy={write.isBusy}
           disabled={write.isDisabled}
           onPress={() => write.run(createThunk(member.id))}
+          style={styles.action}
         />
       </Row>
       {write.errorMessage !== null && <Notice message={write.errorMessage} />}
@@ -57,3 +60,8 @@ export function MemberList({ members, emptyState, ...action }: MemberListProps):
     />
   );
 }
+
+const styles = StyleSheet.create({
+  name: createTextColumnStyle(115),
+  action: { marginLeft: 'auto' },
+});

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useToast } from '../../contexts/ToastContext';
 import { useWrite, type WriteThunk } from '../../hooks/useWrite';
 import { AppText } from '../AppText';
 import { DialogActions } from './DialogActions';
@@ -7,6 +8,8 @@ interface ConfirmationProps {
   message: string;
   confirmLabel: string;
   thunk: WriteThunk;
+  /** For a write whose result the screen does not show. */
+  successMessage?: string;
   onClose: () => void;
 }
 
@@ -15,9 +18,17 @@ export function Confirmation({
   message,
   confirmLabel,
   thunk,
+  successMessage,
   onClose,
 }: ConfirmationProps): ReactNode {
   const write = useWrite();
+  const showToast = useToast();
+
+  function handleSuccess(): void {
+    if (successMessage !== undefined) showToast({ message: successMessage });
+    onClose();
+  }
+
   return (
     <>
       <AppText color="muted">{message}</AppText>
@@ -25,7 +36,7 @@ export function Confirmation({
         isDestructive
         write={write}
         confirmLabel={confirmLabel}
-        onConfirm={() => write.run(thunk, onClose)}
+        onConfirm={() => write.run(thunk, handleSuccess)}
         onCancel={onClose}
       />
     </>

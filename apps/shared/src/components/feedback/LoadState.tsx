@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useInitialSideArea } from '../../hooks/useInitialSideArea';
 import type { Failure } from '../../utils/failure.utils';
 import { ErrorState } from './ErrorState';
 import { SkeletonRows } from './SkeletonRows';
@@ -10,5 +11,7 @@ export interface LoadStateProps {
 
 /** The placeholder for content that has not loaded: skeleton rows, or the error with a retry. */
 export function LoadState({ error, onRetry }: LoadStateProps): ReactNode {
+  // A screen that failed to load has no map of its own.
+  useInitialSideArea(error !== undefined);
   return error ? <ErrorState failure={error} onRetry={onRetry} /> : <SkeletonRows />;
 }

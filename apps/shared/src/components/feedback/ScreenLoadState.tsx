@@ -1,14 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useInitialSideArea } from '../../hooks/useInitialSideArea';
 import { LoadState, type LoadStateProps } from './LoadState';
 
 /** A `LoadState` that is a screen's whole content. It scrolls, so that large text cannot push its retry out of reach. */
 export function ScreenLoadState(props: LoadStateProps): ReactNode {
   const paddingBottom = useBottomInset();
-  // A screen that failed to load has no map of its own.
-  useInitialSideArea(props.error !== undefined);
   return (
     <ScrollView contentContainerStyle={{ paddingBottom }}>
       <LoadState {...props} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, RADIUS, SPACING, TAB_BAR_HEIGHT } from '../../constants/layout.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useScreenWidth } from '../../hooks/useScreenWidth';
 import { AppText } from '../AppText';
 import { Row } from '../Row';
@@ -22,7 +23,8 @@ export function Toast({
 }): ReactNode {
   const styles = useStyles();
   const width = useScreenWidth();
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT + SPACING.md;
+  const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + (useIsWideLayout() ? 0 : TAB_BAR_HEIGHT) + SPACING.md;
 
   function runAction(): void {
     content?.action?.onPress();
@@ -30,15 +32,15 @@ export function Toast({
   }
 
   return (
-    <View role="status" style={[styles.region, { width, bottom }]}>
+    <View role="status" style={[styles.region, { width, bottom, left: insets.left }]}>
       {content && (
         <Row spreads gap="lg" style={styles.toast}>
-          <AppText color="onInverse" style={styles.message}>
+          <AppText scaleLimit="bar" color="onInverse" style={styles.message}>
             {content.message}
           </AppText>
           {content.action && (
             <Touchable onPress={runAction}>
-              <AppText variant="label" color="onInverse" style={styles.action}>
+              <AppText variant="label" scaleLimit="bar" color="onInverse" style={styles.action}>
                 {content.action.label}
               </AppText>
             </Touchable>

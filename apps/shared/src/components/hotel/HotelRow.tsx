@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACING } from '../../constants/layout.constants';
-import { scaleWithText } from '../../constants/typography.constants';
+import { createTextColumnStyle } from '../../constants/typography.constants';
 import { useOpenHotel } from '../../hooks/useOpenHotel';
 import { formatDistance } from '../../utils/format.utils';
 import { getLowestRateLabel } from '../../utils/price.utils';
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   photo: { width: PHOTO_SIZE, maxWidth: '28%', height: PHOTO_SIZE, borderRadius: RADIUS.card },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: scaleWithText(135), gap: SPACING.xs },
+  details: { ...createTextColumnStyle(135), gap: SPACING.xs },
   name: { marginRight: 32 },
   footer: { alignItems: 'flex-end', marginTop: 'auto' },
   heart: { position: 'absolute', top: 1, right: SPACING.xs },

@@ -72,7 +72,7 @@ export function LocationMap({
         >
           <FocusScope>
             <View style={[styles.frame, styles.fullScreen]}>
-              <View style={[styles.close, { top: safeArea.top }]}>
+              <View style={[styles.close, { top: safeArea.top, right: safeArea.right }]}>
                 <IconButton
                   floats
                   icon="close"
@@ -94,5 +94,5 @@ const useStyles = createThemedStyles(colors => ({
   frame: { overflow: 'hidden', backgroundColor: colors.surface },
   overlay: { flex: 1, alignItems: 'flex-end', justifyContent: 'flex-start', padding: SPACING.sm },
   fullScreen: { flex: 1 },
-  close: { position: 'absolute', right: 0, zIndex: 1, padding: SPACING.lg },
+  close: { position: 'absolute', zIndex: 1, padding: SPACING.lg },
 }));

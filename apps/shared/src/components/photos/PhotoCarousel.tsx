@@ -68,7 +68,7 @@ export function PhotoCarousel({
       )}
       {photos.length > 1 && (
         <View style={styles.counter}>
-          <AppText variant="tag">
+          <AppText variant="tag" scaleLimit="bar">
             {t('photo.position', { position: shownIndex + 1, total: photos.length })}
           </AppText>
         </View>

@@ -1,6 +1,7 @@
 import type { User } from '@nightpin/core';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -14,6 +15,8 @@ import { IconButton } from '../../components/IconButton';
 import { NameText } from '../../components/NameText';
 import { usePhotoPicker } from '../../components/photos/usePhotoPicker';
 import { Row } from '../../components/Row';
+import { SPACING } from '../../constants/layout.constants';
+import { createTextColumnStyle } from '../../constants/typography.constants';
 import { useWrite } from '../../hooks/useWrite';
 import { changeProfile } from '../../store/session/session.thunks';
 import { formatDate } from '../../utils/format.utils';
@@ -32,22 +35,24 @@ export function ProfileCard({ user }: { user: User }): ReactNode {
 
   return (
     <Card>
-      <Row gap="md">
+      <Row wraps gap="md">
         <Avatar author={user} size={64} />
-        <Column fills>
-          <NameText variant="title" headingLevel={2}>
-            {user.displayName}
-          </NameText>
-          <AppText variant="meta" color="muted">
-            {t(`account.since.${user.role}`, { date: formatDate(user.createdAt) })}
-          </AppText>
-        </Column>
-        <IconButton
-          icon="edit"
-          label={t('account.changeName')}
-          disabled={write.isDisabled}
-          onPress={() => setIsRenaming(true)}
-        />
+        <Row gap="xs" style={styles.name}>
+          <Column fills>
+            <NameText variant="title" headingLevel={2}>
+              {user.displayName}
+            </NameText>
+            <AppText variant="meta" color="muted">
+              {t(`account.since.${user.role}`, { date: formatDate(user.createdAt) })}
+            </AppText>
+          </Column>
+          <IconButton
+            icon="edit"
+            label={t('account.changeName')}
+            disabled={write.isDisabled}
+            onPress={() => setIsRenaming(true)}
+          />
+        </Row>
       </Row>
       <ButtonRow>
         <Button
@@ -85,3 +90,8 @@ export function ProfileCard({ user }: { user: User }): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, the name wraps below the avatar.
+  name: { ...createTextColumnStyle(170), marginRight: -SPACING.sm },
+});

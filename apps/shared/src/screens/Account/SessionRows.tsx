@@ -32,6 +32,7 @@ export function SessionRows({ userId }: { userId: string }): ReactNode {
             message={t('account.deleteWarning')}
             confirmLabel={t('common.delete')}
             thunk={deleteAccount(userId)}
+            successMessage={t('account.deleted')}
             onClose={closeDialog}
           />
         </Dialog>

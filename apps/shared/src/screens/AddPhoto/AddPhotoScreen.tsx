@@ -12,6 +12,7 @@ import { FormScreen } from '../../components/FormScreen';
 import { useSideMap } from '../../components/map/useSideMap';
 import { type PreparedPhoto, usePhotoPicker } from '../../components/photos/usePhotoPicker';
 import { TextField } from '../../components/TextField';
+import { Touchable } from '../../components/Touchable';
 import { RADIUS } from '../../constants/layout.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useTargetRecord } from '../../hooks/useTargetRecord';
@@ -37,11 +38,9 @@ export function AddPhotoScreen({ route }: RootScreenProps<'AddPhoto'>): ReactNod
 
   return (
     <FormScreen>
-      {record && (
-        <AppText variant="title" headingLevel={2}>
-          {record.name}
-        </AppText>
-      )}
+      <AppText variant="title" headingLevel={record && 2} numberOfLines={2}>
+        {record?.name ?? ' '}
+      </AppText>
       <Column gap="md">
         <View style={styles.frame}>
           {photo ? (
@@ -52,7 +51,13 @@ export function AddPhotoScreen({ route }: RootScreenProps<'AddPhoto'>): ReactNod
               style={styles.preview}
             />
           ) : (
-            <EmptyState icon="addPhoto" title={t('photo.choose')} hint={t('photo.requirements')} />
+            <Touchable disabled={isPreparing} onPress={() => choosePhoto('library')}>
+              <EmptyState
+                icon="addPhoto"
+                title={t('photo.choose')}
+                hint={t('photo.requirements')}
+              />
+            </Touchable>
           )}
         </View>
         {problemNotice && <Notice {...problemNotice} />}

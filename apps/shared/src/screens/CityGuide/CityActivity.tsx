@@ -20,7 +20,9 @@ export function CityActivity({
 }): ReactNode {
   const { t } = useTranslation();
   const activity = usePagedItems(useListCityActivityInfiniteQuery({ cityId }));
-  if (activity.hasLoaded && activity.items.length === 0) return null;
+  // The offline banner already explains a feed that had no connection.
+  const isSettled = activity.hasLoaded || activity.error?.code === 'offline';
+  if (isSettled && activity.items.length === 0) return null;
   return (
     <Section title={t('city.latest', { name: cityName })}>
       <Column>

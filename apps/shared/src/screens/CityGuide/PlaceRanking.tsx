@@ -12,6 +12,7 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../constants/layout.constants';
+import { createTextColumnStyle } from '../../constants/typography.constants';
 import { formatNumber } from '../../utils/format.utils';
 
 export function PlaceRanking({
@@ -37,22 +38,24 @@ export function PlaceRanking({
               <AppText variant="label" color="muted" style={styles.rank}>
                 {index + 1}
               </AppText>
-              <Column fills>
-                <NameText variant="label">{name}</NameText>
-                <AppText variant="meta" color="muted">
-                  {ratingCount > 0
-                    ? t('rating.reviewCount', { count: ratingCount })
-                    : t('rating.none')}
-                </AppText>
-              </Column>
-              {avgRating !== null && (
-                <Row gap="xs">
-                  <Icon name="star" color="star" />
-                  <AppText variant="figure" color="accent">
-                    {formatNumber(avgRating, 1)}
+              <Row wraps gap="md" style={styles.details}>
+                <Column style={styles.name}>
+                  <NameText variant="label">{name}</NameText>
+                  <AppText variant="meta" color="muted">
+                    {ratingCount > 0
+                      ? t('rating.reviewCount', { count: ratingCount })
+                      : t('rating.none')}
                   </AppText>
-                </Row>
-              )}
+                </Column>
+                {avgRating !== null && (
+                  <Row gap="xs">
+                    <Icon name="star" color="star" />
+                    <AppText variant="figure" color="accent">
+                      {formatNumber(avgRating, 1)}
+                    </AppText>
+                  </Row>
+                )}
+              </Row>
             </Card>
           </Touchable>
         ))}
@@ -63,5 +66,8 @@ export function PlaceRanking({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
+  details: { flex: 1 },
+  // With large text, the rating wraps below the name.
+  name: createTextColumnStyle(130),
   rank: { flexShrink: 0, minWidth: 20, textAlign: 'center' },
 });

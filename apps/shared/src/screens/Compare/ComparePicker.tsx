@@ -11,6 +11,8 @@ import { RemoteImage } from '../../components/RemoteImage';
 import { RowList } from '../../components/RowList';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, SPACING } from '../../constants/layout.constants';
+import { TextScaleLimitContext } from '../../contexts/TextScaleLimitContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { getPinPrice } from '../../utils/price.utils';
 import { toggleItem } from '../../utils/toggleItem';
 
@@ -29,6 +31,7 @@ export function ComparePicker({ hotels, onCompare }: ComparePickerProps): ReactN
   const [ids, setIds] = useState(
     hotels.length <= MAX_COMPARED_HOTELS ? hotels.map(hotel => hotel.id) : [],
   );
+  const hasLargeText = useHasLargeText();
   const canCompare = ids.length >= MIN_COMPARED_HOTELS;
 
   function renderChoice(hotel: HotelSummary): ReactElement {
@@ -46,14 +49,18 @@ export function ComparePicker({ hotels, onCompare }: ComparePickerProps): ReactN
           size={24}
           color={isChosen ? 'accent' : 'muted'}
         />
-        <RemoteImage
-          mediaPath={hotel.photoUrls[0]}
-          displayWidth={PHOTO_SIZE}
-          placeholderIcon="hotel"
-          style={styles.photo}
-        />
+        {!hasLargeText && (
+          <RemoteImage
+            mediaPath={hotel.photoUrls[0]}
+            displayWidth={PHOTO_SIZE}
+            placeholderIcon="hotel"
+            style={styles.photo}
+          />
+        )}
         <Column fills>
-          <NameText variant="rowTitle">{hotel.name}</NameText>
+          <NameText variant="rowTitle" numberOfLines={3}>
+            {hotel.name}
+          </NameText>
           <AppText variant="meta" color="muted">
             {[hotel.cityName, getPinPrice(hotel)].filter(Boolean).join(' · ')}
           </AppText>
@@ -64,12 +71,14 @@ export function ComparePicker({ hotels, onCompare }: ComparePickerProps): ReactN
 
   return (
     <>
-      <Button
-        label={canCompare ? t('compare.action', { count: ids.length }) : t('compare.pick')}
-        disabled={!canCompare}
-        onPress={() => onCompare(ids)}
-        style={styles.button}
-      />
+      <TextScaleLimitContext value="bar">
+        <Button
+          label={canCompare ? t('compare.action', { count: ids.length }) : t('compare.pick')}
+          disabled={!canCompare}
+          onPress={() => onCompare(ids)}
+          style={styles.button}
+        />
+      </TextScaleLimitContext>
       <RowList
         data={hotels}
         extraData={ids}

@@ -1,7 +1,8 @@
 import type { HotelDetail } from '@nightpin/core';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ScreenLoadState } from '../../components/feedback/ScreenLoadState';
@@ -10,6 +11,7 @@ import { PinMap } from '../../components/map/PinMap';
 import { Screen } from '../../components/Screen';
 import { PANE_WIDTH } from '../../constants/layout.constants';
 import { useSidePane } from '../../contexts/SidePaneContext';
+import { useInitialSideArea } from '../../hooks/useInitialSideArea';
 import type { RootScreenProps } from '../../navigation/navigation.types';
 import { useAppSelector } from '../../store/hooks';
 import { useListHotelDetailsQuery } from '../../store/queries/catalogue.queries';
@@ -29,7 +31,7 @@ function Comparison({ hotels }: { hotels: HotelDetail[] }): ReactNode {
   return isSidePaneLarger ? <Column fills>{map}</Column> : table;
 }
 
-export function CompareScreen({ route }: RootScreenProps<'Compare'>): ReactNode {
+export function CompareScreen({ route, navigation }: RootScreenProps<'Compare'>): ReactNode {
   const { t } = useTranslation();
   const ids = [...new Set(String(route.params?.ids).match(/\d+/g))].slice(0, MAX_COMPARED_HOTELS);
   const {
@@ -37,10 +39,22 @@ export function CompareScreen({ route }: RootScreenProps<'Compare'>): ReactNode 
     error,
     refetch,
   } = useListHotelDetailsQuery({ ids, currency: useAppSelector(selectCurrency) });
+  useInitialSideArea(ids.length === 0);
 
   function renderContent(): ReactNode {
     if (ids.length === 0) {
-      return <EmptyState icon="compare" title={t('compare.pick')} hint={t('compare.pickHint')} />;
+      return (
+        <ScrollView>
+          <EmptyState icon="compare" title={t('compare.pick')} hint={t('compare.pickHint')}>
+            <Button
+              variant="outlined"
+              icon="heartOutline"
+              label={t('favourites.title')}
+              onPress={() => navigation.popTo('Tabs', { screen: 'Favourites' })}
+            />
+          </EmptyState>
+        </ScrollView>
+      );
     }
     return hotels ? (
       <Comparison hotels={hotels} />

@@ -15,6 +15,7 @@ import { RADIUS } from '../../constants/layout.constants';
 import { scaleWithText } from '../../constants/typography.constants';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsDealCurrent } from '../../hooks/useIsDealCurrent';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useOpenHotel } from '../../hooks/useOpenHotel';
 import { getDealRateLabel, getLowestRateLabel } from '../../utils/price.utils';
 import { findCheapestHotelIds, listComparedFacilities } from './comparison.utils';
@@ -28,6 +29,7 @@ const MIN_COLUMN_WIDTH = 120;
 export function ComparisonTable({ hotels }: { hotels: HotelDetail[] }): ReactNode {
   const { t } = useTranslation();
 
+  const isWide = useIsWideLayout();
   const openHotel = useOpenHotel();
   const isDealCurrent = useIsDealCurrent();
   const paddingBottom = useBottomInset();
@@ -44,7 +46,12 @@ export function ComparisonTable({ hotels }: { hotels: HotelDetail[] }): ReactNod
   );
   const renderName = (hotel: HotelDetail): ReactNode => (
     <Touchable onPress={() => openHotel(hotel)} style={styles.name}>
-      <AppText variant="label" color="accent" numberOfLines={3}>
+      <AppText
+        variant={isWide ? 'label' : 'chip'}
+        scaleLimit="bar"
+        color="accent"
+        numberOfLines={3}
+      >
         {hotel.name}
       </AppText>
     </Touchable>
@@ -120,5 +127,5 @@ const styles = StyleSheet.create({
   fills: { flexGrow: 1 },
   photoRow: { paddingBottom: 0, borderBottomWidth: 0 },
   photo: { width: '100%', maxWidth: PHOTO_WIDTH, aspectRatio: 3 / 2, borderRadius: RADIUS.control },
-  name: { alignSelf: 'stretch', justifyContent: 'flex-start' },
+  name: { maxWidth: '100%', justifyContent: 'flex-start' },
 });

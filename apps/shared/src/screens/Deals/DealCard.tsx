@@ -12,7 +12,7 @@ import { Row } from '../../components/Row';
 import { Stars } from '../../components/Stars';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS, SPACING } from '../../constants/layout.constants';
-import { scaleWithText } from '../../constants/typography.constants';
+import { createTextColumnStyle } from '../../constants/typography.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import { useOpenHotel } from '../../hooks/useOpenHotel';
@@ -77,7 +77,7 @@ const useStyles = createThemedStyles(colors => ({
   photo: { height: 140 },
   shortPhoto: { height: 72 },
   details: { padding: SPACING.md },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: scaleWithText(135) },
+  description: createTextColumnStyle(135),
   figures: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
   discount: {
     position: 'absolute',

@@ -11,7 +11,7 @@ import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { TipsBox } from '../../components/TipsBox';
 import { SPACING } from '../../constants/layout.constants';
-import { scaleWithText } from '../../constants/typography.constants';
+import { createTextColumnStyle } from '../../constants/typography.constants';
 import { HotelContact } from './HotelContact';
 import { HotelRates } from './HotelRates';
 
@@ -63,8 +63,7 @@ export function HotelOverview({
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm },
   facility: {
-    flexGrow: 1,
-    flexBasis: scaleWithText(130),
+    ...createTextColumnStyle(130),
     minWidth: '50%',
     maxWidth: '100%',
     paddingRight: SPACING.xs,

@@ -11,7 +11,7 @@ import { NameText } from '../../components/NameText';
 import { Row } from '../../components/Row';
 import { Stars } from '../../components/Stars';
 import { RADIUS, SPACING } from '../../constants/layout.constants';
-import { scaleWithText } from '../../constants/typography.constants';
+import { createTextColumnStyle } from '../../constants/typography.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useIsDealCurrent } from '../../hooks/useIsDealCurrent';
 import { formatDealExpiry } from '../../utils/deal.utils';
@@ -77,5 +77,5 @@ export function HotelSummaryCard({ hotel }: { hotel: HotelSummary | HotelDetail 
 const useStyles = createThemedStyles(colors => ({
   rate: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
   deal: { padding: SPACING.md, borderRadius: RADIUS.control, backgroundColor: colors.successTint },
-  dealText: { flexGrow: 1, flexShrink: 1, flexBasis: scaleWithText(130) },
+  dealText: createTextColumnStyle(130),
 }));

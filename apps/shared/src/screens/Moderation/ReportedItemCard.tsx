@@ -47,11 +47,12 @@ export function ReportedItemCard({ entry }: { entry: ModerationEntry }): ReactNo
     const { error } = await dispatch(
       changeContent(api => api.reopenReports(id, { reportCount, firstReportedAt })),
     );
-    if (error)
+    if (error) {
       showToast({
         message: describeFailure(error, t),
         action: { label: t('common.retry'), onPress: undoDecision },
       });
+    }
   }
 
   function offerUndo(decision: Decision): void {
@@ -80,9 +81,7 @@ export function ReportedItemCard({ entry }: { entry: ModerationEntry }): ReactNo
     };
   }
 
-  const authorAction = entry.authorSuspended ? (
-    <Tag tone="error" label={t('moderation.tabs.suspended')} />
-  ) : (
+  const authorAction = !entry.authorSuspended && (
     <IconButton
       icon="block"
       color="error"
@@ -115,6 +114,9 @@ export function ReportedItemCard({ entry }: { entry: ModerationEntry }): ReactNo
           </Row>
         ))}
       </Column>
+      {entry.authorSuspended && (
+        <Notice tone="warning" icon="block" message={t('moderation.authorSuspended')} />
+      )}
       {write.errorMessage !== null && <Notice message={write.errorMessage} />}
       <ButtonRow>
         <Button

@@ -6,8 +6,11 @@ import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
 import { Column } from '../../components/Column';
 import { CommunityRules } from '../../components/community/CommunityRules';
-import { LoadState } from '../../components/feedback/LoadState';
+import { ErrorState } from '../../components/feedback/ErrorState';
 import { FormScreen } from '../../components/FormScreen';
+import { Spinner } from '../../components/Spinner';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsShortWindow } from '../../hooks/useIsShortWindow';
 import type { RootScreenProps } from '../../navigation/navigation.types';
 import { useAppSelector } from '../../store/hooks';
 import { useGetServiceInfoQuery } from '../../store/queries/catalogue.queries';
@@ -22,6 +25,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
   const { data: serviceInfo, error, refetch } = useGetServiceInfoQuery(undefined);
   const [address, setAddress] = useState<SignInAddress>({ email: '' });
   const [wasCodeSent, setWasCodeSent] = useState(false);
+  const isShort = useIsShortWindow();
+  const hasRoomForBrand = !useHasLargeText() && !isShort;
+  const isFirstStep = user === null && !wasCodeSent;
   const isComplete = user !== null && !user.needsDisplayName;
 
   useEffect(() => {
@@ -33,7 +39,9 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
     if (wasCodeSent) {
       return <CodeStep address={address} onChangeAddress={() => setWasCodeSent(false)} />;
     }
-    if (serviceInfo === undefined) return <LoadState error={error} onRetry={refetch} />;
+    if (serviceInfo === undefined) {
+      return error ? <ErrorState failure={error} onRetry={refetch} /> : <Spinner />;
+    }
     return (
       <AddressStep
         channels={serviceInfo.signInChannels}
@@ -46,15 +54,19 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
 
   return (
     <FormScreen>
-      <Column gap="xs" style={styles.brand}>
-        <BrandMark size={56} />
-        <AppText variant="brand">{t('app.name')}</AppText>
-        <AppText color="muted" style={styles.tagline}>
-          {t('signIn.tagline')}
-        </AppText>
-      </Column>
+      {hasRoomForBrand && (
+        <Column gap="xs" style={styles.brand}>
+          <BrandMark size={56} />
+          <AppText variant="brand">{t('app.name')}</AppText>
+          {isFirstStep && (
+            <AppText color="muted" style={styles.tagline}>
+              {t('signIn.tagline')}
+            </AppText>
+          )}
+        </Column>
+      )}
       <Column gap="lg">{renderStep()}</Column>
-      <CommunityRules />
+      {serviceInfo && <CommunityRules />}
     </FormScreen>
   );
 }

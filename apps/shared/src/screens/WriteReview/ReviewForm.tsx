@@ -21,6 +21,7 @@ interface ReviewFormProps {
   target: Target;
   targetName: string;
   savedReview: Review | null;
+  scrollToTop: () => void;
   onSubmitted: () => void;
 }
 
@@ -30,6 +31,7 @@ export function ReviewForm({
   target,
   targetName,
   savedReview,
+  scrollToTop,
   onSubmitted,
 }: ReviewFormProps): ReactNode {
   const { t } = useTranslation();
@@ -49,6 +51,8 @@ export function ReviewForm({
 
   function submitForm(): void {
     setShowsErrors(true);
+    // With the keyboard open, these two errors are out of view above the button.
+    if (ratingError ?? titleError) scrollToTop();
     if (ratingError ?? titleError ?? bodyError) return;
     void dispatch(submitReview(userId, target, { rating, title, body }));
     onSubmitted();
@@ -56,7 +60,7 @@ export function ReviewForm({
 
   return (
     <>
-      <AppText variant="title" headingLevel={2}>
+      <AppText variant="title" headingLevel={2} numberOfLines={2}>
         {targetName}
       </AppText>
       {savedReview && <Notice tone="accent" icon="edit" message={t('review.replacesEarlier')} />}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
+import type { ScrollView } from 'react-native';
 import { LoadState } from '../../components/feedback/LoadState';
 import { FormScreen } from '../../components/FormScreen';
 import { useSideMap } from '../../components/map/useSideMap';
@@ -12,17 +13,19 @@ export function WriteReviewScreen({
   navigation,
 }: RootScreenProps<'WriteReview'>): ReactNode {
   const { currentData: record, error, refetch } = useTargetRecord(route.params);
+  const scrollView = useRef<ScrollView>(null);
   useSideMap(undefined, record);
   return (
     <MembersOnly>
       {user => (
-        <FormScreen>
+        <FormScreen ref={scrollView}>
           {record ? (
             <ReviewForm
               userId={user.id}
               target={route.params}
               targetName={record.name}
               savedReview={record.myReview?.authorId === user.id ? record.myReview : null}
+              scrollToTop={() => scrollView.current?.scrollTo({ y: 0, animated: false })}
               onSubmitted={navigation.goBack}
             />
           ) : (

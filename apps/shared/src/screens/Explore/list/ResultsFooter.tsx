@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { Column } from '../../../components/Column';
 import { DataCredits } from '../../../components/DataCredits';
 import { selectListedHotels } from '../../../store/explore/explore.selectors';
@@ -7,7 +7,8 @@ import { WholeAreaButton } from '../WholeAreaButton';
 
 export const ResultsFooter = memo(function ResultsFooter() {
   const hasRows = useAppSelector(state => selectListedHotels(state).length > 0);
-  if (!hasRows) return null;
+  // Deferred like the rows, which would otherwise push it out of view.
+  if (!useDeferredValue(hasRows)) return null;
   return (
     <Column isPadded gap="lg">
       <WholeAreaButton variant="outlined" />

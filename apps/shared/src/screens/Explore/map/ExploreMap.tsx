@@ -5,22 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
-import {
-  FLOATING_SHADOW,
-  MAP_CARD_MAX_WIDTH,
-  RADIUS,
-  SPACING,
-} from '../../../constants/layout.constants';
+import { SPACING } from '../../../constants/layout.constants';
 import { TextScaleLimitContext } from '../../../contexts/TextScaleLimitContext';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useMapFrame } from '../../../hooks/useMapFrame';
-import { PriceFilter } from '../filters/PriceFilter';
-import { StarFilter } from '../filters/StarFilter';
 import { SearchBar } from '../SearchBar';
 import { CatalogueCredit } from './CatalogueCredit';
 import { FilterButton } from './FilterButton';
+import { FilterCard } from './FilterCard';
 import { HotelPreview } from './HotelPreview';
 import { LocateButton } from './LocateButton';
 import { MapNotices } from './MapNotices';
@@ -59,12 +53,7 @@ export const ExploreMap = memo(function ExploreMap() {
             {!isWide && !hasFilterCard && <FilterButton />}
             <LocateButton />
           </Row>
-          {hasFilterCard && (
-            <View testID="filter-card" style={styles.filterCard}>
-              <PriceFilter />
-              <StarFilter />
-            </View>
-          )}
+          {hasFilterCard && <FilterCard />}
           <CatalogueCredit edge={isWide ? 'top' : 'bottom'} />
         </View>
         <ResultsMap />
@@ -80,15 +69,4 @@ const useStyles = createThemedStyles(colors => ({
   controls: { zIndex: 1, gap: SPACING.sm, padding: SPACING.md, pointerEvents: 'box-none' },
   searchRow: { flexDirection: 'row', gap: SPACING.sm },
   buttonRow: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
-  filterCard: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: MAP_CARD_MAX_WIDTH,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.floating,
-    backgroundColor: colors.card,
-    boxShadow: FLOATING_SHADOW,
-  },
 }));

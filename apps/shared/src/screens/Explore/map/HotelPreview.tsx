@@ -34,7 +34,7 @@ function PreviewFrame(props: PreviewProps): ReactNode {
   return <Frame {...props} />;
 }
 
-function selectPreviewedHotel(state: AppState): HotelSummary | undefined {
+export function selectPreviewedHotel(state: AppState): HotelSummary | undefined {
   const { previewedHotelId } = state.selection;
   return previewedHotelId === null
     ? undefined

@@ -69,6 +69,12 @@ export const usePreviewStyles = createThemedStyles(colors => ({
     backgroundColor: colors.card,
     boxShadow: FLOATING_SHADOW,
   },
-  handle: { alignItems: 'center', justifyContent: 'flex-end', height: 14 },
+  handle: {
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    height: 14,
+    marginHorizontal: RADIUS.floating,
+    borderRadius: RADIUS.round,
+  },
   handleBar: { width: 36, height: 5, borderRadius: RADIUS.round, backgroundColor: colors.border },
 }));

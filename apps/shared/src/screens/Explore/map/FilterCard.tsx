@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  FLOATING_SHADOW,
+  MAP_CARD_MAX_WIDTH,
+  RADIUS,
+  SPACING,
+} from '../../../constants/layout.constants';
+import { createThemedStyles } from '../../../contexts/ThemeContext';
+import { useTextScale } from '../../../hooks/useTextScale';
+import { useAppSelector } from '../../../store/hooks';
+import { PriceFilter } from '../filters/PriceFilter';
+import { StarFilter } from '../filters/StarFilter';
+import { selectPreviewedHotel } from './HotelPreview';
+
+export function FilterCard(): ReactNode {
+  const styles = useStyles();
+  // With larger text the card is taller than the preview, and would show above it.
+  const isEnlarged = useTextScale() > 1;
+  const isHidden = useAppSelector(state => isEnlarged && selectPreviewedHotel(state) !== undefined);
+  return (
+    <View testID="filter-card" style={[styles.card, isHidden && styles.hidden]}>
+      <PriceFilter />
+      <StarFilter />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAP_CARD_MAX_WIDTH,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.floating,
+    backgroundColor: colors.card,
+    boxShadow: FLOATING_SHADOW,
+  },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+}));
