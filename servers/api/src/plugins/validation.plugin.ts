@@ -30,12 +30,6 @@ async function rejectLongUrl({ url }: FastifyRequest): Promise<void> {
   if (url.length > MAX_URL_LENGTH) throw new ApiError('too_large', 'The address is too long.');
 }
 
-/** Many HTTP clients send `Content-Type` on every call, including those without a body. */
-async function ignoreContentTypeWithoutBody({ raw: { headers } }: FastifyRequest): Promise<void> {
-  const hasBody = 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
-  if (!hasBody) delete headers['content-type'];
-}
-
 /** A client that fills in a URL template sends `cursor=` for a parameter that it has no value for. */
 async function dropEmptyOptionalParameters(request: FastifyRequest): Promise<void> {
   const entries = Object.entries(request.query as object);
@@ -58,7 +52,6 @@ export function registerValidation(app: App): void {
   );
 
   app.addHook('onRequest', rejectLongUrl);
-  app.addHook('onRequest', ignoreContentTypeWithoutBody);
   app.addHook('preValidation', rejectUnstorableText);
   app.addHook('preValidation', dropEmptyOptionalParameters);
 }

@@ -1,3 +1,4 @@
+import { METRES_PER_DEGREE } from '@nightpin/core';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database';
 
@@ -10,7 +11,7 @@ export type RowSet = Fragment;
 export const STAGED_ROWS: RowSet = sql`staged`;
 
 /** In a flat projection, which is accurate over tens of kilometres. */
-export const DISTANCE_METRES = sql`111195 * sqrt(
+export const DISTANCE_METRES = sql`${sql.lit(METRES_PER_DEGREE)} * sqrt(
   (stored.lat - staged.lat) ^ 2 + ((stored.lng - staged.lng) * cosd(staged.lat)) ^ 2)`;
 
 export function listColumns(columns: readonly string[], alias?: 'staged' | 'stored'): Fragment {

@@ -1,9 +1,8 @@
+import { METRES_PER_DEGREE } from '@nightpin/core';
 import { sql } from 'kysely';
 import type { Database } from '../../database';
 import type { VenueTable } from '../../tables/search.tables';
 import { synchronizeRows } from './derivedRows.repository';
-
-const METRES_PER_DEGREE = 111_195;
 
 /** Gives the planner current statistics, and the transaction memory for its sorts and hashes. */
 export async function prepareIndexing(db: Database, table: VenueTable | 'cities'): Promise<void> {
