@@ -5,8 +5,10 @@ import packageJson from '../package.json' with { type: 'json' };
 
 const WORKSPACE_DIRECTORY = join(import.meta.dirname, '..');
 const NON_PRODUCTION_PATH = /(^|\/)(dev|test|bench)\//;
+/** The workspaces, and the packages whose hundreds of ES modules are slow to load one by one. */
+const BUNDLED_PACKAGE = /^(@nightpin\/.+|kysely|typebox)$/;
 
-/** Bundles the server with the workspaces that it imports; npm packages stay in `node_modules`. */
+/** Bundles the server. Its other dependencies stay in `node_modules`. */
 export async function buildServer(
   outputDirectory: string,
   entryPoint = 'src/server.ts',
@@ -21,7 +23,7 @@ export async function buildServer(
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: Object.keys(packageJson.dependencies).filter(name => !name.startsWith('@nightpin/')),
+    external: Object.keys(packageJson.dependencies).filter(name => !BUNDLED_PACKAGE.test(name)),
     metafile: true,
   });
 
