@@ -46,14 +46,17 @@ function listRowsBesideClusters(
   query: TopRowsQuery,
   clusters: Cluster[],
 ): number[] {
-  const topRows = SORT_ORDERS.flatMap(order =>
-    listTopRows(snapshot, query, order, TOP_ROWS_PER_ORDER),
-  );
-  const loneRows = clusters.flatMap(({ hotelId }) =>
-    hotelId === null ? [] : (snapshot.table.findRow(Number(hotelId)) ?? []),
-  );
+  const rows: number[] = [];
+  for (const order of SORT_ORDERS) {
+    rows.push(...listTopRows(snapshot, query, order, TOP_ROWS_PER_ORDER));
+  }
+  for (const { hotelId } of clusters) {
+    const loneRow = hotelId === null ? undefined : snapshot.table.findRow(Number(hotelId));
+    if (loneRow !== undefined) rows.push(loneRow);
+  }
   // In the table's order neighbours are adjacent, which compresses better.
-  return [...new Set(new Uint32Array([...topRows, ...loneRows]).sort())];
+  const sortedRows = [...new Uint32Array(rows).sort()];
+  return sortedRows.filter((row, index) => row !== sortedRows[index + 1]);
 }
 
 export function createMapSearchService({
@@ -84,12 +87,11 @@ export function createMapSearchService({
       const { snapshot } = context;
       const bbox = await resolveArea(request, snapshot);
       const origin = chooseDistanceOrigin(bbox, request.near ?? null);
-      const total = countRows(snapshot, bbox);
-      const isClustered = total > MAX_PINS;
-      const clusters = isClustered ? listClusters(snapshot, bbox, currency) : [];
-      const rows = isClustered
-        ? listRowsBesideClusters(snapshot, { bbox, currency, filter, origin }, clusters)
-        : listRows(snapshot, bbox);
+      const allRows = listRows(snapshot, bbox, MAX_PINS);
+      const clusters = allRows ? [] : listClusters(snapshot, bbox, currency);
+      const total = allRows?.length ?? clusters.reduce((sum, { count }) => sum + count, 0);
+      const rows =
+        allRows ?? listRowsBesideClusters(snapshot, { bbox, currency, filter, origin }, clusters);
       const hotels = rows.map(row => readHotelSummary(row, context));
       return { bbox, total, currency, distanceOrigin: origin, hotels, clusters };
     },

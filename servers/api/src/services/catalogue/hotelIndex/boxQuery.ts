@@ -9,35 +9,23 @@ interface BoxVisitor {
   visitNode: (node: TreeNode) => void;
   /** Receives each other hotel in the box. */
   visitRow: (row: number) => void;
-}
-
-export function intersectsNode(bbox: BBox, { positions }: TreeNode): boolean {
-  if (positions.north < bbox[1] || positions.south > bbox[3]) return false;
-  const reachesWest = positions.east >= bbox[0];
-  const reachesEast = positions.west <= bbox[2];
-  return bbox[0] <= bbox[2] ? reachesWest && reachesEast : reachesWest || reachesEast;
-}
-
-export function containsNode(bbox: BBox, { positions }: TreeNode): boolean {
-  if (positions.south < bbox[1] || positions.north > bbox[3]) return false;
-  const isWithinWest = positions.west >= bbox[0];
-  const isWithinEast = positions.east <= bbox[2];
-  return bbox[0] <= bbox[2] ? isWithinWest && isWithinEast : isWithinWest || isWithinEast;
+  /** Ends the traversal before the next node. */
+  isFinished?: () => boolean;
 }
 
 /** Visits every hotel in `bbox` once, by whole nodes where it can. */
 export function visitBox({ table, tree }: SpatialIndex, bbox: BBox, visitor: BoxVisitor): void {
   const pending = tree.roots.slice();
-  for (let node = pending.pop(); node; node = pending.pop()) {
-    if (!intersectsNode(bbox, node)) continue;
-    if (containsNode(bbox, node)) {
+  for (let node = pending.pop(); node && !visitor.isFinished?.(); node = pending.pop()) {
+    if (!tree.bounds.intersectsBox(node.index, bbox)) continue;
+    if (tree.bounds.isWithinBox(node.index, bbox)) {
       visitor.visitNode(node);
     } else if (isLeaf(node)) {
       for (let row = node.start; row < node.end; row++) {
         if (containsPosition(bbox, table.getPosition(row))) visitor.visitRow(row);
       }
     } else {
-      pending.push(...node.children);
+      for (const child of node.children) pending.push(child);
     }
   }
 }
@@ -51,13 +39,16 @@ export function countRows(index: SpatialIndex, bbox: BBox): number {
   return count;
 }
 
-export function listRows(index: SpatialIndex, bbox: BBox): number[] {
+/** Returns null if the box has more than `maxCount` hotels. */
+export function listRows(index: SpatialIndex, bbox: BBox, maxCount: number): number[] | null {
   const rows: number[] = [];
+  const isOverLimit = (): boolean => rows.length > maxCount;
   visitBox(index, bbox, {
     visitNode(node) {
-      for (let row = node.start; row < node.end; row++) rows.push(row);
+      for (let row = node.start; row < node.end && !isOverLimit(); row++) rows.push(row);
     },
     visitRow: row => rows.push(row),
+    isFinished: isOverLimit,
   });
-  return rows;
+  return isOverLimit() ? null : rows;
 }

@@ -4,11 +4,20 @@ import { TextBuffer } from './textBuffer';
 
 export const NO_CITY_CODE = 0;
 
+interface City {
+  code: number;
+  id: string | null;
+  name: string | null;
+}
+
+const NO_CITY: City = { code: NO_CITY_CODE, id: null, name: null };
+
 /** The id and name of every city by a code, without a heap object for each. */
 export class CityTable {
   private readonly ids = [-Infinity];
   private readonly nameOffsets = [0];
   private readonly names = new TextBuffer();
+  private lastReadCity = NO_CITY;
 
   get codeCount(): number {
     return this.ids.length;
@@ -27,11 +36,13 @@ export class CityTable {
     return this.ids[code] === id ? code : NO_CITY_CODE;
   }
 
-  readId(code: number): string | null {
-    return code === NO_CITY_CODE ? null : String(this.ids[code]);
-  }
-
-  readName(code: number): string | null {
-    return code === NO_CITY_CODE ? null : this.names.readText(this.nameOffsets[code] ?? 0);
+  readCity(code: number): City {
+    if (code === NO_CITY_CODE) return NO_CITY;
+    // The consecutive hotels of a reply are mostly in one city.
+    if (code !== this.lastReadCity.code) {
+      const name = this.names.readText(this.nameOffsets[code] ?? 0);
+      this.lastReadCity = { code, id: String(this.ids[code]), name };
+    }
+    return this.lastReadCity;
   }
 }

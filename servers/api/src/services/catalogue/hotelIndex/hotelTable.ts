@@ -146,7 +146,7 @@ export class HotelTable {
     const { columns } = this;
     const text = this.texts.readText(columns.textOffset[row] ?? 0);
     const separatorIndex = text.indexOf(TEXT_SEPARATOR);
-    const cityCode = this.getCityCode(row);
+    const city = this.cities.readCity(this.getCityCode(row));
     const { currency, minRate, maxRate } = this.readRates(row);
     const avgRatingTenths = columns.avgRatingTenths[row];
     return {
@@ -154,8 +154,8 @@ export class HotelTable {
       name: text.slice(separatorIndex + 1),
       lat: this.getLat(row),
       lng: this.getLng(row),
-      cityId: this.cities.readId(cityCode),
-      cityName: this.cities.readName(cityCode),
+      cityId: city.id,
+      cityName: city.name,
       stars: this.getStars(row),
       currency,
       minRate,

@@ -1,5 +1,6 @@
 import { FINEST_GRID_LEVEL, PositionAggregate, STAR_LEVELS } from '@nightpin/core';
 import type { HotelTable } from './hotelTable';
+import { NodeBounds } from './nodeBounds';
 import {
   createRowLayout,
   getSharedLevel,
@@ -32,6 +33,7 @@ export interface Quadtree extends Pick<RowLayout, 'gridY'> {
   roots: TreeNode[];
   /** Every node, parents before their children. */
   nodes: TreeNode[];
+  bounds: NodeBounds;
 }
 
 export function isLeaf(node: TreeNode): boolean {
@@ -92,8 +94,12 @@ export async function buildQuadtree(table: HotelTable): Promise<Quadtree> {
   });
 
   await table.reorderRows(layout.sourceRows);
-  await forEachInSlices(nodes.toReversed(), node => aggregateNode(node, table));
-  return { roots, nodes, gridY: layout.gridY };
+  const bounds = new NodeBounds(nodes.length);
+  await forEachInSlices(nodes.toReversed(), node => {
+    aggregateNode(node, table);
+    bounds.storeNode(node.index, node.positions);
+  });
+  return { roots, nodes, bounds, gridY: layout.gridY };
 }
 
 /** Keeps the bounds above `row` valid for its new score. A lower score leaves them valid as is. */

@@ -9,7 +9,6 @@ import {
   type SortOrder,
 } from '@nightpin/core';
 import FlatQueue from 'flatqueue';
-import { containsNode, intersectsNode } from './boxQuery';
 import { isLeaf, type TreeNode } from './quadtree';
 import { createRanking } from './ranking';
 import type { CatalogueSnapshot } from './snapshot';
@@ -41,14 +40,14 @@ export function listTopRows(
   const queue = new FlatQueue<TreeNode>();
 
   function enqueueNode(node: TreeNode): void {
-    if (!intersectsNode(bbox, node)) return;
+    if (!tree.bounds.intersectsBox(node.index, bbox)) return;
     if (!acceptsAnyPrice && !prices.isNodeInRange(node, filter)) return;
     const lowerBound = ranking.getNodeLowerBound(node);
-    if (topRows.canAccept(lowerBound, node.positions.lowestId)) queue.push(node, lowerBound);
+    if (lowerBound <= topRows.getMaxKey()) queue.push(node, lowerBound);
   }
 
   function scanLeaf(node: TreeNode): void {
-    const isInBox = containsNode(bbox, node);
+    const isInBox = tree.bounds.isWithinBox(node.index, bbox);
     for (let row = node.start; row < node.end; row++) {
       if (ranking.getRowLowerBound(row) > topRows.getMaxKey()) continue;
       if (!acceptsAnyPrice && !prices.isRowInRange(row, filter)) continue;
