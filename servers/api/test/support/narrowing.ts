@@ -1,24 +1,27 @@
 import { expect, vi } from 'vitest';
-import { findDirectMatches } from '../../src/db/repositories/search/directMatches.repository';
-import { createMatchCache } from '../../src/services/search/matchCache';
+import { createLookups } from '../../src/services/search/lookups';
 
-function summarizeMatches({ words, destinations, hotels, places }) {
-  const rows = [...destinations, ...hotels, ...places].map(
-    ({ kind, id, isComplete, isAlternate }) => [kind, id, isComplete, isAlternate].join(),
+const NARROWING_LOOKUPS = ['findDestinations', 'findHotels', 'findPlaces', 'findHotelsInCity'];
+
+function summarizeMatches({ words, rows }) {
+  const summaries = rows.map(({ kind, id, isComplete, isAlternate }) =>
+    [kind, id, isComplete, isAlternate].join(),
   );
-  return { words, rows: rows.sort() };
+  return { words, rows: summaries.sort() };
 }
 
-/** Types `texts` key by key. The cache must agree with PostgreSQL, and save some of the lookups. */
+/** Types `texts` key by key. Each cache must agree with PostgreSQL, and save some of the queries. */
 export async function expectExactNarrowing({ pool }, texts) {
-  const query = vi.fn(statement => pool.query(statement));
-  const cache = createMatchCache({ query });
   const keystrokes = new Set(
     texts.flatMap(text => [...text].map((_, index) => text.slice(0, index + 1).trim())),
   );
-  for (const text of keystrokes) {
-    const expected = summarizeMatches(await findDirectMatches(pool, text));
-    expect(summarizeMatches(await cache.findMatches(0, text)), text).toEqual(expected);
+  for (const name of NARROWING_LOOKUPS) {
+    const query = vi.fn(statement => pool.query(statement));
+    const findMatches = createLookups({ query })[name];
+    for (const text of keystrokes) {
+      const expected = summarizeMatches(await createLookups(pool)[name](text));
+      expect(summarizeMatches(await findMatches(text)), `${name}: ${text}`).toEqual(expected);
+    }
+    expect(query.mock.calls.length).toBeLessThan(keystrokes.size);
   }
-  expect(query.mock.calls.length).toBeLessThan(keystrokes.size);
 }

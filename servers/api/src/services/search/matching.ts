@@ -1,32 +1,38 @@
 import type pg from 'pg';
 import { listDestinationsByName } from '../../db/repositories/search/destinations.repository';
-import type { DirectMatches } from '../../db/repositories/search/directMatches.repository';
 import { MAX_SUGGESTIONS } from '../listSizes';
+import type { Lookups } from './lookups';
 import { isStrongMatch, isWellKnown, scoreDestination, scoreVenue } from './ranking';
 import type { Candidate, Query, SearchOptions } from './search.types';
 import { isInArea, matchNearbyVenues, matchVenueWords } from './venueMatching';
 
 const MIN_OUTER_NAME_LENGTH = 4;
 
-/** Scores `matches`, and adds the results of the costlier lookups where they can help. */
-export async function extendMatches(
-  pool: pg.Pool,
-  matches: DirectMatches,
-  options: SearchOptions,
-): Promise<Candidate[]> {
-  const { words } = matches;
-  const query = { ...options, words };
-  const destinations = matches.destinations.map(scoreDestination);
-  const venues = [...matches.hotels, ...matches.places].map(venue => scoreVenue(venue, words));
+/** Finds what `text` matches as it is, with the costlier lookups only where they can help. */
+export async function matchText(
+  lookups: Lookups,
+  text: string,
+  { kind, near }: SearchOptions,
+): Promise<{ query: Query; candidates: Candidate[] }> {
+  const [{ words, rows }, hotels, places] = await Promise.all([
+    lookups.findDestinations(text, kind),
+    lookups.findHotels(text, kind),
+    lookups.findPlaces(text, kind),
+  ]);
+  const query = { words, kind, near };
+  if (words.length === 0) return { query, candidates: [] };
+
+  const destinations = rows.map(scoreDestination);
+  const venues = [...hotels.rows, ...places.rows].map(venue => scoreVenue(venue, words));
   const strongCount = [...destinations, ...venues].filter(isStrongMatch).length;
 
   if (strongCount === 0 && venues.length < MAX_SUGGESTIONS) {
-    venues.push(...(await matchVenueWords(pool, query)));
+    venues.push(...(await matchVenueWords(lookups, query)));
   }
   if (strongCount < MAX_SUGGESTIONS && venues.length >= MAX_SUGGESTIONS) {
-    venues.push(...(await matchNearbyVenues(pool, query)));
+    venues.push(...(await matchNearbyVenues(lookups, query)));
   }
-  return [...destinations, ...venues];
+  return { query, candidates: [...destinations, ...venues] };
 }
 
 /** "Barcelona old town", "downtown Chicago": a well-known destination at either end of the query. */

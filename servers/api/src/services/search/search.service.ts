@@ -3,8 +3,8 @@ import { LRUCache } from 'lru-cache';
 import { findDestination } from '../../db/repositories/search/destinations.repository';
 import type { Dependencies } from '../../dependencies';
 import type { HotelIndex } from '../catalogue/hotelIndex';
-import { createMatchCache } from './matchCache';
-import { extendMatches, matchOuterDestination } from './matching';
+import { createLookups, type Lookups } from './lookups';
+import { matchOuterDestination, matchText } from './matching';
 import { isPlausibleMatch, rankCandidates } from './ranking';
 import type { Candidate, SearchOptions, Target } from './search.types';
 import { getSuggestionAreas, type HotelCounter } from './suggestionAreas';
@@ -20,6 +20,13 @@ interface SearchDependencies extends Pick<Dependencies, 'pool'> {
   hotelIndex: HotelCounter & Pick<HotelIndex, 'getVersion'>;
 }
 
+interface SearchCache {
+  /** The catalogue version that was loaded before any of the entries was read. */
+  version: number;
+  lookups: Lookups;
+  suggestions: LRUCache<string, Suggestion>;
+}
+
 const MAX_CACHED_SUGGESTIONS = 15_000;
 /** "Hotels in Rome", "hotels Rome" and "Rome hotels" ask for Rome. */
 const LODGING_PHRASE = /^\s*(hotels? +(in|near)|hotels) +(?=\S)|(?<=\S) +hotels\s*$/i;
@@ -29,47 +36,52 @@ function createSuggestion(hotelIndex: HotelCounter, target: Target): Suggestion 
   return { kind, id, name, country, context, lat, lng, ...getSuggestionAreas(hotelIndex, target) };
 }
 
-export function createSearchService({ pool, hotelIndex }: SearchDependencies): SearchService {
-  // Keys hold the catalogue version from before the read, so no entry outlives an import.
-  const matchCache = createMatchCache(pool);
-  const suggestionCache = new LRUCache<string, Suggestion>({ max: MAX_CACHED_SUGGESTIONS });
+async function findCandidates(
+  lookups: Lookups,
+  text: string,
+  options: SearchOptions,
+): Promise<Candidate[]> {
+  const { query, candidates } = await matchText(lookups, text, options);
+  if (query.words.length === 0 || candidates.some(isPlausibleMatch)) return candidates;
+  candidates.push(...(await matchWithTypo(lookups, query)));
+  return candidates.length > 0 ? candidates : matchOuterDestination(lookups.pool, query);
+}
 
-  function getSuggestion(version: number, target: Target): Suggestion {
-    const key = `${version} ${target.kind} ${target.id}`;
-    const suggestion = suggestionCache.get(key) ?? createSuggestion(hotelIndex, target);
-    suggestionCache.set(key, suggestion);
-    return suggestion;
+export function createSearchService({ pool, hotelIndex }: SearchDependencies): SearchService {
+  let currentCache: SearchCache | undefined;
+
+  function getCache(): SearchCache {
+    const version = hotelIndex.getVersion();
+    if (currentCache?.version !== version) {
+      const suggestions = new LRUCache<string, Suggestion>({ max: MAX_CACHED_SUGGESTIONS });
+      currentCache = { version, lookups: createLookups(pool), suggestions };
+    }
+    return currentCache;
   }
 
-  async function findCandidates(
-    version: number,
-    text: string,
-    options: SearchOptions,
-  ): Promise<Candidate[]> {
-    const matches = await matchCache.findMatches(version, text, options.kind);
-    if (matches.words.length === 0) return [];
-
-    const candidates = await extendMatches(pool, matches, options);
-    if (candidates.some(isPlausibleMatch)) return candidates;
-    const query = { ...options, words: matches.words };
-    candidates.push(...(await matchWithTypo(pool, query)));
-    return candidates.length > 0 ? candidates : matchOuterDestination(pool, query);
+  function getSuggestion({ suggestions }: SearchCache, target: Target): Suggestion {
+    const key = `${target.kind} ${target.id}`;
+    const cachedSuggestion = suggestions.get(key);
+    if (cachedSuggestion) return cachedSuggestion;
+    const suggestion = createSuggestion(hotelIndex, target);
+    suggestions.set(key, suggestion);
+    return suggestion;
   }
 
   return {
     async listSuggestions({ query, ...options }) {
-      const version = hotelIndex.getVersion();
+      const cache = getCache();
       const text = query.replace(LODGING_PHRASE, '');
-      const candidates = await findCandidates(version, text, options);
+      const candidates = await findCandidates(cache.lookups, text, options);
       return rankCandidates(candidates, text, options.near).map(target =>
-        getSuggestion(version, target),
+        getSuggestion(cache, target),
       );
     },
 
     async describeCity(cityId) {
-      const version = hotelIndex.getVersion();
+      const cache = getCache();
       const city = await findDestination(pool, cityId);
-      return city ? getSuggestion(version, city) : null;
+      return city ? getSuggestion(cache, city) : null;
     },
   };
 }

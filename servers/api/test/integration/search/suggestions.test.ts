@@ -70,6 +70,8 @@ describe('hotels and places', () => {
     ['saint johns inn', "St. John's Inn"],
     ['louvre paris', 'Musée du Louvre'],
     ['musee du luovre', 'Musée du Louvre'],
+    ['coral lodeg waiyevo', 'Coral Lodge'],
+    ['desertc amp', 'Desert Camp'],
     ['deser tcamp', 'Desert Camp'],
     ['coral lodge waiyevo', 'Coral Lodge'],
   ])('finds "%s" as %s', async (query, name) => {
@@ -121,6 +123,10 @@ it('narrows the matches of each keystroke to those of a new lookup', async () =>
     'Paris Texas',
     'louv musee',
     'Quay Amx',
+    'Hôtel de Ville',
+    'Hôtel Ritz, Paris',
+    'Ibis-Budget Springfield',
+    'Ibis Budget Parma',
     ...SIMILAR_WORDS.map(word => `${word}pier Z${word}x`),
   ]);
 });

@@ -13,6 +13,12 @@ it.each([
   expect(listSingleEdits(typed)).toContain(expected);
 });
 
+it('edits only within the given indexes', () => {
+  const edits = listSingleEdits('toledo', 2, 3);
+  expect(edits).toContain('toeldo');
+  expect(edits.filter(edit => !/^to.*o$/.test(edit))).toEqual([]);
+});
+
 it('can undo each of its edits', () => {
   fc.assert(
     fc.property(fc.stringMatching(/^[a-z]{1,8}$/), fc.nat(), (text, index) => {

@@ -2,7 +2,13 @@ import type { SuggestionKind } from '@nightpin/core';
 import type pg from 'pg';
 import type { SearchDestinationsTable } from '../../tables/search.tables';
 import { LOWEST_NAME_TIER } from './destinationIndexing.repository';
-import { HIGHEST_CHARACTER, isRequestedKind, prepareLookup, startsWith } from './lookupSql';
+import {
+  aggregateRows,
+  HIGHEST_CHARACTER,
+  isRequestedKind,
+  prepareLookup,
+  startsWith,
+} from './lookupSql';
 
 /** A city or an area. */
 export interface Destination extends Omit<SearchDestinationsTable, 'areaIds' | 'qualifierWords'> {
@@ -85,48 +91,51 @@ function selectQualifiedNames(words: string): string {
       and strpos(array_to_string(areas.names || areas.words, ' '), ' ' || ${lastWord}) > 0`;
 }
 
-/** Keeps the best of each destination's `names`, and reads the best destinations. */
+/** Reads the best destinations among `names`. A complete name decides whether one is alternate. */
 function selectMatches(names: string): string {
   return `
-    select destination.*, is_complete as "isComplete", is_alternate as "isAlternate", names
+    select destination.*, "isComplete", "isAlternate", names
     from (
-      select * from (
-        select distinct on (destination_id) destination_id, is_complete, is_alternate,
-          json_agg(json_build_object('name', name, 'isAlternate', is_alternate))
-            over same_destination as names,
-          min(tier - case
-            when not is_complete then 0
-            when is_alternate then ${COMPLETE_ALTERNATE_NAME_TIERS}
-            else ${COMPLETE_NAME_TIERS}
-          end) over same_destination as best_tier
-        from (${names}) names
-        window same_destination as (partition by destination_id)
-        order by destination_id, is_complete desc, is_alternate
-      ) best_names
-      order by best_tier, is_complete, destination_id limit ${MAX_MATCHES}
+      select destination_id, bool_or(is_complete) as "isComplete",
+        coalesce(bool_and(is_alternate) filter (where is_complete), bool_and(is_alternate))
+          as "isAlternate",
+        json_agg(json_build_object('name', name, 'isAlternate', is_alternate)) as names
+      from (${names}) names
+      group by destination_id
+      order by min(tier - case
+        when not is_complete then 0
+        when is_alternate then ${COMPLETE_ALTERNATE_NAME_TIERS}
+        else ${COMPLETE_NAME_TIERS}
+      end), "isComplete", destination_id
+      limit ${MAX_MATCHES}
     ) match, lateral (${selectDestination('match.destination_id')}) destination`;
 }
 
 /**
- * SQL for one row: the `matches` of a query, given as `text` and as an array of `words`, and
- * whether they include those of every continuation (`is_exhaustive`).
+ * SQL for the `Matches` among the names that begin with `text`, and with an array of its `words`
+ * also those that are followed by a region or country.
  */
-export function selectDestinationMatches(text: string, words: string): string {
+export function selectDestinationMatches(text: string, words?: string): string {
   const isTruncated = `(select count(*) from alphabetical_names) = ${MAX_SCANNED_NAMES}`;
-  const matches = selectMatches(`
-    select *, name = ${text} as is_complete from alphabetical_names
-    union all
-    select *, name = ${text} from (${selectProminentNames(text)}) names where ${isTruncated}
-    union all
-    select name, tier, destination_id, is_alternate, is_complete from qualified_names
-    where is_complete or begins_area_name`);
+  const subqueries = [
+    `alphabetical_names as (${selectAlphabeticalNames(text, MAX_SCANNED_NAMES)})`,
+  ];
+  const names = [
+    `select *, name = ${text} as is_complete from alphabetical_names`,
+    `select *, name = ${text} from (${selectProminentNames(text)}) names where ${isTruncated}`,
+  ];
+  const exhaustivenessConditions = [`count(*) < ${MAX_MATCHES}`, `not ${isTruncated}`];
+  if (words) {
+    subqueries.push(`qualified_names as (${selectQualifiedNames(words)})`);
+    names.push(`
+      select name, tier, destination_id, is_alternate, is_complete from qualified_names
+      where is_complete or begins_area_name`);
+    exhaustivenessConditions.push('not exists (select from qualified_names)');
+  }
   return `
-    with alphabetical_names as (${selectAlphabeticalNames(text, MAX_SCANNED_NAMES)}),
-    qualified_names as (${selectQualifiedNames(words)})
-    select coalesce(json_agg(match), '[]') as matches,
-      count(*) < ${MAX_MATCHES} and not ${isTruncated} and not exists (select from qualified_names)
-        as is_exhaustive
-    from (${matches}) match`;
+    with ${subqueries.join()}
+    select ${aggregateRows('match')}, ${exhaustivenessConditions.join(' and ')} as "isExhaustive"
+    from (${selectMatches(names.join(' union all '))}) match`;
 }
 
 const selectById = prepareLookup<Destination>('destination', selectDestination('$1'));

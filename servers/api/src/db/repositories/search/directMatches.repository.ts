@@ -2,54 +2,84 @@ import type { SuggestionKind } from '@nightpin/core';
 import type pg from 'pg';
 import { type PrefixMatch, selectDestinationMatches } from './destinations.repository';
 import { prepareLookup } from './lookupSql';
-import { selectHotelMatches, selectPlaceMatches, type Venue } from './venues.repository';
+import {
+  type HotelInCity,
+  MIN_QUERY_BYTES,
+  selectHotelInCityMatches,
+  selectHotelMatches,
+  selectPlaceMatches,
+  type Venue,
+} from './venues.repository';
 
-export interface DirectMatches {
+export interface Matches<Row> {
   /** The query's words, in the form in which names are indexed. */
   words: string[];
-  destinations: PrefixMatch[];
-  hotels: Venue[];
-  /** The names that `hotels` were chosen from, each from where the query matched it. */
-  scannedHotelNames: string[];
-  places: Venue[];
-  /** No other destination or place can match once more is typed. */
+  rows: Row[];
+  /** No limit left out a row that can match once more is typed. */
   isExhaustive: boolean;
 }
 
-const NO_MATCHES: DirectMatches = {
-  words: [],
-  destinations: [],
-  hotels: [],
-  scannedHotelNames: [],
-  places: [],
-  isExhaustive: false,
-};
+export interface HotelMatches extends Matches<Venue> {
+  /** The names that `rows` were chosen from, each from where the query matched it. */
+  scannedNames: string[];
+}
 
-const selectDirectMatches = prepareLookup<{ matches: DirectMatches }>(
-  'direct_matches',
-  `select json_build_object(
-    'words', query.words,
-    'destinations', destinations.matches,
-    'hotels', hotels.matches,
-    'scannedHotelNames', hotels.scanned_names,
-    'places', places.matches,
-    'isExhaustive', destinations.is_exhaustive and places.is_exhaustive
-  ) as matches
-  from (
-    select text, string_to_array(text, ' ') as words
-    from normalize_search_text((select $1::text)) text where text <> '' limit 1
-  ) query,
-    lateral (${selectDestinationMatches('query.text', 'query.words')}) destinations,
-    lateral (${selectHotelMatches('query.text')}) hotels,
-    lateral (${selectPlaceMatches('query.text', 'query.words')}) places`,
-);
-
-/** Answers most keystrokes in one round trip. */
-export async function findDirectMatches(
+/** Resolves to undefined if `typedText` has too few letters and digits. */
+export type MatchLookup<Result> = (
   pool: pg.Pool,
   typedText: string,
   kind?: SuggestionKind,
-): Promise<DirectMatches> {
-  const [row] = await selectDirectMatches(pool, [typedText, kind]);
-  return row?.matches ?? NO_MATCHES;
+) => Promise<Result | undefined>;
+
+const SINGLE_WORD = /^[a-z]+$/i;
+
+function prepareMatchLookup<Result extends Matches<unknown>>(
+  name: string,
+  selectMatches: (text: string, words: string) => string,
+): MatchLookup<Result> {
+  const select = prepareLookup<Result>(
+    name,
+    `select to_json(query.words) as words, matches.*
+    from (
+      select text, string_to_array(text, ' ') as words
+      from normalize_search_text((select $1::text)) text where text <> '' limit 1
+    ) query, lateral (${selectMatches('query.text', 'query.words')}) matches`,
+  );
+  return async (pool, typedText, kind) => (await select(pool, [typedText, kind]))[0];
 }
+
+/** Saves the round trip for a word that the statement would reject as too short. */
+function skipShortWords<Result>(lookup: MatchLookup<Result>): MatchLookup<Result> {
+  return async (pool, typedText, kind) =>
+    typedText.length < MIN_QUERY_BYTES && SINGLE_WORD.test(typedText)
+      ? undefined
+      : lookup(pool, typedText, kind);
+}
+
+const findDestinationsByWord = prepareMatchLookup<Matches<PrefixMatch>>(
+  'destinations_by_word',
+  text => selectDestinationMatches(text),
+);
+const findDestinationsByPhrase = prepareMatchLookup<Matches<PrefixMatch>>(
+  'destinations_by_phrase',
+  selectDestinationMatches,
+);
+
+/** One word has no qualifier, and PostgreSQL initialises even the parts of a plan that never run. */
+export const findDestinationMatches: MatchLookup<Matches<PrefixMatch>> = (pool, typedText, kind) =>
+  SINGLE_WORD.test(typedText)
+    ? findDestinationsByWord(pool, typedText, kind)
+    : findDestinationsByPhrase(pool, typedText, kind);
+
+export const findHotelMatches = skipShortWords(
+  prepareMatchLookup<HotelMatches>('hotels', selectHotelMatches),
+);
+
+export const findPlaceMatches = skipShortWords(
+  prepareMatchLookup<Matches<Venue>>('places', selectPlaceMatches),
+);
+
+export const findHotelInCityMatches = prepareMatchLookup<Matches<HotelInCity>>(
+  'hotels_in_city',
+  selectHotelInCityMatches,
+);

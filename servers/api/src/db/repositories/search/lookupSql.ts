@@ -27,3 +27,8 @@ export function startsWith(column: string, prefix: string): string {
 export function isRequestedKind(kind: string): string {
   return `coalesce(${kind} = ${REQUESTED_KIND}, true)`;
 }
+
+/** The `rows` column of a lookup that returns one row. */
+export function aggregateRows(alias: string): string {
+  return `coalesce(json_agg(${alias}), '[]') as rows`;
+}

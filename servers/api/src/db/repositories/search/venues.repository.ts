@@ -1,7 +1,7 @@
 import { type BBox, type Position, splitAtAntimeridian, type SuggestionKind } from '@nightpin/core';
 import type pg from 'pg';
 import type { VenueKind } from '../../tables/search.tables';
-import { isRequestedKind, prepareLookup, startsWith } from './lookupSql';
+import { aggregateRows, isRequestedKind, prepareLookup, startsWith } from './lookupSql';
 import { MAX_COMPLETIONS, selectCompletions } from './vocabulary.repository';
 
 /** A hotel or a place. */
@@ -15,14 +15,23 @@ export interface Venue extends Position {
   cityProminence: number;
 }
 
+export interface HotelInCity extends Venue {
+  /** The names of the hotel and its city, in the form in which they are indexed. */
+  nameWithCity: string;
+}
+
 export const MAX_VENUES = 8;
 /** Travellers leave out the first word of Hotel Adlon and The Savoy. */
 export const HOTEL_NAME_PREFIXES = ['', 'hotel ', 'the '];
+export const MIN_QUERY_BYTES = 3;
 
-const MIN_QUERY_BYTES = 3;
 const MAX_SCANNED_VENUES = 200;
 const VENUE_KINDS = ['hotel', 'place'] as const;
 
+const VENUE_COLUMNS = `
+  venue.kind, venue.id::text, venue.name, search_name as "searchName", venue.lat, venue.lng,
+  city.country, concat_ws(', ', nullif(city.name, city.context), city.context) as context,
+  coalesce(city.prominence, 0) as "cityProminence"`;
 const TERMS = 'list_search_terms(search_name, lat, lng)';
 const WORDS = '(select $1::text[])';
 const [WEST, SOUTH, EAST, NORTH] = [3, 4, 5, 6].map(index => `(select $${index}::float8)`);
@@ -74,11 +83,8 @@ function selectShortest(venues: string, tieBreaker = 'id'): string {
   )`;
 }
 
-function selectWithCity(...venues: string[]): string {
+function joinCities(...venues: string[]): string {
   return `
-    select venue.kind, venue.id::text, venue.name, search_name as "searchName", venue.lat, venue.lng,
-      city.country, concat_ws(', ', nullif(city.name, city.context), city.context) as context,
-      coalesce(city.prominence, 0) as "cityProminence"
     from (${venues.join(' union all ')}) venue
     left join lateral (
       select name, country, context, prominence, qualifier_words
@@ -86,26 +92,25 @@ function selectWithCity(...venues: string[]): string {
     ) city on true`;
 }
 
-/**
- * SQL for one row: the `matches` among hotels that begin with `text`, and the `scanned_names` that
- * they were chosen from, each without its prefix.
- */
+function selectWithCity(...venues: string[]): string {
+  return `select ${VENUE_COLUMNS} ${joinCities(...venues)}`;
+}
+
+/** SQL for the `HotelMatches` that begin with `text`. */
 export function selectHotelMatches(text: string): string {
   const prefixes = HOTEL_NAME_PREFIXES.map(prefix => `'${prefix}' || ${text}`);
   return `
     with scanned as (
       ${selectWithPrefix('hotel', `array[${prefixes.join()}]`)} where ${isLongEnough(text)}
     )
-    select coalesce(json_agg(hotel), '[]') as matches,
+    select ${aggregateRows('hotel')},
+      ${isLongEnough(text)} and count(*) < ${MAX_VENUES} as "isExhaustive",
       array(select substr(search_name, length(prefix) - length(${text}) + 1) from scanned)
-        as scanned_names
+        as "scannedNames"
     from (${selectWithCity(selectShortest('table scanned'))}) hotel`;
 }
 
-/**
- * SQL for one row: the `matches` among places of an array of `words`, and whether they include
- * those of every continuation (`is_exhaustive`).
- */
+/** SQL for the `Matches` among places of `text` and the array of its `words`. */
 export function selectPlaceMatches(text: string, words: string): string {
   const isTruncated = `cardinality(completions) > ${MAX_COMPLETIONS}`;
   const hasEarlierWord = `cardinality(${words}) > 1`;
@@ -116,14 +121,32 @@ export function selectPlaceMatches(text: string, words: string): string {
     completions: `case when ${isTruncated} and ${hasEarlierWord} then ${words}[:1] else completions end`,
   });
   return `
-    select matches,
+    select rows,
       ${isLongEnough(text)} and count < ${MAX_VENUES} and (${hasEarlierWord} or not ${isTruncated})
-        as is_exhaustive
+        as "isExhaustive"
     from (select ${selectLastWordCompletions('place', words)} as completions limit 1) last_word,
       lateral (
-        select coalesce(json_agg(place), '[]') as matches, count(*)
+        select ${aggregateRows('place')}, count(*)
         from (${selectWithCity(selectShortest(places))}) place
       ) places`;
+}
+
+/** SQL for the `Matches` of a hotel's whole name, of two words or more, and the start of its city's. */
+export function selectHotelInCityMatches(text: string, words: string): string {
+  const nameWithCity = `search_name || ' ' || city.qualifier_words`;
+  const namesakes = `
+    select hotels.* from unnest(array(select generate_series(2, cardinality(${words}) - 1))) split,
+      lateral (
+        ${selectActiveVenues('hotel')} and search_name = array_to_string(${words}[:split], ' ')
+        limit ${MAX_SCANNED_VENUES}
+      ) hotels`;
+  return `
+    select ${aggregateRows('hotel')}, count(*) < ${MAX_VENUES} as "isExhaustive"
+    from (
+      select ${VENUE_COLUMNS}, ${nameWithCity} as "nameWithCity" ${joinCities(namesakes)}
+      where starts_with(${nameWithCity}, ${text})
+      order by ${nameWithCity} = ${text} desc, city.prominence desc limit ${MAX_VENUES}
+    ) hotel`;
 }
 
 const selectByAnyPrefix = prepareLookup<Venue>(
@@ -131,18 +154,6 @@ const selectByAnyPrefix = prepareLookup<Venue>(
   selectWithCity(
     ...VENUE_KINDS.map(kind => selectShortest(selectWithPrefix(kind, '(select $1::text[])'))),
   ),
-);
-
-const selectByNameAndCity = prepareLookup<Venue>(
-  'hotels_by_name_and_city',
-  `${selectWithCity(`
-    select hotels.*, array_to_string((${WORDS})[split + 1:], ' ') as city_prefix
-    from unnest(array(select generate_series(2, cardinality(${WORDS}) - 1))) split, lateral (
-      ${selectActiveVenues('hotel')} and search_name = array_to_string((${WORDS})[:split], ' ')
-      limit ${MAX_SCANNED_VENUES}
-    ) hotels`)}
-  where starts_with(city.qualifier_words, city_prefix)
-  order by city.qualifier_words = city_prefix desc, city.prominence desc limit ${MAX_VENUES}`,
 );
 
 const selectByWords = prepareLookup<Venue>(
@@ -168,15 +179,6 @@ export function listVenuesByAnyPrefix(
   kind?: SuggestionKind,
 ): Promise<Venue[]> {
   return selectByAnyPrefix(pool, [prefixes, kind]);
-}
-
-/** Reads `words` as a hotel's whole name, of two words or more, and the beginning of its city's. */
-export function listHotelsByNameAndCity(
-  pool: pg.Pool,
-  words: string[],
-  kind?: SuggestionKind,
-): Promise<Venue[]> {
-  return selectByNameAndCity(pool, [words, kind]);
 }
 
 export function listHotelsByWords(

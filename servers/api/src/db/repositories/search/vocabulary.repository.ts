@@ -12,6 +12,16 @@ const selectFrequencies = prepareLookup<{ word: string; frequency: number }>(
   group by word`,
 );
 
+const selectUnknownWords = prepareLookup<{ prefix: string }>(
+  'unknown_words',
+  `select prefix from unnest((select $1::text[])) prefix
+  where (
+    select word from search_words
+    where catalogue_table in ('hotels', 'places') and ${startsWith('word', 'prefix')}
+    order by catalogue_table, word limit 1
+  ) is null`,
+);
+
 /** SQL for an array of `prefix` and the most frequent words in `table` that begin with it. */
 export function selectCompletions(table: VenueTable, prefix: string): string {
   return `(${prefix} || array(
@@ -31,4 +41,10 @@ export async function getWordFrequencies(
 ): Promise<Map<string, number>> {
   const rows = await selectFrequencies(pool, [words]);
   return new Map(rows.map(({ word, frequency }) => [word, frequency]));
+}
+
+/** Those of `words` that begin no word of any venue's name. */
+export async function listUnknownWords(pool: pg.Pool, words: string[]): Promise<string[]> {
+  const rows = await selectUnknownWords(pool, [words]);
+  return rows.map(({ prefix }) => prefix);
 }
