@@ -51,11 +51,11 @@ const ResultRows = memo(function ResultRows({ hotels }: { hotels: HotelSummary[]
     [highlightPin, origin],
   );
 
+  // With a `keyExtractor`, a new order would move the rows but leave their views in the old order.
   return (
     <RowList
       ref={list}
       data={hotels}
-      keyExtractor={hotel => hotel.id}
       renderItem={renderRow}
       onRefresh={() => dispatch(repeatSearch())}
       ListHeaderComponent={ResultsHeader}
