@@ -1,8 +1,10 @@
 import { useWindowDimensions } from 'react-native';
 
-const MAX_SHORT_WINDOW_HEIGHT = 480;
+const MAX_PHONE_WIDTH = 480;
 
 /** True for a phone on its side, where bars have to leave room for the content. */
 export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height <= MAX_SHORT_WINDOW_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  // The width excludes an upright phone's browser, whose keyboard also reduces the height.
+  return height <= MAX_PHONE_WIDTH && width > MAX_PHONE_WIDTH;
 }

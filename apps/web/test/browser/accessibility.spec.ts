@@ -195,3 +195,12 @@ test("axe finds no violation in a hotel's enlarged map, which only a phone has",
   await getButton(page, 'Enlarge the map').click();
   await expectNoViolations(page.getByRole('dialog'));
 });
+
+test('axe finds no violation in the Filters dialog, which only a short window has', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 667, height: 375 });
+  await page.goto('/');
+  await getButton(page, /^Filters · /).click();
+  await expectNoViolations(page.getByRole('dialog'));
+});
