@@ -6,6 +6,7 @@ import { resultsSlice } from './explore/results.slice';
 import { selectionSlice } from './explore/selection.slice';
 import { favouriteHotelsSlice } from './favourites/favouriteHotels.slice';
 import { favouritesSlice } from './favourites/favourites.slice';
+import { favouritesLoadSlice } from './favourites/favouritesLoad.slice';
 import { locationSlice } from './location.slice';
 import { reviewDraftsSlice } from './reviews/reviewDrafts.slice';
 import { reviewSubmissionsSlice } from './reviews/reviewSubmissions.slice';
@@ -16,6 +17,7 @@ export const sliceReducers = {
   connectivity: connectivitySlice.reducer,
   favouriteHotels: favouriteHotelsSlice.reducer,
   favourites: favouritesSlice.reducer,
+  favouritesLoad: favouritesLoadSlice.reducer,
   filter: filterSlice.reducer,
   location: locationSlice.reducer,
   map: mapSlice.reducer,

@@ -15,6 +15,7 @@ import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS } from '../../constants/layout.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useInitialSideArea } from '../../hooks/useInitialSideArea';
 import { useTargetRecord } from '../../hooks/useTargetRecord';
 import { useTextError } from '../../hooks/useTextError';
 import type { RootScreenProps } from '../../navigation/navigation.types';
@@ -24,12 +25,13 @@ import { UploadControls } from './UploadControls';
 export function AddPhotoScreen({ route }: RootScreenProps<'AddPhoto'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const record = useTargetRecord(route.params).currentData;
+  const { currentData: record, error } = useTargetRecord(route.params);
   const { pickPhoto, isPreparing, problemNotice } = usePhotoPicker();
   const [photo, setPhoto] = useState<PreparedPhoto | null>(null);
   const [caption, setCaption] = useState('');
   const captionError = useTextError('caption', caption);
   useSideMap(undefined, record);
+  useInitialSideArea(error !== undefined);
 
   async function choosePhoto(source: PhotoSource): Promise<void> {
     const picked = await pickPhoto(source);

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/feedback/EmptyState';
 import { useSideMap } from '../../components/map/useSideMap';
 import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
@@ -11,6 +10,7 @@ import { cacheFavouriteDetails, syncFavourites } from '../../store/favourites/fa
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { ComparePicker, MIN_COMPARED_HOTELS } from '../Compare/ComparePicker';
 import { FavouriteRow } from './FavouriteRow';
+import { FavouritesEmptyState } from './FavouritesEmptyState';
 
 export function FavouritesScreen(): ReactNode {
   const { t } = useTranslation();
@@ -54,16 +54,7 @@ export function FavouritesScreen(): ReactNode {
           onRefresh={() =>
             Promise.all([dispatch(syncFavourites()), dispatch(cacheFavouriteDetails(0))])
           }
-          ListEmptyComponent={
-            <EmptyState icon="heartOutline" title={t('favourites.empty')}>
-              <Button
-                variant="outlined"
-                icon="map"
-                label={t('favourites.explore')}
-                onPress={() => navigation.navigate('Tabs', { screen: 'Explore' })}
-              />
-            </EmptyState>
-          }
+          ListEmptyComponent={FavouritesEmptyState}
         />
       )}
     </Screen>

@@ -14,6 +14,7 @@ import {
   selectFavourites,
   selectQueuedChanges,
 } from './favourites.slice';
+import { accountFavouritesFailed } from './favouritesLoad.slice';
 
 const MAX_DETAIL_AGE_MS = DAY_MS;
 // About what the hotel cache holds; fetching more would evict what was just saved.
@@ -54,8 +55,12 @@ function loadAccountFavourites(userId: string): AppThunk<Promise<void>> {
       const { items, next } = await api.listFavourites(selectCurrency(getState()), cursor);
       return next === null ? items : [...items, ...(await listAllFavourites(api, next))];
     }
-    const { data: favourites } = await dispatch(callApi(listAllFavourites));
-    if (!favourites || selectUserId(getState()) !== userId) return;
+    const { data: favourites, error } = await dispatch(callApi(listAllFavourites));
+    if (selectUserId(getState()) !== userId) return;
+    if (error) {
+      dispatch(accountFavouritesFailed(error));
+      return;
+    }
     dispatch(accountFavouritesLoaded(favourites));
     dispatch(storeFavouriteHotels(favourites.map(favourite => favourite.hotel)));
   };
