@@ -5,6 +5,8 @@ import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 're
 import type { IconName } from '../constants/icon.constants';
 import { useEnvironment } from '../contexts/EnvironmentContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
+import { selectIsOffline } from '../store/connectivity.slice';
+import { useAppSelector } from '../store/hooks';
 import { Icon } from './Icon';
 
 // Photos gain nothing visible above twice the point density, and travellers pay for data.
@@ -26,6 +28,18 @@ interface RemoteImageProps {
   isPrivate?: boolean;
 }
 
+/** The URI that failed to load. Reconnecting clears it, so that the image is requested again. */
+function useFailedUri(): [string | null, (uri: string) => void] {
+  const isOffline = useAppSelector(selectIsOffline);
+  const [wasOffline, setWasOffline] = useState(isOffline);
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+  if (isOffline !== wasOffline) {
+    setWasOffline(isOffline);
+    if (!isOffline) setFailedUri(null);
+  }
+  return [failedUri, setFailedUri];
+}
+
 export function RemoteImage({
   mediaPath,
   displayWidth,
@@ -37,7 +51,7 @@ export function RemoteImage({
 }: RemoteImageProps): ReactNode {
   const styles = useStyles();
   const { api } = useEnvironment();
-  const [failedUri, setFailedUri] = useState<string>();
+  const [failedUri, setFailedUri] = useFailedUri();
   const pixelWidth = displayWidth * Math.min(PixelRatio.get(), MAX_PIXEL_RATIO);
   const width = IMAGE_WIDTHS.find(candidate => candidate >= pixelWidth) ?? MAX_PHOTO_EDGE_PX;
   const imageProps = useMemo(() => {
@@ -53,7 +67,7 @@ export function RemoteImage({
       onLoad: () => loadedWidths.set(mediaPath, width),
       onError: () => setFailedUri(source.uri),
     };
-  }, [api, mediaPath, width, isPrivate]);
+  }, [api, mediaPath, width, isPrivate, setFailedUri]);
   return (
     <View style={[styles.frame, placeholderIcon && styles.placeholder, style]}>
       {placeholderIcon && (

@@ -25,6 +25,26 @@ test('a slow call shows a spinner, times out after 15 s and can be retried', asy
   await expect(getScreenTitle(page, LUMIERE.name)).toBeVisible();
 });
 
+test('a photo that failed to load appears after reconnecting', async ({
+  page,
+  context,
+  allowConsoleMessage,
+}) => {
+  allowConsoleMessage(/ERR_INTERNET_DISCONNECTED/);
+  await page.route('/media/**', route => route.abort('internetdisconnected'));
+  await Promise.all([page.waitForEvent('requestfailed'), page.goto('/list')]);
+  const photo = getHotelRow(page, LUMIERE.name).locator('img');
+  await expect(photo).toHaveCount(0);
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await expect(getText(page, OFFLINE_BANNER)).toBeVisible();
+  await page.unroute('/media/**');
+
+  await context.setOffline(false);
+
+  await expect.poll(() => photo.evaluate(image => image.naturalWidth)).toBeGreaterThan(0);
+});
+
 test.describe('offline', () => {
   test.use({ serviceWorkers: 'allow' });
   test.beforeEach(({ allowConsoleMessage }) =>
