@@ -145,6 +145,14 @@ test('a server error leaves the change in the queue', async () => {
   expect(selectQueuedChanges(store.getState())).toMatchObject([{ hotelId: '2', isSaved: true }]);
 });
 
+test('a change that cannot be sent fails the load that waits for it', async () => {
+  const { backend, store } = await startSignedIn();
+  backend.setModes({ error: { code: 'internal', message: 'Failure.' } });
+  setFavourite(store, '2', false);
+  await store.dispatch(syncFavourites());
+  expect(store.getState().favouritesLoad.error).toMatchObject({ code: 'internal' });
+});
+
 test('a change that met a 401 is sent after the next sign-in', async () => {
   const { backend, store } = await startSignedIn();
   backend.setModes({ error: { code: 'unauthorized', message: 'Sign in.' } });

@@ -41,7 +41,10 @@ function sendQueuedChanges(userId: string): AppThunk<Promise<boolean>> {
         ),
       );
       // A hotel that the server does not know would block the queue permanently.
-      if (error && error.code !== 'not_found') return false;
+      if (error && error.code !== 'not_found') {
+        if (isStillSignedIn()) dispatch(accountFavouritesFailed(error));
+        return false;
+      }
       if (!error && isStillSignedIn()) dispatch(favouriteChangeConfirmed(change));
       dispatch(favouriteChangeDequeued({ userId, change }));
     }
