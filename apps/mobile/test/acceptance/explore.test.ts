@@ -61,6 +61,17 @@ test('check 3: the List holds the hotels that overlap 50–120, cheapest first',
   expect(rows[2]).toHaveTextContent(/Villa Seine.*\$120/);
 });
 
+test('a price keeps its label beside a hotel without a rate', async () => {
+  const hotels = [
+    buildHotel({ id: '1', name: 'Le Marais', minRate: null, maxRate: null }),
+    buildHotel({ id: '2', name: 'Villa Seine', minRate: 120, maxRate: 260 }),
+  ];
+
+  await launchOnMap(createTestBackend({ hotels }));
+
+  expect(screen.getByLabelText('Villa Seine, $120')).toHaveTextContent('$120');
+});
+
 test('a filter change renders only the pins that it adds', async () => {
   await launchOnMap();
   await pressButton('1 star');

@@ -4,6 +4,9 @@ import type { ColorName, ThemeColors } from './theme.constants';
 export const MARKER_LABEL_FONT_SIZE = 13;
 export const MARKER_CAPTION_FONT_SIZE = 10;
 export const DOT_SIZE = 9;
+/** From the tip of a destination's teardrop to the top of its label. */
+export const DESTINATION_HEIGHT = 64;
+export const MAX_DESTINATION_WIDTH = 180;
 export const ROUTE_LINE_WIDTH = 6;
 
 // Upper estimates for Inter, so that the layout needs no text measurement.

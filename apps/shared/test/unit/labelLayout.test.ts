@@ -8,6 +8,8 @@ function createPin(lat, lng) {
   return { id: `${lat},${lng}`, kind: 'price', lat, lng, label: '$120', caption: '' };
 }
 
+const DESTINATION = { ...createPin(0, 0), kind: 'destination', label: 'Tokyo Tower' };
+
 function listKinds(pins, scale) {
   return shrinkCoveredLabels(pins, scale).map(marker => marker.kind);
 }
@@ -43,6 +45,14 @@ test('the later of two close pins becomes a dot', () => {
 test('a pin beside the user keeps its price', () => {
   const user = { ...createPin(0, 0), kind: 'user', label: '' };
   expect(listKinds([user, createPin(0, 0.01)], 1000)).toEqual(['user', 'price']);
+});
+
+test("a pin under a destination's label becomes a dot", () => {
+  expect(listKinds([DESTINATION, createPin(0.05, 0.06)], 1000)).toEqual(['destination', 'dot']);
+});
+
+test("a pin below a destination's tip keeps its price", () => {
+  expect(listKinds([DESTINATION, createPin(-0.035, 0)], 1000)).toEqual(['destination', 'price']);
 });
 
 test('a dot regains its price on zooming in', () => {

@@ -1,16 +1,15 @@
 import {
+  DESTINATION_HEIGHT,
   getMarkerColors,
   getMarkerSize,
   MARKER_LABEL_FONT_SIZE,
+  MAX_DESTINATION_WIDTH,
 } from '@nightpin/shared/constants/marker.constants';
 import { FONT_FAMILIES } from '@nightpin/shared/constants/typography.constants';
 import { useTheme } from '@nightpin/shared/contexts/ThemeContext';
 import type { MapMarker } from '@nightpin/shared/platform/map.types';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-
-const FRAME_WIDTH = 180;
-const CONTENT_HEIGHT = 64;
 
 /** A teardrop under its label. The lower half of the frame is empty, so the tip is its centre. */
 export function DestinationShape({ marker }: { marker: MapMarker }): ReactElement {
@@ -35,9 +34,9 @@ export function DestinationShape({ marker }: { marker: MapMarker }): ReactElemen
 
 const styles = StyleSheet.create({
   frame: {
-    width: FRAME_WIDTH,
-    height: CONTENT_HEIGHT * 2,
-    paddingBottom: CONTENT_HEIGHT,
+    width: MAX_DESTINATION_WIDTH,
+    height: DESTINATION_HEIGHT * 2,
+    paddingBottom: DESTINATION_HEIGHT,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 4,

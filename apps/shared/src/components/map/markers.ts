@@ -32,6 +32,14 @@ export function createHotelMarker(hotel: HotelSummary): MapMarker {
   });
 }
 
+/** A hotel without a rate is labelled with its name, which must not displace a price. */
+export function sortPricedFirst(hotels: HotelSummary[]): HotelSummary[] {
+  return [
+    ...hotels.filter(hotel => hotel.minRate !== null),
+    ...hotels.filter(hotel => hotel.minRate === null),
+  ];
+}
+
 export function createDestinationMarker(destination: Position & { name: string }): MapMarker {
   const { name } = destination;
   return createMarker(destination, {

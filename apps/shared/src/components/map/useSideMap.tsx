@@ -1,7 +1,7 @@
 import type { HotelSummary, Position } from '@nightpin/core';
 import { useMemo } from 'react';
 import { useSidePane } from '../../contexts/SidePaneContext';
-import { createDestinationMarker, createHotelMarker } from './markers';
+import { createDestinationMarker, createHotelMarker, sortPricedFirst } from './markers';
 import { PinMap } from './PinMap';
 
 /** In the wide layout, shows the calling screen's own hotels and destination on the map beside it. */
@@ -11,7 +11,7 @@ export function useSideMap(
 ): void {
   useSidePane(
     useMemo(() => {
-      const markers = (hotels ?? []).map(createHotelMarker);
+      const markers = sortPricedFirst(hotels ?? []).map(createHotelMarker);
       if (destination) markers.unshift(createDestinationMarker(destination));
       return markers.length > 0 ? <PinMap markers={markers} pinScreen="Hotel" /> : null;
     }, [destination, hotels]),

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/feedback/EmptyState';
 import { ScreenLoadState } from '../../components/feedback/ScreenLoadState';
-import { createHotelMarker } from '../../components/map/markers';
+import { createHotelMarker, sortPricedFirst } from '../../components/map/markers';
 import { PinMap } from '../../components/map/PinMap';
 import { Screen } from '../../components/Screen';
 import { PANE_WIDTH } from '../../constants/layout.constants';
@@ -24,7 +24,7 @@ function Comparison({ hotels }: { hotels: HotelDetail[] }): ReactNode {
   const isSidePaneLarger = useWindowDimensions().width > 2 * PANE_WIDTH;
   const table = useMemo(() => <ComparisonTable hotels={hotels} />, [hotels]);
   const map = useMemo(
-    () => <PinMap pinScreen="Hotel" markers={hotels.map(createHotelMarker)} />,
+    () => <PinMap pinScreen="Hotel" markers={sortPricedFirst(hotels).map(createHotelMarker)} />,
     [hotels],
   );
   useSidePane(isSidePaneLarger ? table : map);

@@ -12,6 +12,7 @@ import {
   createDestinationMarker,
   createHotelMarker,
   createUserMarker,
+  sortPricedFirst,
 } from '../../../components/map/markers';
 import { useIsDealCurrent } from '../../../hooks/useIsDealCurrent';
 import type { MapMarker } from '../../../platform/map.types';
@@ -28,13 +29,15 @@ interface Pin {
   marker: MapMarker;
 }
 
-/** Pins in the order in which they keep their labels: favourites, then the List's order. */
+/** Pins in the order in which they keep their labels: favourites, then prices, then the List's order. */
 function usePins(result: HotelSearchResult | null): Pin[] {
   const order = useAppSelector(selectSortOrder);
   const favouriteIds = useAppSelector(selectFavouriteIds);
   const isDealCurrent = useIsDealCurrent();
   return useMemo(() => {
-    const hotels = result ? sortHotels(result.hotels, order, result.distanceOrigin) : [];
+    const hotels = result
+      ? sortPricedFirst(sortHotels(result.hotels, order, result.distanceOrigin))
+      : [];
     const createPin = (hotel: HotelSummary, tone: MapMarker['tone']): Pin => ({
       hotel,
       marker: { ...createHotelMarker(hotel), tone },
