@@ -10,14 +10,18 @@ export interface CityColumns {
   lngs: number[];
   populations: number[];
   nameHashes: number[];
+  countryHashes: number[];
   /** 0 for a city whose region is unknown. */
   regionHashes: number[];
   capitalIndexes: Set<number>;
+  /** The rows that GeoNames marks as a section of a city. */
+  sectionIndexes: Set<number>;
 }
 
-/** GeoNames' codes for a section of a city, and for historical, abandoned and destroyed places. */
-const EXCLUDED_FEATURE_CODES = ['PPLX', 'PPLH', 'PPLCH', 'PPLQ', 'PPLW'];
+/** GeoNames' codes for historical, abandoned and destroyed places. */
+const EXCLUDED_FEATURE_CODES = ['PPLH', 'PPLCH', 'PPLQ', 'PPLW'];
 const CAPITAL_FEATURE_CODE = 'PPLC';
+const SECTION_FEATURE_CODE = 'PPLX';
 /** GeoNames lists these unincorporated areas as cities. Their addresses, the Strip's too, say Las Vegas. */
 const UNINCORPORATED_AREAS = new Map([
   ['US.NV', ['Paradise', 'Winchester', 'Spring Valley', 'Enterprise', 'Sunrise Manor']],
@@ -34,8 +38,10 @@ export async function loadCityColumns(db: Database): Promise<CityColumns> {
     lngs: [],
     populations: [],
     nameHashes: [],
+    countryHashes: [],
     regionHashes: [],
     capitalIndexes: new Set(),
+    sectionIndexes: new Set(),
   };
   for await (const page of readLocatedCities(db)) {
     for (const city of page) {
@@ -43,11 +49,13 @@ export async function loadCityColumns(db: Database): Promise<CityColumns> {
       const region = `${city.country}.${city.regionCode}`;
       if (UNINCORPORATED_AREAS.get(region)?.includes(city.name)) continue;
       if (city.featureCode === CAPITAL_FEATURE_CODE) columns.capitalIndexes.add(columns.ids.length);
+      if (city.featureCode === SECTION_FEATURE_CODE) columns.sectionIndexes.add(columns.ids.length);
       columns.ids.push(Number(city.id));
       columns.lats.push(city.lat);
       columns.lngs.push(city.lng);
       columns.populations.push(city.population);
       columns.nameHashes.push(hashCityName(city.name));
+      columns.countryHashes.push(crc32(city.country));
       columns.regionHashes.push(city.regionCode ? crc32(region) : 0);
     }
   }

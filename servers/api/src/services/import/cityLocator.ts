@@ -11,6 +11,12 @@ export interface CityLocator {
   findCityId: (position: Position, cityName?: string | null) => string | null;
 }
 
+interface CityQuery {
+  position: Position;
+  radiusMetres: number;
+  nameHash: number | undefined;
+}
+
 /** Most of the world's places are smaller, and matter only to positions close to them. */
 const MIN_TOWN_POPULATION = 20_000;
 const MIN_CITY_TO_DISTRICT_RATIO = 3;
@@ -45,7 +51,7 @@ function findDistricts(
 
 export async function loadCityLocator(db: Database): Promise<CityLocator> {
   const cities = await loadCityColumns(db);
-  const { ids, populations, nameHashes } = cities;
+  const { ids, populations, nameHashes, countryHashes, sectionIndexes } = cities;
   const townIndexes: number[] = [];
   const villageIndexes: number[] = [];
   populations.forEach((population, index) =>
@@ -53,12 +59,18 @@ export async function loadCityLocator(db: Database): Promise<CityLocator> {
   );
   const visitTowns = indexCities(cities, townIndexes);
   const visitVillages = indexCities(cities, villageIndexes);
+  const wholeTownIndexes = townIndexes.filter(index => !sectionIndexes.has(index));
   const districtIndexes = new Set([
-    ...findDistricts(cities, townIndexes, visitTowns),
-    ...findDistricts(cities, townIndexes, visitVillages),
+    ...sectionIndexes,
+    ...findDistricts(cities, wholeTownIndexes, visitTowns),
+    ...findDistricts(cities, wholeTownIndexes, visitVillages),
   ]);
 
-  function findWithin(position: Position, radiusMetres: number, nameHash?: number): string | null {
+  /** Returns -1 if no eligible city is within `radiusMetres`. */
+  function findBestIndex(
+    { position, radiusMetres, nameHash }: CityQuery,
+    isEligible: (index: number) => boolean,
+  ): number {
     let bestIndex = -1;
     let bestScore = Infinity;
     let reachMetres = radiusMetres;
@@ -69,7 +81,7 @@ export async function loadCityLocator(db: Database): Promise<CityLocator> {
           nameHash !== undefined && nameHashes[index] === nameHash
             ? distanceMetres - radiusMetres
             : distanceMetres / getRadiusMetres(populations[index]);
-        if (score >= bestScore || districtIndexes.has(index)) return;
+        if (score >= bestScore || !isEligible(index)) return;
         bestIndex = index;
         bestScore = score;
       });
@@ -79,15 +91,27 @@ export async function loadCityLocator(db: Database): Promise<CityLocator> {
         reachMetres = Math.min(radiusMetres, bestScore * getRadiusMetres(MIN_TOWN_POPULATION));
       }
     }
-    return bestIndex < 0 ? null : String(ids[bestIndex]);
+    return bestIndex;
+  }
+
+  function findWithin(query: CityQuery): string | null {
+    const bestIndex = findBestIndex(query, () => true);
+    // A district is not the answer, but near a border it tells the country.
+    const cityIndex = districtIndexes.has(bestIndex)
+      ? findBestIndex(
+          query,
+          index => !districtIndexes.has(index) && countryHashes[index] === countryHashes[bestIndex],
+        )
+      : bestIndex;
+    return cityIndex < 0 ? null : String(ids[cityIndex]);
   }
 
   return {
     findCityId(position, cityName) {
       const nameHash = cityName ? hashCityName(cityName) : undefined;
       return (
-        findWithin(position, SEARCH_RADIUS_METRES, nameHash) ??
-        findWithin(position, REMOTE_SEARCH_RADIUS_METRES, nameHash)
+        findWithin({ position, radiusMetres: SEARCH_RADIUS_METRES, nameHash }) ??
+        findWithin({ position, radiusMetres: REMOTE_SEARCH_RADIUS_METRES, nameHash })
       );
     },
   };

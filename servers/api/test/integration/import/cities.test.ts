@@ -16,6 +16,9 @@ const CITIES = [
   ['Paris', 'US', 'TN', 36.302, -88.327, 10_150, 'PPLA2'],
   ['Las Vegas', 'US', 'NV', 36.175, -115.137, 623_747, 'PPLA2'],
   ['Paradise', 'US', 'NV', 36.097, -115.147, 223_167, 'PPL'],
+  ['Monaco', 'MC', null, 43.7372, 7.4215, 32_965, 'PPLC'],
+  ['Monte-Carlo', 'MC', null, 43.7398, 7.4273, 16_012, 'PPLX'],
+  ['Beausoleil', 'FR', '93', 43.7431, 7.4225, 13_376, 'PPL'],
   ['Chevreuse', 'FR', '11', 48.707, 2.038, 5_726, 'PPL'],
   ['Waiyevo', 'FJ', '03', -16.79, -179.98, 600, 'PPL'],
 ];
@@ -49,6 +52,8 @@ describe("a hotel's city", () => {
     ['a section of the city', 48.886, 2.343, 'Paris'],
     ['a borough that GeoNames lists as a town', 40.783, -73.966, 'New York City'],
     ['a neighbour in another state', 40.728, -74.078, 'Jersey City'],
+    ['a section beside a foreign town', 43.7415, 7.4275, 'Monaco'],
+    ['a town beside a foreign section', 43.7433, 7.4235, 'Beausoleil'],
     ['a town near a metropolis', 48.81, 2.14, 'Versailles'],
     ['a village near a town', 48.71, 2.04, 'Chevreuse'],
     ['an unincorporated area', 36.113, -115.177, 'Las Vegas'],
