@@ -40,5 +40,5 @@ module.exports = {
   fakeTimers: { enableGlobally: true },
   clearMocks: true,
   // React Native loads modules lazily, so a test can include their compilation on a cold cache.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };
