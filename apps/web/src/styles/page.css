@@ -29,6 +29,11 @@ input {
   outline-offset: -2px;
 }
 
+/* The map cancels a tap's mouse events, so the browser would still assume the keyboard. */
+[data-input-type='touch'] :focus-visible:not(input, textarea) {
+  outline: none;
+}
+
 /* A title takes the focus when its screen opens, but it is not a control. */
 :is(h1, h2):focus-visible {
   outline: none;
