@@ -222,6 +222,14 @@ describe('overlays', () => {
     expect(screen.getByLabelText('Hotel a')).toHaveTextContent(expectedText);
   });
 
+  test("draws the user's marker above a selected pin", async () => {
+    const markers = [createMarker('a', { tone: 'selected' }), createMarker('b', { kind: 'user' })];
+    await renderReadyMap({ markers });
+
+    const [pin, userMarker] = screen.getAllByTestId('map-marker');
+    expect(userMarker?.props.zIndex).toBeGreaterThan(pin?.props.zIndex);
+  });
+
   test('draws a route from longitude and latitude pairs', async () => {
     await renderReadyMap({
       routeLine: [

@@ -13,11 +13,11 @@ const MIN_MARKER_TOUCH_SIZE = 32;
 const SELECTED_Z_INDEX = 5;
 const Z_INDEX_BY_KIND: Record<MapMarker['kind'], number> = {
   dot: 2,
-  user: 3,
   origin: 3,
   price: 4,
   cluster: 4,
   destination: 4,
+  user: 6,
 };
 
 /** Takes a marker's fields as props, so it renders again only when one of them changes. */

@@ -69,7 +69,7 @@ div.marker {
 }
 
 .marker.marker-user {
-  z-index: 0;
+  z-index: 5;
   box-shadow: 0 0 0 8px color-mix(in srgb, var(--fill) 22%, transparent);
 }
 
