@@ -1,10 +1,10 @@
-import { expect, test } from '@jest/globals';
+import { beforeEach, describe, expect, test } from '@jest/globals';
 import { buildDeal, buildReview } from '@nightpin/dev/fake/factories';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { denyLocation } from '../support/deviceLocation';
-import { launchApp, PUBLIC_URL, quitApp } from '../support/launchApp';
-import { listMarkerIds, startMap } from '../support/nativeMap';
+import { advanceTime, launchApp, PUBLIC_URL, quitApp } from '../support/launchApp';
+import { animateToRegion, emitMapEvent, listMarkerIds, startMap } from '../support/nativeMap';
 import { nativeModules } from '../support/nativeModules';
 import { createTestBackend, HOTEL_LINK } from '../support/testBackend';
 import { openHotel, openTab, pressButton } from '../support/userActions';
@@ -39,6 +39,35 @@ test('check 7: walking directions show a route line, a duration and a distance',
   expect(screen.getByRole('button', { name: 'Walking' })).toBeSelected();
   expect(screen.getByTestId('route-line').props.coordinates.length).toBeGreaterThan(1);
   expect(screen.getByTestId('route-summary')).toHaveTextContent(/^\d+ min[\d.,]+ (m|km|ft|mi)$/);
+});
+
+describe('after a resize', () => {
+  beforeEach(async () => {
+    await launchApp(createTestBackend().createApi(), { link: `${HOTEL_LINK}/directions` });
+    await startMap();
+    await advanceTime();
+    animateToRegion.mockClear();
+  });
+
+  function resizeMap() {
+    const nativeEvent = { layout: { x: 0, y: 0, width: 200, height: 300 } };
+    fireEvent(screen.getByTestId('map'), 'layout', { nativeEvent });
+    fireEvent(screen.getByTestId('fitted-map'), 'layout', { nativeEvent });
+  }
+
+  test('the route map fits the route again', () => {
+    resizeMap();
+
+    expect(animateToRegion).toHaveBeenCalledTimes(1);
+  });
+
+  test('a route map that the user has moved stays where it is', () => {
+    emitMapEvent('panDrag');
+
+    resizeMap();
+
+    expect(animateToRegion).not.toHaveBeenCalled();
+  });
 });
 
 test('a routing failure offers the system maps app', async () => {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Modal, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/layout.constants';
-import { useEnvironment } from '../../contexts/EnvironmentContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserPosition } from '../../store/location.slice';
@@ -13,6 +12,7 @@ import { IconButton } from '../IconButton';
 import { IconDisc } from '../IconDisc';
 import { Touchable } from '../Touchable';
 import { createCameraFor } from './camera';
+import { FittedMap } from './FittedMap';
 import { createDestinationMarker, createUserMarker } from './markers';
 
 const STREET_RADIUS_METRES = 200;
@@ -34,7 +34,6 @@ export function LocationMap({
 }: LocationMapProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { MapView } = useEnvironment().platform;
   const safeArea = useSafeAreaInsets();
   const userPosition = useAppSelector(selectUserPosition);
   const [isEnlarged, setIsEnlarged] = useState(false);
@@ -55,7 +54,7 @@ export function LocationMap({
 
   return (
     <View style={[styles.frame, style]}>
-      <MapView {...mapProps} isStatic />
+      <FittedMap {...mapProps} isStatic />
       <Touchable
         aria-label={t('map.enlarge')}
         onPress={() => setIsEnlarged(true)}
@@ -81,7 +80,7 @@ export function LocationMap({
                   onPress={closeMap}
                 />
               </View>
-              <MapView {...mapProps} />
+              <FittedMap {...mapProps} />
             </View>
           </FocusScope>
         </Modal>

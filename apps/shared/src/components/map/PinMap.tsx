@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEnvironment } from '../../contexts/EnvironmentContext';
 import type { MapMarker } from '../../platform/map.types';
 import { createCameraFor } from './camera';
+import { FittedMap } from './FittedMap';
 import { shrinkCoveredLabels } from './labelLayout';
 import { useMapScale } from './useMapScale';
 
@@ -18,7 +18,6 @@ interface PinMapProps {
 /** A map fitted to a fixed set of markers. */
 export function PinMap({ markers, pinScreen }: PinMapProps): ReactNode {
   const { t } = useTranslation();
-  const { MapView } = useEnvironment().platform;
   const navigation = useNavigation();
   const [scale, updateScale] = useMapScale();
   const camera = useMemo(() => createCameraFor(markers, MIN_RADIUS_METRES), [markers]);
@@ -27,7 +26,7 @@ export function PinMap({ markers, pinScreen }: PinMapProps): ReactNode {
     [markers, scale],
   );
   return (
-    <MapView
+    <FittedMap
       accessibilityLabel={t('explore.map')}
       camera={camera}
       markers={laidOutMarkers}

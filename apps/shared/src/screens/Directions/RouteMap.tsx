@@ -2,8 +2,8 @@ import type { HotelSummary, LngLat, Position, Route, RouteStep } from '@nightpin
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createCameraFor } from '../../components/map/camera';
+import { FittedMap } from '../../components/map/FittedMap';
 import { createDestinationMarker, createMarker } from '../../components/map/markers';
-import { useEnvironment } from '../../contexts/EnvironmentContext';
 
 const MIN_RADIUS_METRES = 60;
 
@@ -28,7 +28,6 @@ export function RouteMap({
   selectedStep,
 }: RouteMapProps): ReactNode {
   const { t } = useTranslation();
-  const { MapView } = useEnvironment().platform;
   const stepLine = useMemo(
     () => selectedStep && route?.line.slice(selectedStep.startIndex, selectedStep.endIndex + 1),
     [route, selectedStep],
@@ -49,7 +48,7 @@ export function RouteMap({
     [hotel, start, startName],
   );
   return (
-    <MapView
+    <FittedMap
       accessibilityLabel={t('directions.map')}
       camera={camera}
       markers={markers}
