@@ -6,7 +6,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { AppShell } from './AppShell';
 import { type Environment, EnvironmentContext } from './contexts/EnvironmentContext';
+import { fetchIsDeviceOffline } from './hooks/useConnectivityMonitor';
 import { i18n } from './locales/i18n';
+import { connectivityChanged } from './store/connectivity.slice';
 import { type AppStore, createAppStore } from './store/createAppStore';
 import { getLocaleCurrency } from './utils/locale.utils';
 
@@ -16,7 +18,14 @@ export function App({ api, platform, publicUrl }: Environment): ReactNode {
 
   useEffect(() => {
     const deviceCurrency = getLocaleCurrency(getLocales()[0]);
-    void createAppStore({ api, platform, storage: AsyncStorage, deviceCurrency }).then(setStore);
+    void Promise.all([
+      createAppStore({ api, platform, storage: AsyncStorage, deviceCurrency }),
+      fetchIsDeviceOffline(),
+    ]).then(([createdStore, isOffline]) => {
+      // Set before the first render, so that the offline banner does not push the content down.
+      createdStore.dispatch(connectivityChanged({ isOffline }));
+      setStore(createdStore);
+    });
   }, [api, platform]);
 
   if (store === null) return null;

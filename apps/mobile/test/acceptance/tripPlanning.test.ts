@@ -1,5 +1,6 @@
-import { beforeEach, describe, expect, test } from '@jest/globals';
+import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { buildDeal, buildReview } from '@nightpin/dev/fake/factories';
+import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { denyLocation } from '../support/deviceLocation';
@@ -110,6 +111,16 @@ test('check 8: an offline start shows the saved results and disables Write revie
   expect(listMarkerIds()).toEqual(expect.arrayContaining(['1', '2', '3', '4', '5']));
   await openHotel('Le Marais');
   expect(screen.getByRole('button', { name: 'Write review' })).toBeDisabled();
+});
+
+test('a device without a network has the offline banner before any call fails', async () => {
+  jest.mocked(NetInfo.fetch).mockResolvedValueOnce({ isConnected: false } as NetInfoState);
+  const backend = createTestBackend();
+  backend.setModes({ delayMs: 10_000 });
+
+  await launchApp(backend.createApi());
+
+  expect(screen.getByText('Offline — showing saved results')).toBeOnTheScreen();
 });
 
 test('check 9: with location denied, Deals shows a city picker', async () => {

@@ -11,6 +11,11 @@ const PROBE_INTERVAL_MS = 5_000;
 // By default NetInfo polls an outside host. Reachability is judged by our own backend's replies.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
+export async function fetchIsDeviceOffline(): Promise<boolean> {
+  const { isConnected } = await NetInfo.fetch();
+  return isConnected === false;
+}
+
 /** Notices when the device goes offline, probes the backend until it answers, and then reloads. */
 export function useConnectivityMonitor(): void {
   const dispatch = useAppDispatch();

@@ -22,6 +22,8 @@ import type { RootScreenProps } from '../../navigation/navigation.types';
 import type { PhotoSource } from '../../platform/platform.types';
 import { UploadControls } from './UploadControls';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function AddPhotoScreen({ route }: RootScreenProps<'AddPhoto'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -40,8 +42,9 @@ export function AddPhotoScreen({ route }: RootScreenProps<'AddPhoto'>): ReactNod
 
   return (
     <FormScreen>
-      <AppText variant="title" headingLevel={record && 2} numberOfLines={2}>
-        {record?.name ?? ' '}
+      {/* Always one line, so that the form does not move when the name loads. */}
+      <AppText variant="title" headingLevel={record && 2} numberOfLines={1}>
+        {record?.name ?? NO_BREAK_SPACE}
       </AppText>
       <Column gap="md">
         <View style={styles.frame}>

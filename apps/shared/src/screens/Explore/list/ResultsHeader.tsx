@@ -1,5 +1,5 @@
 import { areFiltersEqual, SORT_ORDERS } from '@nightpin/core';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
@@ -21,9 +21,15 @@ import {
   selectSearchedFilter,
 } from '../../../store/explore/results.slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import type { AppState } from '../../../store/store.types';
 import { PriceFilter } from '../filters/PriceFilter';
 import { StarFilter } from '../filters/StarFilter';
 import { SearchErrorNotice } from '../SearchErrorNotice';
+
+/** Renders with the deferred rows. A note that came first would push their skeleton down. */
+function useDeferredSelector<Value>(selector: (state: AppState) => Value): Value {
+  return useDeferredValue(useAppSelector(selector));
+}
 
 function SortChips(): ReactNode {
   const { t } = useTranslation();
@@ -48,10 +54,9 @@ function SortChips(): ReactNode {
 
 function DistanceNote(): ReactNode {
   const { t } = useTranslation();
-  const result = useAppSelector(selectResult);
-  const destination = useAppSelector(selectDestination);
-  // An empty line keeps the rows from moving down when the result arrives.
-  if (result === null || result.total === 0) return <AppText variant="caption"> </AppText>;
+  const result = useDeferredSelector(selectResult);
+  const destination = useDeferredSelector(selectDestination);
+  if (result === null || result.total === 0) return null;
   const { kind } = result.distanceOrigin;
   return (
     <AppText variant="caption" color="muted">
@@ -66,11 +71,10 @@ function DistanceNote(): ReactNode {
 function UnlistedHotelsNotice(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const listedCount = useAppSelector(selectListedHotels).length;
-  const matchCount = useAppSelector(selectMatchCount);
-  const isSearchedFilter = areFiltersEqual(
-    useAppSelector(selectHotelFilter),
-    useAppSelector(selectSearchedFilter),
+  const listedCount = useDeferredSelector(selectListedHotels).length;
+  const matchCount = useDeferredSelector(selectMatchCount);
+  const isSearchedFilter = useDeferredSelector(state =>
+    areFiltersEqual(selectHotelFilter(state), selectSearchedFilter(state)),
   );
   if (matchCount <= listedCount) return null;
   return isSearchedFilter ? (
