@@ -123,6 +123,17 @@ test('a device without a network has the offline banner before any call fails', 
   expect(screen.getByText('Offline — showing saved results')).toBeOnTheScreen();
 });
 
+test('closing a toast removes it without running its action', async () => {
+  await launchApp(createTestBackend().createApi(), { link: HOTEL_LINK });
+  await pressButton('Save Le Marais to favourites');
+  await pressButton('Remove Le Marais from favourites');
+
+  await pressButton('Close the message');
+
+  expect(screen.queryByText('Removed from favourites')).toBeNull();
+  expect(screen.getByLabelText('Save Le Marais to favourites')).toBeOnTheScreen();
+});
+
 test('check 9: with location denied, Deals shows a city picker', async () => {
   denyLocation();
   await launchApp(createTestBackend({ deals: [buildDeal({ id: '1' })] }).createApi());

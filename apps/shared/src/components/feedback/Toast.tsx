@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, RADIUS, SPACING, TAB_BAR_HEIGHT } from '../../constants/layout.constants';
@@ -6,6 +7,7 @@ import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useScreenWidth } from '../../hooks/useScreenWidth';
 import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Touchable } from '../Touchable';
 
@@ -21,6 +23,7 @@ export function Toast({
   content: ToastContent | null;
   onDismiss: () => void;
 }): ReactNode {
+  const { t } = useTranslation();
   const styles = useStyles();
   const width = useScreenWidth();
   const insets = useSafeAreaInsets();
@@ -34,17 +37,25 @@ export function Toast({
   return (
     <View role="status" style={[styles.region, { width, bottom, left: insets.left }]}>
       {content && (
-        <Row spreads gap="lg" style={styles.toast}>
-          <AppText scaleLimit="bar" color="onInverse" style={styles.message}>
-            {content.message}
-          </AppText>
-          {content.action && (
-            <Touchable onPress={runAction}>
-              <AppText variant="label" scaleLimit="bar" color="onInverse" style={styles.action}>
-                {content.action.label}
-              </AppText>
-            </Touchable>
-          )}
+        <Row gap="xs" style={styles.toast}>
+          <Row wraps gap="md" style={styles.content}>
+            <AppText scaleLimit="bar" color="onInverse" style={styles.message}>
+              {content.message}
+            </AppText>
+            {content.action && (
+              <Touchable onPress={runAction}>
+                <AppText variant="label" scaleLimit="bar" color="onInverse" style={styles.action}>
+                  {content.action.label}
+                </AppText>
+              </Touchable>
+            )}
+          </Row>
+          <IconButton
+            icon="close"
+            color="onInverse"
+            label={t('common.closeMessage')}
+            onPress={onDismiss}
+          />
         </Row>
       )}
     </View>
@@ -54,11 +65,12 @@ export function Toast({
 const useStyles = createThemedStyles(colors => ({
   region: { position: 'absolute', paddingHorizontal: SPACING.lg, pointerEvents: 'box-none' },
   toast: {
-    paddingHorizontal: SPACING.lg,
+    paddingLeft: SPACING.lg,
     borderRadius: RADIUS.card,
     backgroundColor: colors.inverse,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { paddingVertical: SPACING.md },
+  content: { flex: 1 },
+  message: { flexGrow: 1, flexBasis: 130, paddingVertical: SPACING.md },
   action: { textDecorationLine: 'underline' },
 }));
