@@ -53,8 +53,10 @@ export function toRoomRateRows({ id: hotelId, roomRates, currency }: HotelRecord
   }));
 }
 
-export function toDealRows({ id: hotelId, deal }: HotelRecord): CopyRow[] {
-  return deal === null ? [] : [{ source: SAMPLE_SOURCE, sourceId: hotelId, hotelId, ...deal }];
+export function toDealRows({ id: hotelId, deal, currency }: HotelRecord): CopyRow[] {
+  return deal === null
+    ? []
+    : [{ source: SAMPLE_SOURCE, sourceId: hotelId, hotelId, currency, ...deal }];
 }
 
 export function toPlaceRow(place: PlaceRecord): CopyRow {

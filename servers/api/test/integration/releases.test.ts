@@ -56,6 +56,13 @@ describe.each(await readdir(RELEASES_DIRECTORY))('the data of release %s', async
     expect(await createClient(server, token).call('GET', url)).toMatchObject(reply);
   });
 
+  test("stores each deal with its hotel's currency", async () => {
+    const { rows } = await server.pool.query(`
+      select distinct deals.currency = hotels.currency as "hasHotelCurrency"
+      from deals join hotels on hotels.id = deals.hotel_id`);
+    expect(rows).toEqual([{ hasHotelCurrency: true }]);
+  });
+
   test('serves the stored photo', async () => {
     const reply = await createClient(server).send('GET', photo.url);
     expect(reply.rawPayload).toEqual(await readFile(join(directory, photo.path)));

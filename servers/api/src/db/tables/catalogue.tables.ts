@@ -66,6 +66,7 @@ interface DealsTable extends ImportedColumns {
   title: string;
   discountPct: number;
   dealRate: number;
+  currency: string | null;
   interests: Generated<Interest[]>;
   startsAt: Date;
   endsAt: Date;

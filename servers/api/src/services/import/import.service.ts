@@ -55,6 +55,7 @@ export async function importFile(
     if (!options.dryRun && recordCount > skipped.count) {
       const { table } = plan.target;
       const hasChanges = counts.added + counts.changed + counts.removed > 0;
+      if (hasChanges) await plan.updateDependentRows?.();
       if (hasChanges && isLocatedTable(table)) {
         options.onProgress?.('Updating the search index');
         await updateSearchIndex(db, table);

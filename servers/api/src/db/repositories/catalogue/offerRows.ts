@@ -30,6 +30,7 @@ export interface DealRow {
   title: string;
   discountPct: number;
   dealRate: number;
+  currency: string | null;
   interests: Interest[];
   startsAtMs: number;
   endsAtMs: number;
@@ -37,7 +38,7 @@ export interface DealRow {
 
 export function selectDeals(date: string): string {
   return `
-    select id, hotel_id, title, discount_pct, deal_rate, interests,
+    select id, hotel_id, title, discount_pct, deal_rate, currency, interests,
       floor(extract(epoch from starts_at) * 1000)::bigint,
       floor(extract(epoch from ends_at) * 1000)::bigint
     from deals
@@ -52,6 +53,7 @@ export function readDealRow(fields: FieldReader): DealRow {
     title: fields.readText(),
     discountPct: fields.readSmallint(),
     dealRate: fields.readDouble(),
+    currency: fields.skipNull() ? null : fields.readText(),
     interests: fields.readArray(() => fields.readText() as Interest),
     startsAtMs: fields.readBigint(),
     endsAtMs: fields.readBigint(),

@@ -16,23 +16,3 @@ export async function linkHotels(db: Database): Promise<RejectedRows> {
       from staged where hotel_id is null`,
   );
 }
-
-/** `staged.currencies` lists those that a deal's currency column or the mark on its rate allows. */
-export function rejectForeignCurrencies(db: Database): Promise<RejectedRows> {
-  return rejectStagedRows(
-    db,
-    sql`
-      select record_number,
-        format('dealRate is not in the hotel''s currency, %s', hotels.currency) as reason
-      from staged join hotels on hotels.id = staged.hotel_id
-      where hotels.currency <> all(string_to_array(staged.currencies, ','))`,
-  );
-}
-
-export async function countDealsWithoutCurrency(db: Database): Promise<number> {
-  const { rows } = await sql<{ count: string }>`
-    select count(*) from staged join hotels on hotels.id = staged.hotel_id
-    where hotels.currency is null
-  `.execute(db);
-  return Number(rows[0]?.count);
-}

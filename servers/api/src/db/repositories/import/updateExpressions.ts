@@ -18,6 +18,12 @@ export function keepStoredRatingDetail(
     then coalesce(${sql.ref(`stored.${column}`)}, ${sql.ref(`staged.${column}`)}) end`;
 }
 
+/** An unchanged rate that names no currency is not relabelled with its hotel's new one. */
+export const STORED_CURRENCY_UNLESS_REPRICED: Fragment = sql`coalesce(
+  case when staged.currencies is null and ${matchColumns(['hotelId', 'dealRate'])}
+    then stored.currency end,
+  staged.currency)`;
+
 /** An earlier file may have named the city, which the position alone does not override. */
 export const STORED_CITY_UNLESS_MOVED: Fragment = sql`coalesce(
   case when ${matchColumns(['lat', 'lng'])} then stored.city_id end, staged.city_id)`;

@@ -35,12 +35,18 @@ function isRankedAfter(deal: DealRank, rank: DealRank): boolean {
     : deal.discountPct < rank.discountPct;
 }
 
+/** Replies give `dealRate` in the hotel's currency, so a deal in another one cannot be listed. */
+function hasForeignCurrency({ currency }: DealRow, hotelCurrency: string | null): boolean {
+  return currency !== null && hotelCurrency !== null && currency !== hotelCurrency;
+}
+
 async function loadDeals(batches: AsyncIterable<DealRow[]>, table: HotelTable): Promise<DealTable> {
   const deals = new DealTable();
   for await (const batch of batches) {
     for (const deal of batch) {
       const row = table.findRow(deal.hotelId);
-      if (row !== undefined) deals.appendDeal(deal, row);
+      if (row === undefined || hasForeignCurrency(deal, table.readRates(row).currency)) continue;
+      deals.appendDeal(deal, row);
     }
   }
   return deals;

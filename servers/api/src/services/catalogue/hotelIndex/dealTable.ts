@@ -4,7 +4,7 @@ import { Dictionary } from './dictionary';
 import { TextBuffer } from './textBuffer';
 
 /** An active deal, which may not have started yet or may have ended. */
-export interface IndexedDeal extends Omit<DealRow, 'hotelId'> {
+export interface IndexedDeal extends Omit<DealRow, 'hotelId' | 'currency'> {
   /** The hotel's row in the table. */
   row: number;
 }

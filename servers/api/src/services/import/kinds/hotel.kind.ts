@@ -1,3 +1,4 @@
+import { assignDealCurrencies } from '../../../db/repositories/import/dealCurrencies.repository';
 import { hasSourceRows } from '../../../db/repositories/import/directCopy.repository';
 import { createRetiringTarget } from '../../../db/repositories/import/mergeTarget';
 import type { Fragment } from '../../../db/repositories/import/sqlFragments';
@@ -8,7 +9,7 @@ import {
 import { type ColumnMapping, requireFields } from '../columnMapping';
 import { OSM_HOTEL_LAYOUT } from '../layouts/openStreetMap.layouts';
 import { AGODA_LAYOUT, BOOKING_LAYOUT, EXPEDIA_LAYOUT } from '../layouts/vendor.layouts';
-import { listCurrencyAdvice } from './currencyAdvice';
+import { listCurrencyAdvice, listHiddenDealAdvice } from './currencyAdvice';
 import { HOTEL_SCHEMA } from './hotel.schema';
 import { buildHotelRow } from './hotelRow';
 import type { ImportKind } from './kind.types';
@@ -86,9 +87,11 @@ export const HOTEL_KIND: ImportKind<typeof HOTEL_SCHEMA> = {
         return buildHotelRow(hotel, { source, cityId: steps.findCityId(hotel, warn), warn });
       },
       ...steps.identification,
+      updateDependentRows: () => assignDealCurrencies(db, 'deals'),
       listAdvice: async rows => [
         ...steps.listAdvice(),
         ...(columns.includes('currency') ? await listCurrencyAdvice(context, rows) : []),
+        ...(await listHiddenDealAdvice(context)),
         ...photoHosts.listAdvice(options.photoHosts ?? []),
       ],
     };

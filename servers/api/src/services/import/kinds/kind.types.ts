@@ -28,6 +28,8 @@ export interface ImportPlan<Schema extends FieldSchema = FieldSchema> {
   buildRow(values: FieldValues<Schema>, warn: Warn, cells: Cell[]): CopyRow;
   /** Links the staged rows to stored ones, and reports those that it had to reject. */
   resolveReferences?(reportSkipped: (issues: IssueList) => void): Promise<void>;
+  /** Updates other tables, after the import has changed rows of `target`. */
+  updateDependentRows?(): Promise<void>;
   listAdvice?(usableRows: RowSet): string[] | Promise<string[]>;
 }
 

@@ -1,3 +1,4 @@
+import { assignDealCurrencies } from '../../../db/repositories/import/dealCurrencies.repository';
 import { createDeletingTarget } from '../../../db/repositories/import/mergeTarget';
 import { linkHotels } from '../../../db/repositories/import/stagedOffers.repository';
 import { Field } from '../fieldSchema';
@@ -5,7 +6,7 @@ import { parseDate } from '../values/dates';
 import { parseCurrency, parsePrice } from '../values/money';
 import { parseId, parseLabel } from '../values/text';
 import { InvalidValueError } from '../values/valueErrors';
-import { listCurrencyAdvice } from './currencyAdvice';
+import { listCurrencyAdvice, listHiddenDealAdvice } from './currencyAdvice';
 import type { ImportKind } from './kind.types';
 
 const RATE_SCHEMA = {
@@ -41,6 +42,10 @@ export const RATE_KIND: ImportKind<typeof RATE_SCHEMA> = {
       };
     },
     resolveReferences: async reportSkipped => reportSkipped(await linkHotels(context.db)),
-    listAdvice: rows => listCurrencyAdvice(context, rows),
+    updateDependentRows: () => assignDealCurrencies(context.db, 'deals'),
+    listAdvice: async rows => [
+      ...(await listCurrencyAdvice(context, rows)),
+      ...(await listHiddenDealAdvice(context)),
+    ],
   }),
 };
