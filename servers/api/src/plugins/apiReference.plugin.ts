@@ -8,7 +8,7 @@ import { listRequiredParameters } from '../routes/queryParameters';
 import type { App } from '../routes/routes.types';
 
 const ERROR_CODES = Object.entries(ERROR_STATUSES).map(([code, status]) => `\`${code}\` ${status}`);
-const ErrorResponseSchema = {
+const DocumentedErrorReplySchema = {
   ...ErrorReplySchema,
   description: `An error; \`message\` is fit to show. Codes: ${ERROR_CODES.join(', ')}.`,
 };
@@ -24,7 +24,7 @@ const completeRouteSchema: SwaggerTransform = ({ schema = {}, url, route }) => (
     ...schema,
     querystring: schema.querystring && markDefaultsOptional(schema.querystring as TObject),
     security: route.config?.access ? [{ bearerToken: [] }] : undefined,
-    response: { ...(schema.response as object), default: ErrorResponseSchema },
+    response: { ...(schema.response as object), default: DocumentedErrorReplySchema },
   },
 });
 
