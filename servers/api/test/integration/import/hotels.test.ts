@@ -36,6 +36,14 @@ describe("Nightpin's own columns", () => {
     ]);
   });
 
+  it('reads a Python list with both kinds of quotes', async () => {
+    const { hotels } = await importHotels([
+      'name,lat,lng,facilities',
+      `Inn,1,2,"['wifi', ""Kid's club""]"`,
+    ]);
+    expect(hotels).toMatchObject([{ facilities: ['wifi', "Kid's club"] }]);
+  });
+
   it("keeps text that has COPY's and arrays' special characters", async () => {
     const hotel = {
       name: '\\N "Inn"',

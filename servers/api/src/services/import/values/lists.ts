@@ -1,12 +1,10 @@
-import Papa from 'papaparse';
 import type { Cell } from '../readers/reader.types';
+import { isExportedArray, parseExportedArray } from './exportedArrays';
 import { isFilled, parseText } from './text';
 import type { FilledCell } from './value.types';
 import { InvalidValueError } from './valueErrors';
 
 const JSON_ARRAY = /^\[\s*(["{].*)?\]$/s;
-/** As PostgreSQL and Python write them: `{wifi,"Roof bar"}` and `['wifi', 'Roof bar']`. */
-const EXPORTED_ARRAY = /^\{.*\}$|^\['.*\]$/s;
 /** A comma inside parentheses belongs to its item, as in `Pool (heated, indoor)`. */
 const KEYWORD_SEPARATOR = /[;\n]|,(?![^(]{0,100}\))/;
 
@@ -14,13 +12,9 @@ function parseJsonArray(text: string): Cell[] {
   try {
     return JSON.parse(text);
   } catch {
+    if (isExportedArray(text)) return parseExportedArray(text);
     throw new InvalidValueError('is not a valid JSON array');
   }
-}
-
-function parseExportedArray(text: string): string[] {
-  const dialect = text.startsWith('{') ? { delimiter: ',' } : { delimiter: ', ', quoteChar: "'" };
-  return Papa.parse<string[]>(text.slice(1, -1), { ...dialect, escapeChar: '\\' }).data.flat();
 }
 
 /** Reads an array, an array written as text, or items separated by `|`, else by `otherSeparator`. */
@@ -28,7 +22,7 @@ export function splitList(cell: FilledCell, otherSeparator?: RegExp): string[] {
   if (Array.isArray(cell)) return cell.filter(isFilled).map(parseText).filter(Boolean);
   const text = parseText(cell);
   if (JSON_ARRAY.test(text)) return splitList(parseJsonArray(text));
-  if (EXPORTED_ARRAY.test(text)) return splitList(parseExportedArray(text));
+  if (isExportedArray(text)) return splitList(parseExportedArray(text));
   const separator = otherSeparator && !text.includes('|') ? otherSeparator : '|';
   return text
     .split(separator)

@@ -83,6 +83,23 @@ describe('lists', () => {
     expect(parseFacilities(text)).toEqual(['wifi', 'Bar (roof, garden)']);
   });
 
+  it.each([
+    [`["Kid's club", 'wifi']`, ["Kid's club", 'wifi']],
+    [`{'wifi', "Kid's club"}`, ['wifi', "Kid's club"]],
+    ["['wifi','pool']", ['wifi', 'pool']],
+    ["['wifi' 'pool']", ['wifi', 'pool']],
+    ["['wifi', None]", ['wifi']],
+    ['{wifi,NULL}', ['wifi']],
+    [String.raw`['Joe\'s "Bar"', '24\xa0h\nDaily']`, [`Joe's "Bar"`, '24 h\nDaily']],
+    [String.raw`{"The \"Bar\"","a\\n"}`, ['The "Bar"', String.raw`a\n`]],
+  ])('reads the exported array %s', (text, expectedItems) => {
+    expect(parseList(text)).toEqual(expectedItems);
+  });
+
+  it('rejects an exported array with an unclosed quote', () => {
+    expect(() => parseList("['wifi', 'pool]")).toThrow(InvalidValueError);
+  });
+
   it.each(['[]', '{}'])('reads %s as empty', text => {
     expect(parseList(text)).toEqual([]);
   });
