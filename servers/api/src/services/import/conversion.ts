@@ -21,7 +21,7 @@ const PROGRESS_INTERVAL_ROWS = 25_000;
 
 /** Turns the file's valid records into rows. `result` is complete once `batches` is exhausted. */
 export function convertFile(
-  { table, mapping, parseRecord }: SourceFile,
+  { table, mapping, parseRecord, parseRecordId }: SourceFile,
   plan: ImportPlan,
   { replace, onProgress }: ImportOptions,
 ): { batches: AsyncIterable<CopyRow[]>; result: ConversionResult } {
@@ -41,9 +41,13 @@ export function convertFile(
     const id = String(mapping.sources.get('id')?.readCell(record.cells) ?? '').trim();
     const reason = id ? `${problem} (id ${quoteCell(id)})` : problem;
     addIssue(result[type], { recordNumber: record.number, reason });
-    if (!replace || type !== 'skipped' || id.includes('\0')) return;
+  }
+
+  function skipRecord(record: SourceRecord, problem: string): void {
+    logIssue('skipped', record, problem);
+    const id = replace ? parseRecordId(record) : null;
     // A substring would keep its whole block of the file in memory.
-    result.skippedIds.push(structuredClone(id));
+    if (id !== null) result.skippedIds.push(structuredClone(id));
   }
 
   function convertRecord(record: SourceRecord): CopyRow | null {
@@ -63,7 +67,7 @@ export function convertFile(
         throw createColumnsError(`Ambiguous value at ${location}: ${error.message}`, table.columns);
       }
       if (!(error instanceof InvalidValueError)) throw error;
-      logIssue('skipped', record, error.message);
+      skipRecord(record, error.message);
       return null;
     }
   }

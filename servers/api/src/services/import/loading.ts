@@ -10,6 +10,7 @@ import {
 } from '../../db/repositories/import/merge.repository';
 import { type RowSet, STAGED_ROWS } from '../../db/repositories/import/sqlFragments';
 import {
+  listRejectedIds,
   loadStagingTable,
   rejectDuplicateRows,
 } from '../../db/repositories/import/staging.repository';
@@ -82,6 +83,7 @@ async function stageAndMerge(request: LoadRequest): Promise<LoadOutcome> {
   const { dryRun, replace, force, onProgress } = request.options;
   const conversion = await stageFile(request);
   const { recordCount, skipped, skippedIds } = conversion;
+  const keptIds = replace ? [...skippedIds, ...(await listRejectedIds(db, target))] : [];
 
   const comparison = await compareStagedRows(db, target);
   if (!force) refuseAnotherSource(comparison, request.source);
@@ -90,12 +92,12 @@ async function stageAndMerge(request: LoadRequest): Promise<LoadOutcome> {
     added: recordCount - skipped.count - comparison.sharedCount,
     changed: comparison.changedCount,
     unchanged: comparison.sharedCount - comparison.changedCount,
-    removed: replace ? await countMissingRows(db, target, skippedIds) : 0,
+    removed: replace ? await countMissingRows(db, target, keptIds) : 0,
   };
 
   if (!dryRun && recordCount > skipped.count) {
     onProgress?.('Writing to the catalogue');
-    if (counts.removed > 0) await removeMissingRows(db, target, skippedIds);
+    if (counts.removed > 0) await removeMissingRows(db, target, keptIds);
     if (counts.changed > 0) await updateChangedRows(db, target);
     if (counts.added > 0) await insertNewRows(db, target);
   }

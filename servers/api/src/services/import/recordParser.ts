@@ -11,6 +11,9 @@ export type Warn = (reason: string) => void;
 /** Throws `InvalidValueError` for a record that has to be skipped. */
 export type RecordParser = (record: SourceRecord, warn: Warn) => FieldValues<FieldSchema>;
 
+/** Returns a record's id as it is stored, or null if it is missing or invalid. */
+export type IdParser = (record: SourceRecord) => string | null;
+
 interface RecordParserOptions {
   schema: FieldSchema;
   mapping: ColumnMapping;
@@ -35,6 +38,22 @@ function createSelectorCheck(selector: RecordSelector, columns: string[]): (cell
     const isSelected = conditions.some(({ index, values }) => values.includes(`${cells[index]}`));
     if (conditions.length > 0 && !isSelected) {
       throw new InvalidValueError(`does not have ${description.join(' or ')}`);
+    }
+  };
+}
+
+export function createIdParser(
+  { schema, mapping, notation }: RecordParserOptions,
+  idField = 'id',
+): IdParser {
+  return ({ cells }) => {
+    const cell = mapping.sources.get(idField)?.readCell(cells);
+    try {
+      const id = isFilled(cell) ? schema[idField]?.parse(cell, notation, {}) : null;
+      return typeof id === 'string' ? id : null;
+    } catch (error) {
+      if (error instanceof InvalidValueError) return null;
+      throw error;
     }
   };
 }

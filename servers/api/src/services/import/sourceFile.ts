@@ -8,7 +8,12 @@ import { createNightpinLayout } from './layouts/nightpin.layout';
 import { inferNotation } from './notation';
 import { openTable } from './readers';
 import type { SourceTable } from './readers/reader.types';
-import { createRecordParser, type RecordParser } from './recordParser';
+import {
+  createIdParser,
+  createRecordParser,
+  type IdParser,
+  type RecordParser,
+} from './recordParser';
 import { foldName } from './values/text';
 
 /** A file whose format, layout and notation have been recognised. */
@@ -17,6 +22,7 @@ export interface SourceFile {
   layout: Layout;
   mapping: ColumnMapping;
   parseRecord: RecordParser;
+  parseRecordId: IdParser;
 }
 
 function listKnownColumns(layouts: Layout[], { map = [] }: ImportOptions): string[] {
@@ -44,6 +50,12 @@ export async function openSourceFile(
     nightpinLayout;
   const mapping = mapColumns(table.columns, schema, layout, options);
   const notation = await inferNotation(table, mapping, options);
-  const parseRecord = createRecordParser({ schema, mapping, notation, selector: layout.selector });
-  return { table, layout, mapping, parseRecord };
+  const parserOptions = { schema, mapping, notation, selector: layout.selector };
+  return {
+    table,
+    layout,
+    mapping,
+    parseRecord: createRecordParser(parserOptions),
+    parseRecordId: createIdParser(parserOptions, kind.idField),
+  };
 }

@@ -53,6 +53,14 @@ describe('rates', () => {
     expect(await listRows('roomRates')).toMatchObject([{ roomType: 'Suite' }]);
   });
 
+  it('are kept by --replace when their row names an unknown hotel', async () => {
+    const options = { replace: true, map: [['id', 'roomType']] };
+    const double = SUITE.replace('Suite', 'Double');
+    await importRates([SUITE, double], options);
+    await importRates([SUITE, double.replace('h1', 'typo')], options);
+    expect(await listRows('roomRates')).toHaveLength(2);
+  });
+
   describe('dated 03/04/2027', () => {
     const AMBIGUOUS = 'h1,Suite,250,EUR,03/04/2027,05/06/2027';
 
@@ -116,6 +124,20 @@ describe('deals', () => {
     ]);
   });
 
+  it.each([{ hotelId: 'typo' }, { dealRate: '$80' }])(
+    'are kept by --replace when their row is skipped for %j',
+    async faultyValues => {
+      const [first, second] = [
+        { ...DEAL, id: 'd1' },
+        { ...DEAL, id: 'd2' },
+      ];
+      await importContent('deals', JSON.stringify([first, second]));
+      const content = JSON.stringify([first, { ...second, ...faultyValues }]);
+      await importContent('deals', content, { replace: true });
+      expect(await listRows('deals')).toHaveLength(2);
+    },
+  );
+
   it('can be inactive', async () => {
     await importDeal({ active: false });
     expect(await listRows('deals')).toMatchObject([{ active: false }]);
@@ -155,6 +177,14 @@ describe('exchange rates', () => {
       { currency: 'JPY', perUsd: 160 },
       { currency: 'USD', perUsd: 1 },
     ]);
+  });
+
+  it('are kept by --replace when their row is faulty', async () => {
+    await importContent('exchange-rates', ['currency,perUsd', 'EUR,0.8', 'JPY,150']);
+    await importContent('exchange-rates', ['currency,perUsd', 'EUR,0.8', 'jpy,n/a'], {
+      replace: true,
+    });
+    expect(await listRows('exchangeRates', { currency: 'JPY' })).toMatchObject([{ perUsd: 150 }]);
   });
 
   it('are refused when their base is not the dollar', async () => {

@@ -14,7 +14,7 @@ export interface RejectedRows {
 const MAX_RETURNED_REJECTIONS = 1_000;
 
 /**
- * Creates the temporary table `staged` and fills it. Each row also needs a `recordNumber`.
+ * Creates the temporary tables `staged` and `rejected`, and fills `staged`. Each row needs a `recordNumber`.
  * A row that is later linked to a stored row with another key keeps its own id in `file_id`.
  */
 export async function loadStagingTable(
@@ -32,25 +32,38 @@ export async function loadStagingTable(
     select 0 as record_number, null::text as file_id, ${sql.join(selections)}
     from ${sql.table(table)} with no data
   `.execute(db);
+  await sql`create temporary table rejected (like staged) on commit drop`.execute(db);
   await copyRows(client, 'staged', ['recordNumber', ...tableColumns, ...lookupColumns], batches);
   await sql`analyze staged (record_number, ${listColumns(keyColumns)})`.execute(db);
 }
 
-/** Deletes the staged rows that `query` selects by `record_number`, each with a `reason`. */
+/** Moves to `rejected` the staged rows that `query` selects by `record_number`, each with a `reason`. */
 export async function rejectStagedRows(db: Database, query: Fragment): Promise<RejectedRows> {
   const { rows } = await sql<{ recordNumber: number; reason: string; totalCount: number }>`
-    with rejected as (
+    with deleted as (
       delete from staged using (${query}) as selected
       where staged.record_number = selected.record_number
-      returning selected.record_number, selected.reason
+      returning staged as staged_row, selected.record_number, selected.reason
+    ), inserted as (
+      insert into rejected select (staged_row).* from deleted
     )
-    select *, (count(*) over ())::integer as total_count
-    from rejected order by record_number limit ${MAX_RETURNED_REJECTIONS}
+    select record_number, reason, (count(*) over ())::integer as total_count
+    from deleted order by record_number limit ${MAX_RETURNED_REJECTIONS}
   `.execute(db);
   return {
     count: rows[0]?.totalCount ?? 0,
     items: rows.map(({ recordNumber, reason }) => ({ recordNumber, reason })),
   };
+}
+
+export async function listRejectedIds(
+  db: Database,
+  { keyColumns }: MergeTarget,
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select distinct ${sql.ref(keyColumns[0])} as id from rejected
+  `.execute(db);
+  return rows.map(row => row.id);
 }
 
 /** Keeps the first row with each key. */

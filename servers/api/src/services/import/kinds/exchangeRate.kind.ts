@@ -10,6 +10,7 @@ const EXCHANGE_RATE_SCHEMA = {
 
 export const EXCHANGE_RATE_KIND: ImportKind<typeof EXCHANGE_RATE_SCHEMA> = {
   schema: EXCHANGE_RATE_SCHEMA,
+  idField: 'currency',
 
   createPlan: () => ({
     target: {

@@ -36,6 +36,8 @@ export interface ImportPlan<Schema extends FieldSchema = FieldSchema> {
 /** Everything that differs between `import hotels`, `import rates` and the other kinds. */
 export interface ImportKind<Schema extends FieldSchema = FieldSchema> {
   schema: Schema;
+  /** The field that identifies a row, if it is not `id`. */
+  idField?: string;
   /** Tried in order before Nightpin's own layout. */
   layouts?: Layout[];
   /** Other names that Nightpin's own layout accepts for a field's column. */
