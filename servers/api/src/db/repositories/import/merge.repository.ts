@@ -52,9 +52,10 @@ async function countStoredRows(
   target: MergeTarget,
   filter: Fragment,
 ): Promise<number> {
-  const { rows } = await sql<{ count: string }>`
+  const statement = sql<{ count: string }>`
     select count(*) from ${getStoredTable(target)} where ${filter}
-  `.execute(db);
+  `;
+  const rows = await executeWithoutNestedLoops(db, statement);
   return Number(rows[0]?.count);
 }
 
@@ -118,7 +119,7 @@ export async function removeMissingRows(
     target.removal === 'delete'
       ? sql`delete from ${getStoredTable(target)}`
       : sql`update ${getStoredTable(target)} set ${sql.join(listEquations(target.removal))}`;
-  await sql`${action} where ${matchMissing(target, keptIds)}`.execute(db);
+  await executeWithoutNestedLoops(db, sql`${action} where ${matchMissing(target, keptIds)}`);
 }
 
 /** Gives the rows that were found under another key the file's id, by which later files refer to them. */
