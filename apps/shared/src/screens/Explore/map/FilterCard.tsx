@@ -7,7 +7,6 @@ import {
   SPACING,
 } from '../../../constants/layout.constants';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
-import { useTextScale } from '../../../hooks/useTextScale';
 import { useAppSelector } from '../../../store/hooks';
 import { PriceFilter } from '../filters/PriceFilter';
 import { StarFilter } from '../filters/StarFilter';
@@ -15,9 +14,8 @@ import { selectPreviewedHotel } from './HotelPreview';
 
 export function FilterCard(): ReactNode {
   const styles = useStyles();
-  // With larger text the card is taller than the preview, and would show above it.
-  const isEnlarged = useTextScale() > 1;
-  const isHidden = useAppSelector(state => isEnlarged && selectPreviewedHotel(state) !== undefined);
+  // The card can be taller than the preview, and would show above it.
+  const isHidden = useAppSelector(state => selectPreviewedHotel(state) !== undefined);
   return (
     <View testID="filter-card" style={[styles.card, isHidden && styles.hidden]}>
       <PriceFilter />
