@@ -1,13 +1,14 @@
 import { projectLatitude } from '@nightpin/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { shrinkCoveredLabels } from '../../src/components/map/labelLayout';
+import { moveLabelsOffUser, shrinkCoveredLabels } from '../../src/components/map/labelLayout';
 import { getMarkerSize } from '../../src/constants/marker.constants';
 
 function createPin(lat, lng) {
   return { id: `${lat},${lng}`, kind: 'price', lat, lng, label: '$120', caption: '' };
 }
 
+const USER = { ...createPin(0, 0), kind: 'user', label: '' };
 const DESTINATION = { ...createPin(0, 0), kind: 'destination', label: 'Tokyo Tower' };
 
 function listKinds(pins, scale) {
@@ -43,8 +44,7 @@ test('the later of two close pins becomes a dot', () => {
 });
 
 test('a pin beside the user keeps its price', () => {
-  const user = { ...createPin(0, 0), kind: 'user', label: '' };
-  expect(listKinds([user, createPin(0, 0.01)], 1000)).toEqual(['user', 'price']);
+  expect(listKinds([USER, createPin(0, 0.01)], 1000)).toEqual(['user', 'price']);
 });
 
 test("a pin under a destination's label becomes a dot", () => {
@@ -64,4 +64,25 @@ test('labels collide across the antimeridian', () => {
     'price',
     'dot',
   ]);
+});
+
+test.each([
+  ['north', createPin(0, 0), { lat: 0.026, lng: 0 }],
+  ['south', createPin(-0.005, 0), { lat: -0.026, lng: 0 }],
+  ['north-east', createPin(0.002, 0.005), { lat: 0.015, lng: 0.0375 }],
+])("a label under the user's marker moves %s, away from it", (_direction, pin, expected) => {
+  const [, marker] = moveLabelsOffUser([USER, pin], 1000);
+  expect(marker.lat).toBeCloseTo(expected.lat, 4);
+  expect(marker.lng).toBeCloseTo(expected.lng, 4);
+});
+
+test("a label that is clear of the user's marker keeps its position", () => {
+  const markers = [USER, createPin(0.03, 0)];
+  expect(moveLabelsOffUser(markers, 1000)).toEqual(markers);
+});
+
+test("a label with no room beside the user's marker becomes a dot", () => {
+  const pin = createPin(0.005, 0);
+  const [, marker] = moveLabelsOffUser([USER, pin, createPin(0.05, 0)], 1000);
+  expect(marker).toEqual({ ...pin, kind: 'dot' });
 });

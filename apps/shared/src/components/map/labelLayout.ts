@@ -1,4 +1,4 @@
-import { projectLatitude, wrapLongitude } from '@nightpin/core';
+import { projectLatitude, unprojectLatitude, wrapLongitude } from '@nightpin/core';
 import {
   DESTINATION_HEIGHT,
   getMarkerSize,
@@ -8,6 +8,7 @@ import type { MapMarker } from '../../platform/map.types';
 
 // Leaves a pin its 44-point touch target, and lets the streets show between labels.
 const LABEL_GAP = 16;
+const USER_MARKER_GAP = 2;
 
 /** In points, with the centre at `lng` and `y`. */
 interface LabelBox {
@@ -33,6 +34,13 @@ function getLabelBox(marker: MapMarker, scale: number): LabelBox {
   };
 }
 
+function isWithinGap(first: LabelBox, second: LabelBox, gap: number, scale: number): boolean {
+  return (
+    Math.abs(first.y - second.y) < (first.height + second.height) / 2 + gap &&
+    Math.abs(wrapLongitude(first.lng - second.lng)) * scale < (first.width + second.width) / 2 + gap
+  );
+}
+
 /**
  * Turns each price pin that would cover an earlier marker into a dot.
  * `markers` are in order of priority, and `scale` is in points per degree of longitude.
@@ -43,14 +51,41 @@ export function shrinkCoveredLabels(markers: MapMarker[], scale: number): MapMar
     // Colliding with the user's marker would turn the nearest hotels' pins into dots.
     if (marker.kind === 'user') return marker;
     const box = getLabelBox(marker, scale);
-    const coversAnother = placedBoxes.some(
-      placed =>
-        Math.abs(placed.y - box.y) < (placed.height + box.height) / 2 + LABEL_GAP &&
-        Math.abs(wrapLongitude(placed.lng - box.lng)) * scale <
-          (placed.width + box.width) / 2 + LABEL_GAP,
-    );
+    const coversAnother = placedBoxes.some(placed => isWithinGap(placed, box, LABEL_GAP, scale));
     if (coversAnother && marker.kind === 'price') return { ...marker, kind: 'dot' };
     placedBoxes.push(box);
     return marker;
+  });
+}
+
+/** Moves `box` straight away from the centre of `userBox` until the two are apart. */
+function moveBoxAway(box: LabelBox, userBox: LabelBox, scale: number): LabelBox {
+  const offsetX = wrapLongitude(box.lng - userBox.lng) * scale;
+  // A label at exactly the user's position moves north.
+  const offsetY = box.y - userBox.y || 1;
+  const factor = Math.min(
+    ((box.width + userBox.width) / 2 + USER_MARKER_GAP) / Math.abs(offsetX),
+    ((box.height + userBox.height) / 2 + USER_MARKER_GAP) / Math.abs(offsetY),
+  );
+  const lng = wrapLongitude(userBox.lng + (offsetX * factor) / scale);
+  return { ...box, lng, y: userBox.y + offsetY * factor };
+}
+
+/** Moves each label that the user's marker covers to its side. A price pin with no room there becomes a dot. */
+export function moveLabelsOffUser(markers: MapMarker[], scale: number): MapMarker[] {
+  const userMarker = markers.find(({ kind }) => kind === 'user');
+  if (userMarker === undefined) return markers;
+  const userBox = getLabelBox(userMarker, scale);
+  const labels = markers.filter(({ kind }) => kind !== 'user' && kind !== 'dot');
+  return markers.map(marker => {
+    if (marker.kind !== 'price' && marker.kind !== 'cluster') return marker;
+    const box = getLabelBox(marker, scale);
+    if (!isWithinGap(box, userBox, 0, scale)) return marker;
+    const movedBox = moveBoxAway(box, userBox, scale);
+    const coversAnother = labels.some(
+      other => other !== marker && isWithinGap(getLabelBox(other, scale), movedBox, 0, scale),
+    );
+    if (coversAnother) return marker.kind === 'price' ? { ...marker, kind: 'dot' } : marker;
+    return { ...marker, lng: movedBox.lng, lat: unprojectLatitude(movedBox.y / scale) };
   });
 }

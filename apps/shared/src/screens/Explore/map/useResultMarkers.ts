@@ -7,7 +7,7 @@ import {
 } from '@nightpin/core';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { shrinkCoveredLabels } from '../../../components/map/labelLayout';
+import { moveLabelsOffUser, shrinkCoveredLabels } from '../../../components/map/labelLayout';
 import {
   createDestinationMarker,
   createHotelMarker,
@@ -75,7 +75,7 @@ export function useResultMarkers(clusters: Cluster[], scale: number | null): Map
     const clusterMarkers = clusters
       .filter(cluster => cluster.hotelId === null)
       .flatMap(cluster => createClusterMarker(cluster, filter, result.currency, t) ?? []);
-    return shrinkCoveredLabels(
+    const laidOutMarkers = shrinkCoveredLabels(
       [
         ...(userPosition ? [createUserMarker(userPosition, t)] : []),
         ...(destination?.kind === 'place' ? [createDestinationMarker(destination)] : []),
@@ -84,6 +84,7 @@ export function useResultMarkers(clusters: Cluster[], scale: number | null): Map
       ],
       scale,
     );
+    return moveLabelsOffUser(laidOutMarkers, scale);
   }, [clusters, destination, filter, pins, result, scale, t, userPosition]);
 
   // Applied after the layout, so that highlighting one pin changes no other.
@@ -91,8 +92,11 @@ export function useResultMarkers(clusters: Cluster[], scale: number | null): Map
     const pin = pins.find(
       ({ hotel }) => hotel.id === highlightedId && matchesFilter(hotel, filter),
     );
-    return pin
-      ? [...markers.filter(({ id }) => id !== highlightedId), { ...pin.marker, tone: 'selected' }]
-      : markers;
+    if (pin === undefined) return markers;
+    const marker = markers.find(({ id }) => id === highlightedId) ?? pin.marker;
+    return [
+      ...markers.filter(other => other !== marker),
+      { ...marker, kind: 'price', tone: 'selected' },
+    ];
   }, [filter, highlightedId, markers, pins]);
 }
