@@ -4,7 +4,7 @@ import VectorLayer from 'ol/layer/Vector';
 import { fromLonLat } from 'ol/proj';
 import { Fill, Stroke, Style, Text } from 'ol/style';
 import placeLabelsUrl from 'virtual:place-labels-url';
-import { defineJsonSource } from './jsonSource';
+import { type DeferredFeature, defineJsonSource } from './jsonSource';
 import { type Palette, REGULAR_FONT, SEMI_BOLD_FONT } from './palette';
 import type { PlaceLabel } from './placeLabel.types';
 
@@ -13,11 +13,12 @@ const MAX_COUNTRY_ZOOM = 7;
 /** A city's name turns semi-bold this many zoom levels after it first appears. */
 const MAJOR_CITY_ZOOM_OFFSET = 2;
 
-function readLabelFeatures(labels: PlaceLabel[]): Feature[] {
-  return labels.map(
-    ([kind, name, lng, lat, minZoom], rank) =>
+function readLabelFeatures(labels: PlaceLabel[]): DeferredFeature[] {
+  return labels.map(([kind, name, lng, lat, minZoom], rank) => ({
+    extent: [lng, lat, lng, lat],
+    createFeature: () =>
       new Feature({ geometry: new Point(fromLonLat([lng, lat])), kind, name, minZoom, rank }),
-  );
+  }));
 }
 
 const getLabelSource = defineJsonSource(placeLabelsUrl, '© GeoNames', readLabelFeatures);

@@ -1,4 +1,5 @@
 import type { Coordinate } from 'ol/coordinate';
+import { boundingExtent } from 'ol/extent';
 import Feature from 'ol/Feature';
 import LineString from 'ol/geom/LineString';
 import Polygon from 'ol/geom/Polygon';
@@ -6,7 +7,7 @@ import VectorLayer from 'ol/layer/Vector';
 import { fromLonLat } from 'ol/proj';
 import { Fill, Stroke, Style } from 'ol/style';
 import worldAtlasUrl from 'world-atlas/countries-50m.json?url';
-import { defineJsonSource } from './jsonSource';
+import { type DeferredFeature, defineJsonSource } from './jsonSource';
 import type { Palette } from './palette';
 import { readBorders, readLandPolygons, type WorldAtlas } from './worldAtlas';
 
@@ -17,10 +18,16 @@ function projectLine(line: Coordinate[]): Coordinate[] {
   return line.map(coordinate => fromLonLat(coordinate));
 }
 
-function readOutlineFeatures(atlas: WorldAtlas): Feature[] {
-  const land = readLandPolygons(atlas).map(rings => new Polygon(rings.map(projectLine)));
-  const borders = readBorders(atlas).map(line => new LineString(projectLine(line)));
-  return [...land, ...borders].map(geometry => new Feature(geometry));
+function readOutlineFeatures(atlas: WorldAtlas): DeferredFeature[] {
+  const land = readLandPolygons(atlas).map(rings => ({
+    extent: boundingExtent(rings[0] ?? []),
+    createFeature: () => new Feature(new Polygon(rings.map(projectLine))),
+  }));
+  const borders = readBorders(atlas).map(line => ({
+    extent: boundingExtent(line),
+    createFeature: () => new Feature(new LineString(projectLine(line))),
+  }));
+  return [...land, ...borders];
 }
 
 const getOutlineSource = defineJsonSource(worldAtlasUrl, 'Natural Earth', readOutlineFeatures);
