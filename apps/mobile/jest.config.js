@@ -1,20 +1,26 @@
-/** Packages that ship untranspiled or as ES modules only. */
-const TRANSFORMED_PACKAGES = [
-  '@?react-native',
-  '@?expo',
+/** Packages with Flow, worklets or native component specs, which need the app's Babel preset. */
+const BABEL_PACKAGES = ['@?react-native', '@?expo', '@gorhom'];
+
+/** Compiled packages that only need converting to CommonJS. SWC does that far faster than Babel. */
+const ES_MODULE_PACKAGES = [
   '@react-navigation',
-  'standard-navigation',
-  '@gorhom',
+  '@reduxjs',
   '@sentry',
   '@shopify',
-  '@fortawesome/react-native',
-  '@reduxjs',
   'country-to-currency',
   'immer',
-  'react-redux',
   'react-error-boundary',
+  'react-redux',
+  'standard-navigation',
   'typebox',
 ];
+
+const SWC_OPTIONS = {
+  jsc: {
+    parser: { syntax: 'ecmascript', jsx: true },
+    transform: { react: { runtime: 'automatic' } },
+  },
+};
 
 module.exports = {
   preset: 'jest-expo',
@@ -26,9 +32,11 @@ module.exports = {
     '^react-native-gesture-handler/ReanimatedSwipeable$':
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: {
+    [`/node_modules/(${ES_MODULE_PACKAGES.join('|')})/.+\\.m?js$`]: ['@swc/jest', SWC_OPTIONS],
+  },
   transformIgnorePatterns: [
-    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    `/node_modules/(?!${[...BABEL_PACKAGES, ...ES_MODULE_PACKAGES].join('|')})`,
     '/node_modules/@sentry/.*/cjs/',
   ],
   setupFiles: [
