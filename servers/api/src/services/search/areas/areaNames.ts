@@ -46,16 +46,17 @@ function shortenName(officialName: string): string {
   return INCOMPLETE_NAME.test(name) ? officialName : name.replace(/^St\.?[- ]/, 'Saint ');
 }
 
-/** The names of regions and counties, by GeoNames code. */
-export async function loadDivisionNames(): Promise<Map<string, AreaNames>> {
+/** The names of the regions and counties of `countries`, by GeoNames code. */
+export async function loadDivisionNames(countries: Set<string>): Promise<Map<string, AreaNames>> {
   const divisions = await Promise.all(['admin1.json', 'admin2.json'].map(readDivisions));
   const isoCodes = new Map(
     iso31662.map(({ code, name }) => [`${code.slice(0, 2)} ${name}`, code.slice(3)]),
   );
   const names = new Map<string, AreaNames>();
   for (const { code, name: officialName } of divisions.flat()) {
-    if (RENUMBERED_COUNTRIES.includes(code.slice(0, 2))) continue;
-    const codes = [code.slice(3), isoCodes.get(`${code.slice(0, 2)} ${officialName}`) ?? ''];
+    const country = code.slice(0, 2);
+    if (!countries.has(country) || RENUMBERED_COUNTRIES.includes(country)) continue;
+    const codes = [code.slice(3), isoCodes.get(`${country} ${officialName}`) ?? ''];
     const shortName = shortenName(officialName);
     // Counties keep the term: too many are named Lake or Washington.
     const isCounty = code.split('.').length > 2;

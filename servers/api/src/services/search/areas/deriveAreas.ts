@@ -128,8 +128,9 @@ function* generateDivisions(
 
 /** Derives the countries of `cities` and the areas in them. `cities` is most populous first. */
 export async function deriveAreas(cities: AreaCity[]): Promise<Area[]> {
-  const divisionNames = await loadDivisionNames();
-  return [...groupCities(cities, 'country')].flatMap(([id, countryCities]) => {
+  const citiesByCountry = groupCities(cities, 'country');
+  const divisionNames = await loadDivisionNames(new Set(citiesByCountry.keys()));
+  return [...citiesByCountry].flatMap(([id, countryCities]) => {
     const country = createArea({ id, level: 'country', ...getCountryNames(id) }, countryCities, []);
     return [
       country,
