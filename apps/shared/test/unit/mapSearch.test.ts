@@ -1,12 +1,13 @@
 import { containsPosition, createBBoxAround } from '@nightpin/core';
 import { buildHotel } from '@nightpin/dev/fake/factories';
 import { createFakeBackend } from '@nightpin/dev/fake/fakeBackend';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import {
   openInitialArea,
   refreshStaleResults,
   repeatSearch,
   searchArea,
+  searchDestination,
 } from '../../src/store/explore/explore.thunks';
 import { filterChanged } from '../../src/store/explore/filter.slice';
 import { userMovedMap } from '../../src/store/explore/map.slice';
@@ -34,6 +35,11 @@ function listHotelNames(store) {
 function panMap(store, bbox) {
   store.dispatch(userMovedMap());
   store.dispatch(filterChanged({ bbox }));
+}
+
+function changeCurrency(store, currency) {
+  store.dispatch(settingsChanged({ currency }));
+  store.dispatch(refreshStaleResults());
 }
 
 /** Opens the app with location allowed. The fix from Paris arrives when `deliverFix` is called. */
@@ -140,10 +146,50 @@ test('"Search this area" searches where the map was panned to', async () => {
 test('a new display currency reloads the results in that currency', async () => {
   const store = await createTestDevice(createBackend()).startApp();
   await store.dispatch(searchArea(PARIS_BBOX));
-  store.dispatch(settingsChanged({ currency: 'EUR' }));
-  store.dispatch(refreshStaleResults());
+  changeCurrency(store, 'EUR');
   await flushPromises();
   expect(store.getState().results.result.currency).toBe('EUR');
+});
+
+test('returning to a currency before the reply keeps the results in it', async () => {
+  const store = await createTestDevice(createBackend()).startApp();
+  await store.dispatch(searchArea(PARIS_BBOX));
+  changeCurrency(store, 'EUR');
+  changeCurrency(store, 'USD');
+  await flushPromises();
+  expect(store.getState().results.result.currency).toBe('USD');
+});
+
+describe('a new display currency after a pan', () => {
+  const SIGHT = { kind: 'place', id: '1', ...PARIS, bbox: PARIS_BBOX, wholeArea: null };
+
+  async function repriceAfterPan() {
+    const store = await createTestDevice(createBackend()).startApp();
+    await store.dispatch(searchDestination(SIGHT, 1));
+    panMap(store, ROME_BBOX);
+    const before = store.getState();
+    changeCurrency(store, 'EUR');
+    await flushPromises();
+    return { before, after: store.getState() };
+  }
+
+  test('reprices the search around the sight', async () => {
+    const { before, after } = await repriceAfterPan();
+    expect(after.results).toMatchObject({
+      destination: SIGHT,
+      result: { currency: 'EUR', distanceOrigin: before.results.result.distanceOrigin },
+    });
+  });
+
+  test('does not move the camera', async () => {
+    const { before, after } = await repriceAfterPan();
+    expect(after.map.cameraTarget).toBe(before.map.cameraTarget);
+  });
+
+  test('still offers "Search this area"', async () => {
+    const { after } = await repriceAfterPan();
+    expect(after.map.hasUserMoved).toBe(true);
+  });
 });
 
 test('"Search this area" is offered again if a kinetic pan was still running', async () => {

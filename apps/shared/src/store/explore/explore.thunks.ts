@@ -5,19 +5,26 @@ import { locateUser, selectUserPosition } from '../location.slice';
 import { selectCurrency } from '../settings.slice';
 import type { AppThunk } from '../store.types';
 import { filterChanged, type FilterState, selectHotelFilter } from './filter.slice';
-import { cameraMoved, type MapSearch, searchFailed, searchStarted } from './map.slice';
+import {
+  cameraMoved,
+  type MapSearch,
+  searchFailed,
+  searchStarted,
+  userMovedMap,
+} from './map.slice';
 import { searchSucceeded } from './results.slice';
 
 /** Without the poles, which a Mercator map stretches over most of the screen. */
 const INHABITED_WORLD: BBox = [-180, -58, 180, 79];
 
-function runSearch(search: MapSearch): AppThunk<Promise<void>> {
+function runSearch(options: Omit<MapSearch, 'currency'>): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    const search = { ...options, currency: selectCurrency(getState()) };
     dispatch(searchStarted(search));
     const filter = selectHotelFilter(getState());
     // Around a sight, distances are from the sight even when the user is close by.
     const near = search.destination?.kind === 'place' ? null : selectUserPosition(getState());
-    const request = { area: search.area, filter, currency: selectCurrency(getState()), near };
+    const request = { area: search.area, filter, currency: search.currency, near };
     const { data: result, error } = await dispatch(callApi(api => api.searchHotels(request)));
     if (getState().map.latestSearch !== search) return;
     if (error) {
@@ -63,7 +70,7 @@ export function searchDestination(
     : searchArea(destination.bbox, destination);
 }
 
-/** Runs the latest search again with the current filter and currency. */
+/** Searches the area that the user has moved the map to, or else repeats the latest search. */
 export function repeatSearch(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { map, filter } = getState();
@@ -72,7 +79,7 @@ export function repeatSearch(): AppThunk<Promise<void>> {
         runSearch({ area: { bbox: filter.bbox }, destination: null, movesCamera: false }),
       );
     } else if (map.latestSearch) {
-      await dispatch(runSearch({ ...map.latestSearch }));
+      await dispatch(runSearch(map.latestSearch));
     }
   };
 }
@@ -131,12 +138,18 @@ export function openInitialArea(
   };
 }
 
-/** Searches again if the latest search failed or was priced in another currency. */
+/** Repeats the latest search if it failed or is in another currency, even after a pan or zoom. */
 export function refreshStaleResults(): AppThunk {
   return (dispatch, getState) => {
     const { map, results, settings } = getState();
-    if (map.searchError || results.result?.currency !== settings.currency) {
+    const searchedCurrency = map.latestSearch?.currency ?? results.result?.currency;
+    if (map.searchError === null && searchedCurrency === settings.currency) return;
+    if (map.latestSearch === null) {
       void dispatch(repeatSearch());
+      return;
     }
+    void dispatch(runSearch(map.latestSearch));
+    // `searchStarted` clears this flag, which keeps the camera still and offers "Search this area".
+    if (map.hasUserMoved) dispatch(userMovedMap());
   };
 }

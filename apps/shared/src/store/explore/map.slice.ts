@@ -1,4 +1,4 @@
-import type { BBox, Suggestion } from '@nightpin/core';
+import type { BBox, DisplayCurrency, Suggestion } from '@nightpin/core';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SearchArea } from '../../services/api.types';
 import type { ApiFailure } from '../callApi';
@@ -8,6 +8,7 @@ import { searchSucceeded } from './results.slice';
 export interface MapSearch {
   area: SearchArea;
   destination: Suggestion | null;
+  currency: DisplayCurrency;
   /** False when the map already shows the area. */
   movesCamera: boolean;
 }
