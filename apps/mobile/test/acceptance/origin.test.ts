@@ -1,11 +1,31 @@
 import { expect, jest, test } from '@jest/globals';
 import { buildDeal } from '@nightpin/dev/fake/factories';
-import { screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
-import { allowLocation, denyLocation, locationModule } from '../support/deviceLocation';
+import { act, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+import { allowLocation, createFix, denyLocation, locationModule } from '../support/deviceLocation';
 import { advanceTime, launchApp, USER_POSITION } from '../support/launchApp';
 import { createTestBackend } from '../support/testBackend';
-import { openTab, pressButton } from '../support/userActions';
+import { fillField, openTab, pressButton } from '../support/userActions';
+
+const TOKYO = { lat: 35.68, lng: 139.69 };
+
+async function changeAppState(status: AppStateStatus) {
+  const [, listener] = jest.mocked(AppState.addEventListener).mock.lastCall ?? [];
+  act(() => listener?.(status));
+  await advanceTime();
+}
+
+/** Keeps the next fix pending, and returns the function that delivers it. */
+function deferFix() {
+  let resolveFix: (fix: ReturnType<typeof createFix>) => void;
+  locationModule.getCurrentPositionAsync.mockReturnValue(
+    new Promise(resolve => (resolveFix = resolve)),
+  );
+  return async () => {
+    resolveFix(createFix(USER_POSITION));
+    await advanceTime();
+  };
+}
 
 async function openDeals() {
   await launchApp(createTestBackend({ deals: [buildDeal({ id: '1' })] }).createApi());
@@ -32,11 +52,53 @@ test('Deals notices a permission that was given in the system settings', async (
   await openDeals();
 
   allowLocation(USER_POSITION);
-  const [, onAppStateChange] = jest.mocked(AppState.addEventListener).mock.lastCall ?? [];
-  onAppStateChange?.('active');
-  await advanceTime();
+  await changeAppState('active');
 
   expect(await screen.findByTestId('deal-card')).toBeOnTheScreen();
+});
+
+test('returning to the Deals tab takes a new fix', async () => {
+  await openDeals();
+  await openTab('Favourites');
+
+  allowLocation(TOKYO);
+  await openTab('Deals');
+
+  expect(screen.queryByTestId('deal-card')).toBeNull();
+});
+
+test('returning to the app on Deals takes a new fix', async () => {
+  await openDeals();
+  await changeAppState('background');
+
+  allowLocation(TOKYO);
+  await changeAppState('active');
+
+  expect(screen.queryByTestId('deal-card')).toBeNull();
+});
+
+test("returning from the system's location dialog does not request a fix again", async () => {
+  const deliverFix = deferFix();
+  await openDeals();
+
+  await changeAppState('background');
+  await deliverFix();
+  await changeAppState('active');
+
+  expect(locationModule.getCurrentPositionAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a late fix does not replace a city that was picked meanwhile', async () => {
+  await openDeals();
+  await pressButton('Change');
+  const deliverFix = deferFix();
+  await pressButton('Use my location');
+
+  await fillField('Search for a city', 'Paris');
+  await pressButton(/^Paris/);
+  await deliverFix();
+
+  expect(screen.getByText(/of Paris$/)).toBeOnTheScreen();
 });
 
 test('cancelling the city picker returns to the deals', async () => {
@@ -68,7 +130,7 @@ test.each([
 });
 
 test('Directions asks a user in another country for a start', async () => {
-  allowLocation({ lat: 35.68, lng: 139.69 });
+  allowLocation(TOKYO);
 
   await openDirections('1');
 

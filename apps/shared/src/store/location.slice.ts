@@ -21,11 +21,13 @@ export const locationSlice = createSlice({
       state.status = 'locating';
     },
     locationResolved(state, { payload }: PayloadAction<LocationResult>) {
-      const fix = payload.status === 'granted' ? payload.position : null;
-      const isJitter =
-        fix && state.position && getDistanceMetres(fix, state.position) < MIN_MOVE_METRES;
       state.status = payload.status;
-      if (!isJitter) state.position = fix;
+      // `unavailable` keeps the last known position.
+      if (payload.status === 'denied') state.position = null;
+      if (payload.status !== 'granted') return;
+      const isJitter =
+        state.position && getDistanceMetres(payload.position, state.position) < MIN_MOVE_METRES;
+      if (!isJitter) state.position = payload.position;
     },
   },
   selectors: {
@@ -45,18 +47,12 @@ export function locateUser(): AppThunk<Promise<LocationResult>> {
   };
 }
 
-/** Gets a fix if the user refused earlier and has since given permission in the system settings. */
-export function locateIfNewlyPermitted(): AppThunk<Promise<void>> {
+/** Gets a new fix without prompting a user who has refused, and may since have allowed it in the system settings. */
+export function refreshLocation(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { platform }) => {
-    const wasDenied = selectLocationStatus(getState()) === 'denied';
-    if (wasDenied && (await platform.location.hasPermission())) await dispatch(locateUser());
-  };
-}
-
-/** Gets a new fix without asking a user who has already refused. */
-export function refreshLocation(): AppThunk {
-  return (dispatch, getState) => {
     const status = selectLocationStatus(getState());
-    if (status === 'unknown' || status === 'granted') void dispatch(locateUser());
+    if (status === 'locating') return;
+    if (status === 'denied' && !(await platform.location.hasPermission())) return;
+    await dispatch(locateUser());
   };
 }

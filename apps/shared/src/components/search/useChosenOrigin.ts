@@ -1,17 +1,10 @@
 import { getDistanceMetres, type Position, type Suggestion } from '@nightpin/core';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { useRef, useState } from 'react';
 import { useExplainLocationFailure } from '../../hooks/useExplainLocationFailure';
+import { useLocationRefresh } from '../../hooks/useLocationRefresh';
 import { suggestionChosen } from '../../store/explore/recentSearches.slice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import {
-  locateIfNewlyPermitted,
-  locateUser,
-  refreshLocation,
-  selectLocationStatus,
-  selectUserPosition,
-} from '../../store/location.slice';
+import { locateUser, selectLocationStatus, selectUserPosition } from '../../store/location.slice';
 
 /** A user who is farther than this from the destination is planning from home. */
 const MAX_DEFAULT_DISTANCE_METRES = 500_000;
@@ -40,23 +33,20 @@ export function useChosenOrigin(destination?: Position): ChosenOrigin {
   // Null is the user's own position, picked explicitly.
   const [suggestion, setSuggestion] = useState<Suggestion | null>();
   const [isPicking, setIsPicking] = useState(false);
+  // True from "Use my location" until the user picks something else or cancels.
+  const isFixRequestedRef = useRef(false);
 
-  useEffect(() => dispatch(refreshLocation()), [dispatch]);
+  useLocationRefresh();
 
-  useFocusEffect(
-    useCallback(() => {
-      void dispatch(locateIfNewlyPermitted());
-      const subscription = AppState.addEventListener('change', appStatus => {
-        if (appStatus === 'active') void dispatch(locateIfNewlyPermitted());
-      });
-      return () => subscription.remove();
-    }, [dispatch]),
-  );
+  function stopPicking(): void {
+    isFixRequestedRef.current = false;
+    setIsPicking(false);
+  }
 
   function finishPicking(picked: Suggestion | null): void {
     if (picked) dispatch(suggestionChosen(picked));
     setSuggestion(picked);
-    setIsPicking(false);
+    stopPicking();
   }
 
   const isUserFarAway =
@@ -72,11 +62,13 @@ export function useChosenOrigin(destination?: Position): ChosenOrigin {
     isLocating: status === 'locating',
     isAwaitingFix: isFixPending && !isPicking,
     startPicking: () => setIsPicking(true),
-    cancelPicking: origin && (() => setIsPicking(false)),
+    cancelPicking: origin && stopPicking,
     pickSuggestion: finishPicking,
     async pickUserPosition() {
       setIsPicking(true);
+      isFixRequestedRef.current = true;
       const location = await dispatch(locateUser());
+      if (!isFixRequestedRef.current) return;
       if (location.status === 'granted') finishPicking(null);
       else explainFailure(location);
     },
