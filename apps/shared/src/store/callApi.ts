@@ -37,7 +37,7 @@ export function callApi<Data>(
       ) {
         api.setToken(null);
         dispatch(sessionExpired());
-        await platform.tokenStorage.deleteToken();
+        await platform.tokenStorage.deleteToken().catch(platform.crashReporter.reportError);
       }
       return { error: { code: error.code, message: error.message } };
     }

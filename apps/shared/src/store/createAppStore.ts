@@ -11,7 +11,7 @@ import { createTripCaches } from '../storage/tripCaches';
 import type { KeyValueStorage } from '../storage/versionedStorage';
 import { createSerialQueue } from '../utils/createSerialQueue';
 import { baseQueries } from './queries/baseQueries';
-import { selectUserId } from './session/session.slice';
+import { selectUserId, sessionExpired } from './session/session.slice';
 import { restoreToken } from './session/session.thunks';
 import { sliceReducers } from './sliceReducers';
 import type { AppDispatch, AppState, StoreDependencies } from './store.types';
@@ -50,6 +50,13 @@ export async function createAppStore({
     enqueueFavouriteSync: createSerialQueue(),
   };
 
+  const listeners = createListenerMiddleware();
+  // Reloads the content as a guest. Resetting the cache would unmount forms with unsent text.
+  listeners.startListening({
+    actionCreator: sessionExpired,
+    effect: (_action, { dispatch }) => void dispatch(baseQueries.util.invalidateTags(['Content'])),
+  });
+
   const store = configureStore({
     reducer: reduceState,
     preloadedState: {
@@ -63,7 +70,7 @@ export async function createAppStore({
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createListenerMiddleware().middleware)
+        .prepend(listeners.middleware)
         .concat(baseQueries.middleware),
   });
   const persistence = persistState(store, storage, platform.crashReporter.reportError);
@@ -71,7 +78,9 @@ export async function createAppStore({
   platform.subscribeToStorage?.(async key => {
     const previousUserId = selectUserId(store.getState());
     await persistence.reloadKey(key);
-    if (selectUserId(store.getState()) !== previousUserId) await store.dispatch(restoreToken());
+    if (selectUserId(store.getState()) === previousUserId) return;
+    await store.dispatch(restoreToken());
+    store.dispatch(baseQueries.util.resetApiState());
   });
 
   await store.dispatch(restoreToken());

@@ -12,19 +12,35 @@ export function restoreToken(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { api, platform }) => {
     api.setToken(null);
     if (selectUserId(getState()) === null) return;
-    const token = await platform.tokenStorage.readToken();
+    const token = await platform.tokenStorage.readToken().catch((error: unknown) => {
+      platform.crashReporter.reportError(error);
+      return null;
+    });
     api.setToken(token);
     if (token === null) dispatch(sessionExpired());
   };
 }
 
+/** If `token` cannot be stored, the session lasts until the app closes. */
+function storeToken(token: string): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { platform: { tokenStorage, crashReporter } }) => {
+    try {
+      await tokenStorage.writeToken(token);
+    } catch (error) {
+      crashReporter.reportError(error);
+      // The next start would otherwise restore an earlier account's token.
+      await tokenStorage.deleteToken().catch(crashReporter.reportError);
+    }
+  };
+}
+
 export function signIn(address: SignInAddress, code: string): AppThunk<Promise<ApiResult<User>>> {
-  return async (dispatch, _getState, { api, platform }) => {
+  return async (dispatch, _getState, { api }) => {
     const { data: session, error } = await dispatch(
       callApi(() => api.createSession(address, code)),
     );
     if (error) return { error };
-    await platform.tokenStorage.writeToken(session.token);
+    await dispatch(storeToken(session.token));
     api.setToken(session.token);
     dispatch(signedIn(session.user));
     dispatch(baseQueries.util.invalidateTags([...QUERY_TAGS]));
@@ -37,7 +53,7 @@ function clearAccountData(): AppThunk<Promise<void>> {
     api.setToken(null);
     dispatch(signedOut());
     dispatch(baseQueries.util.resetApiState());
-    await platform.tokenStorage.deleteToken();
+    await platform.tokenStorage.deleteToken().catch(platform.crashReporter.reportError);
   };
 }
 
