@@ -75,3 +75,10 @@ test("a hotel's small map opens full screen, with the hotel on it", async () => 
 
   expect(listMarkerIds()).toEqual(['destination']);
 });
+
+test('a comparison shows the available hotels and says that one is missing', async () => {
+  await launchApp(createTestBackend().createApi(), { link: 'nightpin://compare?ids=1,2,99' });
+
+  expect(await screen.findByText('1 hotel could not be loaded')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Auberge Nord' })).toBeOnTheScreen();
+});

@@ -31,7 +31,7 @@ export function loadHotel(
   };
 }
 
-/** Fetches several hotels, and takes the saved copy of each that cannot be fetched. */
+/** Fetches several hotels, and takes the saved copy of each that cannot be fetched. Fails only if none is available. */
 export function loadHotelsOrCached(
   ids: string[],
   currency: DisplayCurrency,
@@ -44,6 +44,7 @@ export function loadHotelsOrCached(
     }
     const results = await Promise.all(ids.map(loadHotelOrCached));
     const error = results.find(result => result.error)?.error;
-    return error ? { error } : { data: results.flatMap(result => result.data ?? []) };
+    const hotels = results.flatMap(result => result.data ?? []);
+    return error && hotels.length === 0 ? { error } : { data: hotels };
   };
 }

@@ -1,15 +1,16 @@
 import type { HotelDetail } from '@nightpin/core';
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { Column } from '../../components/Column';
 import { EmptyState } from '../../components/feedback/EmptyState';
+import { Notice } from '../../components/feedback/Notice';
 import { ScreenLoadState } from '../../components/feedback/ScreenLoadState';
 import { createHotelMarker, sortPricedFirst } from '../../components/map/markers';
 import { PinMap } from '../../components/map/PinMap';
 import { Screen } from '../../components/Screen';
-import { PANE_WIDTH } from '../../constants/layout.constants';
+import { PANE_WIDTH, SPACING } from '../../constants/layout.constants';
 import { useSidePane } from '../../contexts/SidePaneContext';
 import { useInitialSideArea } from '../../hooks/useInitialSideArea';
 import type { RootScreenProps } from '../../navigation/navigation.types';
@@ -56,12 +57,25 @@ export function CompareScreen({ route, navigation }: RootScreenProps<'Compare'>)
         </ScrollView>
       );
     }
-    return hotels ? (
-      <Comparison hotels={hotels} />
-    ) : (
-      <ScreenLoadState error={error} onRetry={refetch} />
+    if (hotels === undefined) return <ScreenLoadState error={error} onRetry={refetch} />;
+    const missingCount = ids.length - hotels.length;
+    return (
+      <>
+        {missingCount > 0 && (
+          <Notice
+            message={t('compare.missing', { count: missingCount })}
+            action={{ label: t('common.retry'), onPress: refetch }}
+            style={styles.notice}
+          />
+        )}
+        <Comparison hotels={hotels} />
+      </>
     );
   }
 
   return <Screen>{renderContent()}</Screen>;
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm },
+});

@@ -18,7 +18,7 @@ import { useIsDealCurrent } from '../../hooks/useIsDealCurrent';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useOpenHotel } from '../../hooks/useOpenHotel';
 import { getDealRateLabel, getLowestRateLabel } from '../../utils/price.utils';
-import { findCheapestHotelIds, listComparedFacilities } from './comparison.utils';
+import { type ComparedRate, findLowestRates, listComparedFacilities } from './comparison.utils';
 import { ComparisonRow } from './ComparisonRow';
 
 const PHOTO_WIDTH = 240;
@@ -33,7 +33,7 @@ export function ComparisonTable({ hotels }: { hotels: HotelDetail[] }): ReactNod
   const openHotel = useOpenHotel();
   const isDealCurrent = useIsDealCurrent();
   const paddingBottom = useBottomInset();
-  const cheapestIds = findCheapestHotelIds(hotels, isDealCurrent);
+  const lowestRates = findLowestRates(hotels, isDealCurrent);
   const width = scaleWithText(hotels.length * MIN_COLUMN_WIDTH);
 
   const renderPhoto = (hotel: HotelDetail): ReactNode => (
@@ -56,12 +56,14 @@ export function ComparisonTable({ hotels }: { hotels: HotelDetail[] }): ReactNod
       </AppText>
     </Touchable>
   );
+  const renderLowestTag = (hotelId: string, kind: ComparedRate['kind']): ReactNode =>
+    lowestRates.some(rate => rate.hotelId === hotelId && rate.kind === kind) && (
+      <Tag tone="success" label={t('compare.lowest')} />
+    );
   const renderPrice = (hotel: HotelDetail): ReactNode => (
     <>
       <Price label={getLowestRateLabel(hotel)} align="start" />
-      {cheapestIds.includes(hotel.id) && !isDealCurrent(hotel.deal) && (
-        <Tag tone="success" label={t('compare.lowest')} />
-      )}
+      {renderLowestTag(hotel.id, 'regular')}
     </>
   );
 
@@ -70,7 +72,7 @@ export function ComparisonTable({ hotels }: { hotels: HotelDetail[] }): ReactNod
       <>
         <Price label={getDealRateLabel(deal, currency)} align="start" color="success" />
         <Tag tone="success" label={t('deals.discount', { percent: deal.discountPct })} />
-        {cheapestIds.includes(id) && <Tag tone="success" label={t('compare.lowest')} />}
+        {renderLowestTag(id, 'deal')}
       </>
     );
 

@@ -1,23 +1,31 @@
-import type { Deal, HotelDetail } from '@nightpin/core';
+import type { Deal, HotelDetail, Money } from '@nightpin/core';
 
-/** The ids of the hotels with the lowest rate, a current deal's included. Empty if rates cannot be compared. */
-export function findCheapestHotelIds(
+export interface ComparedRate extends Money {
+  hotelId: string;
+  kind: 'regular' | 'deal';
+}
+
+/** The lowest of the regular rates and current deals. Empty if rates cannot be compared. */
+export function findLowestRates(
   hotels: HotelDetail[],
   isDealCurrent: (deal: Deal | null) => deal is Deal,
-): string[] {
-  const rates = hotels.flatMap(({ id, deal, displayPrice }) => {
-    if (displayPrice === null) return [];
-    const dealAmount = isDealCurrent(deal) ? deal.displayRate?.amount : undefined;
-    return {
-      id,
-      currency: displayPrice.currency,
-      amount: Math.min(displayPrice.min, dealAmount ?? Infinity),
-    };
-  });
+): ComparedRate[] {
+  const rates: ComparedRate[] = [];
+  for (const { id: hotelId, deal, displayPrice } of hotels) {
+    if (displayPrice) {
+      const { min: amount, currency } = displayPrice;
+      rates.push({ hotelId, kind: 'regular', amount, currency });
+    }
+    if (isDealCurrent(deal) && deal.displayRate) {
+      rates.push({ hotelId, kind: 'deal', ...deal.displayRate });
+    }
+  }
+  const hotelCount = new Set(rates.map(rate => rate.hotelId)).size;
   // Saved copies can be in different display currencies.
-  if (rates.length < 2 || new Set(rates.map(rate => rate.currency)).size > 1) return [];
+  const currencyCount = new Set(rates.map(rate => rate.currency)).size;
+  if (hotelCount < 2 || currencyCount > 1) return [];
   const lowestAmount = Math.min(...rates.map(rate => rate.amount));
-  return rates.filter(rate => rate.amount === lowestAmount).map(rate => rate.id);
+  return rates.filter(rate => rate.amount === lowestAmount);
 }
 
 /** Every facility of `hotels`, those that tell them apart first. */
