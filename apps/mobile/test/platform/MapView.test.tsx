@@ -230,6 +230,17 @@ describe('overlays', () => {
     expect(userMarker?.props.zIndex).toBeGreaterThan(pin?.props.zIndex);
   });
 
+  test("keeps a destination's transparent frame below the dots", async () => {
+    const markers = [
+      createMarker('1', { kind: 'dot' }),
+      createMarker('2', { kind: 'destination' }),
+    ];
+    await renderReadyMap({ markers });
+
+    const [dot, destination] = screen.getAllByTestId('map-marker');
+    expect(destination?.props.zIndex).toBeLessThan(dot?.props.zIndex);
+  });
+
   test('draws a route from longitude and latitude pairs', async () => {
     await renderReadyMap({
       routeLine: [

@@ -12,11 +12,12 @@ const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
 const MIN_MARKER_TOUCH_SIZE = 32;
 const SELECTED_Z_INDEX = 5;
 const Z_INDEX_BY_KIND: Record<MapMarker['kind'], number> = {
+  // Lowest, because a native marker takes the presses on its whole frame, transparent or not.
+  destination: 1,
   dot: 2,
   origin: 3,
   price: 4,
   cluster: 4,
-  destination: 4,
   user: 6,
 };
 
