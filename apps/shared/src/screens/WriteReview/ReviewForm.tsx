@@ -40,6 +40,7 @@ export function ReviewForm({
   const key = getDraftKey(userId, target);
   const { rating, title, body } =
     useAppSelector(state => state.reviewDrafts[key]) ?? savedReview ?? EMPTY_DRAFT;
+  const isPending = useAppSelector(state => state.reviewSubmissions[key]?.status === 'pending');
   const [showsErrors, setShowsErrors] = useState(false);
   const ratingError = rating === 0 ? t('review.ratingRequired') : null;
   const titleError = useTextError('reviewTitle', title);
@@ -87,7 +88,12 @@ export function ReviewForm({
         error={showsErrors ? bodyError : null}
         style={BODY_FIELD_STYLE}
       />
-      <Button label={t('review.submit')} disabled={isOffline} onPress={submitForm} />
+      <Button
+        label={t('review.submit')}
+        isBusy={isPending}
+        disabled={isOffline}
+        onPress={submitForm}
+      />
     </>
   );
 }

@@ -18,9 +18,11 @@ export const reviewSubmissionsSlice = createSlice({
     ) {
       state[payload.key] = payload.submission;
     },
+    submissionSucceeded: (state, { payload }: PayloadAction<{ key: string }>) =>
+      omitKey(state, payload.key),
   },
   extraReducers: builder =>
     builder.addCase(draftDiscarded, (state, { payload }) => omitKey(state, payload.key)),
 });
 
-export const { submissionChanged } = reviewSubmissionsSlice.actions;
+export const { submissionChanged, submissionSucceeded } = reviewSubmissionsSlice.actions;
