@@ -35,14 +35,28 @@ export function UploadControls({
   const [uploadId] = useState(nanoid);
   const [fraction, setFraction] = useState(0);
   const controller = useRef<AbortController | null>(null);
-  const percent = Math.round(fraction * 100);
+  const isMounted = useRef(false);
+  const percent = Math.floor(fraction * 100);
+  const isSaving = fraction >= 1;
 
-  useEffect(() => () => controller.current?.abort(), []);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+      controller.current?.abort();
+    };
+  }, []);
+
+  function trackProgress(sentFraction: number): void {
+    setFraction(sentFraction);
+    // The server publishes a complete upload even if its request is aborted.
+    if (sentFraction >= 1) controller.current = null;
+  }
 
   function uploadPhoto(): void {
     if (file === undefined) return;
     controller.current = new AbortController();
-    const options = { signal: controller.current.signal, onProgress: setFraction };
+    const options = { signal: controller.current.signal, onProgress: trackProgress };
     setFraction(0);
     void write.run(
       changeContent(api =>
@@ -50,7 +64,8 @@ export function UploadControls({
       ),
       () => {
         showToast({ message: t('photo.added') });
-        if (navigation.isFocused()) navigation.goBack();
+        // Choosing another photo unmounts these controls, and the form must stay open for it.
+        if (isMounted.current && navigation.isFocused()) navigation.goBack();
       },
     );
   }
@@ -59,7 +74,7 @@ export function UploadControls({
     return (
       <Column gap="md">
         <AppText variant="label">
-          {percent < 100 ? t('photo.uploadingPercent', { percent }) : t('photo.saving')}
+          {isSaving ? t('photo.saving') : t('photo.uploadingPercent', { percent })}
         </AppText>
         <ProgressBar
           accessible
@@ -74,6 +89,7 @@ export function UploadControls({
         <Button
           variant="outlined"
           label={t('common.cancel')}
+          disabled={isSaving}
           onPress={() => controller.current?.abort()}
         />
       </Column>
