@@ -16,8 +16,12 @@ export interface Store extends FakeWorld {
   suspendedAddresses: Map<string, { expiresAt: Date }>;
   /** Reviews that their authors deleted while hidden. Posting again restores them as hidden. */
   tombstones: ReviewRecord[];
+  /** The status that Undo restores, by item id. */
+  statusesBeforeDecision: Map<string, ItemRecord['status']>;
   /** By author id and upload id. */
   uploadedPhotoIds: Map<string, string>;
+  /** By author id, review id and upload id. */
+  uploadedCommentIds: Map<string, string>;
   /** By file id or illustration URL. */
   imageUris: Map<string, string>;
 }
@@ -51,7 +55,9 @@ export function createStore(world: Partial<FakeWorld>): Store {
     suspensionTimes: new Map(),
     suspendedAddresses: new Map(),
     tombstones: [],
+    statusesBeforeDecision: new Map(),
     uploadedPhotoIds: new Map(),
+    uploadedCommentIds: new Map(),
     imageUris: new Map(),
   };
 }

@@ -29,8 +29,12 @@ export function createCommentHandlers(
       );
     },
 
-    createComment(reviewId, body) {
-      requireAuthor(context);
+    createComment(reviewId, body, uploadId) {
+      const uploadKey = [requireAuthor(context).id, reviewId, uploadId].join('/');
+      const firstAttemptId = store.uploadedCommentIds.get(uploadKey);
+      const firstAttempt = listItems(store, 'comment').find(({ id }) => id === firstAttemptId);
+      if (firstAttempt) return mapComment(toContentRow(context, firstAttempt));
+
       const publishedReviews = listItems(store, 'review').filter(
         review => review.status === 'published',
       );
@@ -41,6 +45,7 @@ export function createCommentHandlers(
         body: parseUserText('commentBody', body),
       };
       store.items.push(comment);
+      if (uploadId !== undefined) store.uploadedCommentIds.set(uploadKey, comment.id);
       return mapComment(toContentRow(context, comment));
     },
 

@@ -43,6 +43,7 @@ function resolveEntry(context: CallContext, id: string, status: ItemRecord['stat
   requireModerator(context);
   const item: ItemRecord = requireRecord(context.store.items.filter(isReported), id, 'item');
   for (const report of listOpenReports(context.store, id)) report.state = 'resolved';
+  context.store.statusesBeforeDecision.set(id, item.status);
   item.status = status;
   item.firstReportedAt = null;
 }
@@ -93,7 +94,7 @@ export function createReportHandlers(
       const reports = store.reports.filter(report => report.itemId === entryId).slice(-reportCount);
       if (reports.length === 0) throw new ApiError('not_found', 'This item has no reports.');
       for (const report of reports) report.state = 'open';
-      item.status = reports.length >= REPORTS_TO_HIDE ? 'hidden' : 'published';
+      item.status = store.statusesBeforeDecision.get(entryId) ?? item.status;
       item.firstReportedAt = new Date(firstReportedAt);
     },
   };

@@ -122,7 +122,7 @@ export interface Api {
   updatePhoto(id: string, caption: string): Promise<Photo>;
   deletePhoto(id: string): Promise<void>;
   listComments(reviewId: string, cursor: Cursor): Promise<Page<Comment>>;
-  createComment(reviewId: string, body: string): Promise<Comment>;
+  createComment(reviewId: string, body: string, uploadId?: string): Promise<Comment>;
   updateComment(id: string, body: string): Promise<Comment>;
   deleteComment(id: string): Promise<void>;
 

@@ -108,7 +108,8 @@ export function createHttpApi(baseUrl: string): Api {
     updatePhoto: (id, caption) => sendCall('PATCH', `/photos/${id}`, { data: { caption } }),
     deletePhoto: id => sendCommand('DELETE', `/photos/${id}`),
     listComments: (reviewId, cursor) => getJson('/comments', { reviewId, cursor }),
-    createComment: (reviewId, body) => sendCall('POST', '/comments', { data: { reviewId, body } }),
+    createComment: (reviewId, body, uploadId) =>
+      sendCall('POST', '/comments', { data: { reviewId, body, uploadId } }),
     updateComment: (id, body) => sendCall('PATCH', `/comments/${id}`, { data: { body } }),
     deleteComment: id => sendCommand('DELETE', `/comments/${id}`),
 

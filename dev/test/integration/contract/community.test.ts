@@ -22,6 +22,14 @@ async function reportReview(signIn, memberIds) {
   for (const memberId of memberIds) await (await signIn(memberId)).createReport(REPORT);
 }
 
+/** Returns the review's status after the moderator has made `decision` and undone it. */
+async function undoDecision(moderator, decision) {
+  const [{ reportCount, firstReportedAt }] = (await moderator.listModerationQueue(null)).items;
+  await moderator[decision](REVIEW_ID);
+  await moderator.reopenReports(REVIEW_ID, { reportCount, firstReportedAt });
+  return (await moderator.listModerationQueue(null)).items[0].item.review.status;
+}
+
 describe('reviews and comments', () => {
   testBoth('a new review counts in the rating', async ({ signIn }) => {
     const ben = await signIn(BEN);
@@ -70,6 +78,20 @@ describe('reviews and comments', () => {
     expect((await ben.listComments(REVIEW_ID, null)).items).toMatchObject([
       { body: 'Which floor?' },
     ]);
+  });
+
+  testBoth('a retried comment returns the first one', async ({ signIn }) => {
+    const ben = await signIn(BEN);
+    const comment = await ben.createComment(REVIEW_ID, 'Which floor?', 'upload-0001');
+    expect(await ben.createComment(REVIEW_ID, 'Which floor?', 'upload-0001')).toEqual(comment);
+  });
+
+  testBoth('a comment and a photo can have the same uploadId', async ({ signIn }) => {
+    const ben = await signIn(BEN);
+    const uploadId = 'upload-0001';
+    const comment = await ben.createComment(REVIEW_ID, 'Which floor?', uploadId);
+    const photo = await ben.uploadPhoto({ ...REVIEWED_HOTEL, uploadId }, JPEG_FILE);
+    expect(photo.id).not.toBe(comment.id);
   });
 
   testBoth("a review's comment count leaves out a blocked member", async ({ signIn }) => {
@@ -160,6 +182,19 @@ describe('moderation', () => {
     await moderator.hideReportedItem(REVIEW_ID);
     await moderator.reopenReports(REVIEW_ID, { reportCount, firstReportedAt });
     expect(await moderator.listModerationQueue(null)).toEqual(queue);
+  });
+
+  testBoth('reopening keeps a review published despite a deleted reporter', async ({ signIn }) => {
+    await reportReview(signIn, [BEN]);
+    await (await signIn(BEN)).deleteMe();
+    await reportReview(signIn, [CLEO, DAN]);
+    expect(await undoDecision(await signIn(MODERATOR), 'hideReportedItem')).toBe('published');
+  });
+
+  testBoth('reopening keeps a review hidden despite a deleted reporter', async ({ signIn }) => {
+    await reportReview(signIn, [BEN, CLEO, DAN]);
+    await (await signIn(BEN)).deleteMe();
+    expect(await undoDecision(await signIn(MODERATOR), 'dismissReports')).toBe('hidden');
   });
 
   testBoth('a hidden review stays hidden when deleted and posted again', async ({ signIn }) => {

@@ -150,12 +150,14 @@ export const ImageFileSchema = Type.Unsafe<Uint8Array>({
   description: 'A JPEG or PNG file',
 });
 
+const UPLOAD_ID_PATTERN = '^[A-Za-z0-9_-]{8,64}$';
+
 const PhotoFieldsSchema = Type.Object({
   ...TargetSchema.properties,
   caption: Type.Optional(UserText('caption')),
   uploadId: Type.Optional(
     Type.String({
-      pattern: '^[A-Za-z0-9_-]{8,64}$',
+      pattern: UPLOAD_ID_PATTERN,
       description: 'A retry with the same value returns the first photo',
     }),
   ),
@@ -197,9 +199,19 @@ export const listCommentsSchema = {
 export const createCommentSchema = {
   tags,
   summary: 'Comment on a review',
-  body: Type.Object({ reviewId: IdSchema, body: UserText('commentBody') }),
+  body: Type.Object({
+    reviewId: IdSchema,
+    body: UserText('commentBody'),
+    uploadId: Type.Optional(
+      Type.String({
+        pattern: UPLOAD_ID_PATTERN,
+        description: 'A retry with the same value returns the first comment',
+      }),
+    ),
+  }),
   response: { 201: CommentSchema },
 };
+export type CommentInput = Static<typeof createCommentSchema.body>;
 
 export const updateCommentSchema = {
   tags,

@@ -1,6 +1,8 @@
 import type { Interest, ItemType, Role, TargetType } from '@nightpin/core';
 import type { Generated } from 'kysely';
 
+type ItemStatus = 'published' | 'hidden' | 'deleted';
+
 interface TargetColumns {
   targetType: TargetType;
   targetId: string;
@@ -22,7 +24,8 @@ export interface ContentItemsTable extends TargetColumns {
   itemType: ItemType;
   authorId: string;
   cityId: string | null;
-  status: Generated<'published' | 'hidden' | 'deleted'>;
+  status: Generated<ItemStatus>;
+  statusBeforeDecision: ItemStatus | null;
   createdAt: Generated<Date>;
   editedAt: Date | null;
   firstReportedAt: Date | null;

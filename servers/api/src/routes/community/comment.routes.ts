@@ -16,9 +16,8 @@ export function registerCommentRoutes(app: App, { lists, comments }: CommunitySe
   );
 
   app.post('/comments', { schema: createCommentSchema, config }, (request, reply) => {
-    const { reviewId, body } = request.body;
     reply.status(201);
-    return comments.createComment(requireViewer(request), reviewId, body);
+    return comments.createComment(requireViewer(request), request.body);
   });
 
   app.patch('/comments/:id', { schema: updateCommentSchema, config }, request =>

@@ -1,6 +1,8 @@
-import type { Comment } from '@nightpin/core';
+import { randomUUID } from 'node:crypto';
+import type { Comment, CommentInput } from '@nightpin/core';
 import {
   deleteItem,
+  findUploadedItem,
   getContentRow,
   insertItem,
   updateItem,
@@ -13,7 +15,7 @@ import { createNotFoundError, lockExistingItem, lockOwnItem } from './contentAcc
 import { parseUserText } from './userText';
 
 export interface CommentService {
-  createComment: (viewer: Viewer, reviewId: string, body: string) => Promise<Comment>;
+  createComment: (viewer: Viewer, input: CommentInput) => Promise<Comment>;
   updateComment: (viewer: Viewer, id: string, body: string) => Promise<Comment>;
   deleteComment: (viewer: Viewer, id: string) => Promise<void>;
 }
@@ -23,8 +25,13 @@ export function createCommentService({
   clock,
 }: Pick<Dependencies, 'db' | 'clock'>): CommentService {
   return {
-    createComment: (viewer, reviewId, body) =>
+    createComment: (viewer, { reviewId, body, uploadId = randomUUID() }) =>
       runAuthorTransaction(db, viewer, async transaction => {
+        // Photos share the `upload_id` column and its unique index. Their ids contain no slash.
+        const scopedUploadId = `${reviewId}/${uploadId}`;
+        const existing = await findUploadedItem(transaction, viewer.id, scopedUploadId);
+        if (existing) return mapComment(await getContentRow(transaction, 'comment', existing.id));
+
         const review = await lockExistingItem(transaction, 'review', reviewId);
         if (review.status !== 'published') throw createNotFoundError('review');
         const { id } = await insertItem(transaction, {
@@ -35,6 +42,7 @@ export function createCommentService({
           cityId: review.cityId,
           reviewId,
           body: parseUserText('commentBody', body),
+          uploadId: scopedUploadId,
           createdAt: clock.getNow(),
         });
         return mapComment(await getContentRow(transaction, 'comment', id));

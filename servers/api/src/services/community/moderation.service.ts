@@ -1,10 +1,4 @@
-import {
-  ApiError,
-  type ModerationEntry,
-  type Page,
-  type ReopenInput,
-  REPORTS_TO_HIDE,
-} from '@nightpin/core';
+import { ApiError, type ModerationEntry, type Page, type ReopenInput } from '@nightpin/core';
 import { lockItem, updateItem } from '../../db/repositories/community/contentItem.repository';
 import {
   listReportedItemRows,
@@ -17,6 +11,7 @@ import { runMemberTransaction } from '../account/memberTransaction';
 import type { Viewer } from '../account/viewer';
 import { createPage, getRowRange, mapPage } from '../paging';
 import { mapContentItem } from './content.mapper';
+import { getStatusFromReports } from './report.service';
 
 /** The id of a queue entry is the id of its item. */
 export interface ModerationService {
@@ -62,7 +57,11 @@ export function createModerationService({
         throw new ApiError('not_found', 'This item is no longer in the queue.');
       }
       await resolveReports(transaction, id);
-      await updateItem(transaction, id, { status, firstReportedAt: null });
+      await updateItem(transaction, id, {
+        status,
+        statusBeforeDecision: item.status,
+        firstReportedAt: null,
+      });
     });
   }
 
@@ -83,7 +82,8 @@ export function createModerationService({
         const reopenedCount = await reopenLatestReports(transaction, id, reportCount);
         if (reopenedCount === 0) throw new ApiError('not_found', 'This item has no reports.');
         await updateItem(transaction, id, {
-          status: reopenedCount >= REPORTS_TO_HIDE ? 'hidden' : 'published',
+          // A decision made by version 1.0.0 recorded no status.
+          status: item.statusBeforeDecision ?? (await getStatusFromReports(transaction, id)),
           firstReportedAt: parseReportTime(firstReportedAt, clock.getNow()),
         });
       }),

@@ -1,4 +1,5 @@
 import { ApiError, type ReportInput, REPORTS_TO_HIDE } from '@nightpin/core';
+import type { Database } from '../../db/database';
 import { updateItem } from '../../db/repositories/community/contentItem.repository';
 import {
   countOpenReporters,
@@ -13,6 +14,14 @@ import { parseUserText } from './userText';
 export interface ReportService {
   /** A member's second report of the same item changes nothing. */
   createReport: (viewer: Viewer, input: ReportInput) => Promise<void>;
+}
+
+/** The status that an item's open reports call for. */
+export async function getStatusFromReports(
+  db: Database,
+  itemId: string,
+): Promise<'published' | 'hidden'> {
+  return (await countOpenReporters(db, itemId)) >= REPORTS_TO_HIDE ? 'hidden' : 'published';
 }
 
 export function createReportService({
@@ -32,9 +41,9 @@ export function createReportService({
 
         const report = { itemId: item.id, reporterId: viewer.id, reason };
         if (!(await insertReport(transaction, report))) return;
-        const reporterCount = await countOpenReporters(transaction, item.id);
         await updateItem(transaction, item.id, {
-          status: reporterCount >= REPORTS_TO_HIDE ? 'hidden' : item.status,
+          status:
+            item.status === 'hidden' ? 'hidden' : await getStatusFromReports(transaction, item.id),
           firstReportedAt: item.firstReportedAt ?? clock.getNow(),
         });
       }),

@@ -110,6 +110,17 @@ describe('reopening', () => {
     expect(await listQueue()).toEqual([entry]);
   });
 
+  test('counts existing reporters if the decision recorded no status', async () => {
+    const reporter = await signIn(server);
+    await postReports([reporter], 'review', review);
+    await reporter.call('DELETE', '/me');
+    await postReports(reporters.slice(0, 2), 'review', review);
+    const entry = await resolveEntry('hide');
+    await server.db.updateTable('contentItems').set({ statusBeforeDecision: null }).execute();
+    await sendReopen(entry);
+    expect(await listQueue()).toMatchObject([{ item: { review: { status: 'published' } } }]);
+  });
+
   test('leaves the reports of an earlier decision resolved', async () => {
     await postReports(reporters.slice(0, 2), 'review', review);
     await resolveEntry('dismiss');

@@ -43,6 +43,19 @@ export function lockItem(db: Database, id: string): Promise<ItemRecord | undefin
     .executeTakeFirst();
 }
 
+export function findUploadedItem(
+  db: Database,
+  authorId: string,
+  uploadId: string,
+): Promise<{ id: string } | undefined> {
+  return db
+    .selectFrom('contentItems')
+    .select('id')
+    .where('authorId', '=', authorId)
+    .where('uploadId', '=', uploadId)
+    .executeTakeFirst();
+}
+
 export function insertItem(db: Database, item: NewItem): Promise<{ id: string }> {
   return db.insertInto('contentItems').values(item).returning('id').executeTakeFirstOrThrow();
 }
