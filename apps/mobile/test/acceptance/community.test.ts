@@ -47,6 +47,15 @@ test('check 6: a review of 10 characters is refused and not saved', async () => 
   expect(backend.calls).not.toContain('saveReview');
 });
 
+test('Write review is busy while a review is pending', async () => {
+  const backend = createTestBackend();
+  await launchApp({ ...backend.createApi(), saveReview: () => new Promise(() => undefined) });
+  await signIn(backend, MEMBER.address);
+  await submitReview('Quiet room, lovely staff.');
+
+  expect(screen.getByRole('button', { name: 'Write review' })).toBeBusy();
+});
+
 test("check 10: a photo deleted in Account is gone from the hotel's gallery", async () => {
   await launchSignedIn(createTestBackend({ items: [buildPhoto({ id: '1' })] }), MEMBER.address);
   await openLink(HOTEL_LINK);

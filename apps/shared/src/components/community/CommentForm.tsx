@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { nanoid } from '@reduxjs/toolkit';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { useTextError } from '../../hooks/useTextError';
@@ -13,11 +14,20 @@ export function CommentForm({ reviewId }: { reviewId: string }): ReactNode {
   const runAsMember = useMemberAction();
   const [body, setBody] = useState('');
   const lengthError = useTextError('commentBody', body);
+  const lastAttempt = useRef<{ body: string; uploadId: string } | null>(null);
+
+  function resetForm(): void {
+    lastAttempt.current = null;
+    setBody('');
+  }
 
   function postComment(): void {
+    // A retry of the same text has the same `uploadId`, so a lost reply cannot store it twice.
+    const uploadId = lastAttempt.current?.body === body ? lastAttempt.current.uploadId : nanoid();
+    lastAttempt.current = { body, uploadId };
     void write.run(
-      changeContent(api => api.createComment(reviewId, body)),
-      () => setBody(''),
+      changeContent(api => api.createComment(reviewId, body, uploadId)),
+      resetForm,
     );
   }
 

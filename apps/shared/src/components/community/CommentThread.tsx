@@ -1,3 +1,4 @@
+import type { Comment } from '@nightpin/core';
 import type { ReactNode } from 'react';
 import { SPACING } from '../../constants/layout.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
@@ -9,21 +10,28 @@ import { PageFooter } from '../feedback/PageFooter';
 import { ContentMenuButton } from './actions/ContentMenuButton';
 import { Byline } from './Byline';
 import { CommentForm } from './CommentForm';
+import { useOwnLaterComments } from './useOwnLaterComments';
+
+function renderComment(comment: Comment): ReactNode {
+  return (
+    <Column key={comment.id} testID="comment" gap="xs">
+      <Byline content={comment}>
+        <ContentMenuButton entry={{ itemType: 'comment', content: comment }} />
+      </Byline>
+      <AppText>{comment.body}</AppText>
+    </Column>
+  );
+}
 
 export function CommentThread({ reviewId }: { reviewId: string }): ReactNode {
   const styles = useStyles();
   const comments = usePagedItems(useListCommentsInfiniteQuery({ reviewId }));
+  const ownLaterComments = useOwnLaterComments(reviewId, comments);
   return (
     <Column gap="md" style={styles.thread}>
-      {comments.items.map(comment => (
-        <Column key={comment.id} testID="comment" gap="xs">
-          <Byline content={comment}>
-            <ContentMenuButton entry={{ itemType: 'comment', content: comment }} />
-          </Byline>
-          <AppText>{comment.body}</AppText>
-        </Column>
-      ))}
+      {comments.items.map(renderComment)}
       <PageFooter paged={comments} />
+      {ownLaterComments.map(renderComment)}
       <CommentForm reviewId={reviewId} />
     </Column>
   );

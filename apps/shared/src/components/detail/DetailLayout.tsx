@@ -2,9 +2,10 @@ import type { CommunityOverview, Target } from '@nightpin/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { type NativeScrollEvent, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
+import { useIsWideLayout } from '../../hooks/useIsWideLayout';
 import { useMemberAction } from '../../hooks/useMemberAction';
 import { Column } from '../Column';
 import type { LocationMapProps } from '../map/LocationMap';
@@ -12,7 +13,10 @@ import type { ViewerPhoto } from '../photos/viewerPhoto';
 import { UnderlineTabs } from '../UnderlineTabs';
 import { DetailHeader } from './DetailHeader';
 import { PhotosSection } from './PhotosSection';
-import { ReviewsSection } from './ReviewsSection';
+import { ReviewsSection, type ReviewsSectionHandle } from './ReviewsSection';
+import { useRefreshControl } from './useRefreshControl';
+
+const SCROLL_EVENT_INTERVAL_MS = 100;
 
 type DetailTab = 'overview' | 'reviews' | 'photos';
 
@@ -28,6 +32,11 @@ interface DetailLayoutProps {
   /** The overview's own sections, above the latest reviews and photos. */
   children: ReactNode;
   footer?: ReactNode;
+}
+
+function isNearEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): boolean {
+  const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
+  return distanceToEnd < layoutMeasurement.height / 2;
 }
 
 /** The frame of a hotel, a city and a place: photos, a summary card, sticky tabs and the community's content. */
@@ -46,8 +55,11 @@ export function DetailLayout({
   const paddingBottom = useBottomInset();
   const windowHeight = useWindowDimensions().height;
   const hasLargeText = useHasLargeText();
+  const isWide = useIsWideLayout();
+  const refreshControl = useRefreshControl();
   const [tab, setTab] = useState<DetailTab>('overview');
   const scrollView = useRef<ScrollView>(null);
+  const reviewsSection = useRef<ReviewsSectionHandle>(null);
   const headerHeight = useRef(0);
   const hasTabChanged = useRef(false);
 
@@ -85,6 +97,11 @@ export function DetailLayout({
       stickyHeaderIndices={[1]}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom }}
+      refreshControl={refreshControl}
+      scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      onScroll={({ nativeEvent }) => {
+        if (!isWide && isNearEnd(nativeEvent)) reviewsSection.current?.loadNextPage();
+      }}
       onContentSizeChange={scrollToChangedTab}
     >
       <View
@@ -103,6 +120,7 @@ export function DetailLayout({
         {isOverview && children}
         {community && tab !== 'photos' && (
           <ReviewsSection
+            ref={reviewsSection}
             target={target}
             community={community}
             onContribute={() => startContribution('WriteReview')}

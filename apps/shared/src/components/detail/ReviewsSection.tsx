@@ -1,5 +1,5 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectIsOffline } from '../../store/connectivity.slice';
 import { useAppSelector } from '../../store/hooks';
@@ -19,12 +19,22 @@ import { useLaterPages } from './useLaterPages';
 
 const MAX_OVERVIEW_ROWS = 3;
 
+export interface ReviewsSectionHandle {
+  /** Does nothing in the overview, or after a failure, which the user retries with the button. */
+  loadNextPage: () => void;
+}
+
+interface ReviewsSectionProps extends CommunitySectionProps {
+  ref: Ref<ReviewsSectionHandle>;
+}
+
 export function ReviewsSection({
   target,
   community,
   onContribute,
   onShowAll,
-}: CommunitySectionProps): ReactNode {
+  ref,
+}: ReviewsSectionProps): ReactNode {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   const userId = useAppSelector(selectUserId);
@@ -36,6 +46,13 @@ export function ReviewsSection({
   );
   const paged = useLaterPages(community.reviews, query, () => setIsPaging(true));
 
+  useImperativeHandle(ref, () => ({
+    loadNextPage() {
+      if (!onShowAll && paged.hasMore && !paged.isLoadingMore && !paged.error) paged.loadMore();
+    },
+  }));
+
+  const isPending = unsentReview?.submission?.status === 'pending';
   const myReview = community.myReview?.authorId === userId ? community.myReview : null;
   const otherReviews = paged.items.filter(review => review.id !== myReview?.id);
   const shownReviews = onShowAll ? otherReviews.slice(0, MAX_OVERVIEW_ROWS) : otherReviews;
@@ -55,13 +72,12 @@ export function ReviewsSection({
           variant="outlined"
           icon="edit"
           label={t(myReview ? 'review.edit' : 'review.write')}
+          isBusy={isPending}
           disabled={isOffline}
           onPress={onContribute}
         />
         {unsentReview && <UnsentReviewCard target={target} unsentReview={unsentReview} />}
-        {myReview && unsentReview?.submission?.status !== 'pending' && (
-          <ReviewRow review={myReview} />
-        )}
+        {myReview && !isPending && <ReviewRow review={myReview} />}
         {shownReviews.map(review => (
           <ReviewRow key={review.id} review={review} />
         ))}
