@@ -24,6 +24,11 @@ input {
   text-overflow: ellipsis;
 }
 
+/* A multiline field grows with its text, as it does on the phones. */
+textarea {
+  field-sizing: content;
+}
+
 :focus-visible {
   outline: 2px solid light-dark(#0062cc, #52a8ff);
   outline-offset: -2px;

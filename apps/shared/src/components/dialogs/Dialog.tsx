@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_SHADOW, RADIUS, SPACING } from '../../constants/layout.constants';
+import { scaleWithText } from '../../constants/typography.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { AppText } from '../AppText';
 import { FocusScope } from '../FocusScope';
@@ -76,7 +77,7 @@ const useStyles = createThemedStyles(colors => ({
     zIndex: 1,
     flexShrink: 1,
     width: '100%',
-    maxWidth: 400,
+    maxWidth: scaleWithText(400),
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,
