@@ -12,6 +12,8 @@ import { Spinner } from '../Spinner';
 
 const MAX_COVER_HEIGHT = 260;
 const MAX_COVER_WINDOW_SHARE = 0.36;
+/** The pin's label and the credit would fill a lower map, which would then zoom far out. */
+const MIN_MAP_HEIGHT = 200;
 const COVER_OVERLAP = SPACING.xl;
 
 interface DetailHeaderProps {
@@ -54,7 +56,13 @@ export function DetailHeader({ photos, location, children }: DetailHeaderProps):
   return (
     <>
       {hasPhotos && <PhotoCarousel photos={photos} height={height} />}
-      {showsMap && <LocationMap {...location} coveredHeight={COVER_OVERLAP} style={{ height }} />}
+      {showsMap && (
+        <LocationMap
+          {...location}
+          coveredHeight={COVER_OVERLAP}
+          style={{ height, minHeight: MIN_MAP_HEIGHT }}
+        />
+      )}
       <Card style={[styles.summary, (hasPhotos || showsMap) && styles.overCover]}>{children}</Card>
     </>
   );
