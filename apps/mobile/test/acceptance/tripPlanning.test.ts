@@ -1,11 +1,17 @@
 import { beforeEach, describe, expect, jest, test } from '@jest/globals';
 import { buildDeal, buildReview } from '@nightpin/dev/fake/factories';
 import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
-import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions, Linking } from 'react-native';
 import { denyLocation } from '../support/deviceLocation';
 import { advanceTime, launchApp, PUBLIC_URL, quitApp } from '../support/launchApp';
-import { animateToRegion, emitMapEvent, listMarkerIds, startMap } from '../support/nativeMap';
+import {
+  animateToRegion,
+  emitMapEvent,
+  getMapRegion,
+  listMarkerIds,
+  startMap,
+} from '../support/nativeMap';
 import { nativeModules } from '../support/nativeModules';
 import { createTestBackend, HOTEL_LINK } from '../support/testBackend';
 import { openHotel, openTab, pressButton } from '../support/userActions';
@@ -68,6 +74,19 @@ describe('after a resize', () => {
     resizeMap();
 
     expect(animateToRegion).not.toHaveBeenCalled();
+  });
+
+  test('a moved route map keeps its area in the wide layout', async () => {
+    const region = { latitude: 41.9, longitude: 12.5, latitudeDelta: 0.04, longitudeDelta: 0.03 };
+    emitMapEvent('panDrag');
+    emitMapEvent('regionChangeComplete', { region });
+
+    const dimensions = { width: 844, height: 390, scale: 3, fontScale: 1 };
+    act(() => Dimensions.set({ window: dimensions, screen: dimensions }));
+    await advanceTime();
+    await startMap();
+
+    expect(getMapRegion().longitude).toBeCloseTo(region.longitude);
   });
 });
 

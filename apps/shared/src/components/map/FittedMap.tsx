@@ -1,18 +1,34 @@
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import type { BBox } from '@nightpin/core';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useEnvironment } from '../../contexts/EnvironmentContext';
-import type { MapCamera, MapViewProps } from '../../platform/map.types';
+import type { MapCamera, MapViewport, MapViewProps } from '../../platform/map.types';
+import { getUncoveredBBox } from '../../utils/mercator.utils';
+
+/** The area that the user has moved to from each camera. It outlives a map that changes panes. */
+const movedAreas = new WeakMap<MapCamera, BBox>();
 
 /** A map that fits `camera` again after each resize, unless the user has moved away from it. */
-export function FittedMap({ camera, ...mapProps }: Omit<MapViewProps, 'onUserMove'>): ReactNode {
+export function FittedMap({
+  camera,
+  onViewportChange,
+  ...mapProps
+}: Omit<MapViewProps, 'onUserMove'>): ReactNode {
   const { MapView } = useEnvironment().platform;
-  const cameraAtUserMove = useRef<MapCamera | null>(null);
   const [fitCount, setFitCount] = useState(0);
   // `MapView` moves whenever it receives a new camera object.
-  const fittedCamera = useMemo(() => ({ ...camera, fitCount }), [camera, fitCount]);
+  const fittedCamera = useMemo(
+    () => ({ ...camera, bbox: movedAreas.get(camera) ?? camera.bbox, fitCount }),
+    [camera, fitCount],
+  );
 
   function refitCamera(): void {
-    if (cameraAtUserMove.current !== camera) setFitCount(count => count + 1);
+    if (!movedAreas.has(camera)) setFitCount(count => count + 1);
+  }
+
+  function recordViewport(viewport: MapViewport): void {
+    if (movedAreas.has(camera)) movedAreas.set(camera, getUncoveredBBox(viewport, camera.insets));
+    onViewportChange?.(viewport);
   }
 
   return (
@@ -20,7 +36,8 @@ export function FittedMap({ camera, ...mapProps }: Omit<MapViewProps, 'onUserMov
       <MapView
         {...mapProps}
         camera={fittedCamera}
-        onUserMove={() => (cameraAtUserMove.current = camera)}
+        onViewportChange={recordViewport}
+        onUserMove={() => movedAreas.set(camera, fittedCamera.bbox)}
       />
     </View>
   );

@@ -5,6 +5,7 @@ import { Modal, type StyleProp, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/layout.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
+import type { MapCamera } from '../../platform/map.types';
 import { useAppSelector } from '../../store/hooks';
 import { selectUserPosition } from '../../store/location.slice';
 import { FocusScope } from '../FocusScope';
@@ -36,8 +37,9 @@ export function LocationMap({
   const styles = useStyles();
   const safeArea = useSafeAreaInsets();
   const userPosition = useAppSelector(selectUserPosition);
-  const [isEnlarged, setIsEnlarged] = useState(false);
-  const closeMap = (): void => setIsEnlarged(false);
+  // A new copy of `camera` each time, so that the full-screen map always opens on `subject`.
+  const [enlargedCamera, setEnlargedCamera] = useState<MapCamera | null>(null);
+  const closeMap = (): void => setEnlargedCamera(null);
 
   const camera = useMemo(() => {
     const { bbox, insets } = createCameraFor([{ lat, lng }], radiusMetres);
@@ -50,19 +52,19 @@ export function LocationMap({
     ],
     [lat, lng, name, t, userPosition],
   );
-  const mapProps = { accessibilityLabel: t('map.around', { name }), camera, markers };
+  const mapProps = { accessibilityLabel: t('map.around', { name }), markers };
 
   return (
     <View style={[styles.frame, style]}>
-      <FittedMap {...mapProps} isStatic />
+      <FittedMap {...mapProps} camera={camera} isStatic />
       <Touchable
         aria-label={t('map.enlarge')}
-        onPress={() => setIsEnlarged(true)}
+        onPress={() => setEnlargedCamera({ ...camera })}
         style={styles.overlay}
       >
         <IconDisc icon="zoomIn" />
       </Touchable>
-      {isEnlarged && (
+      {enlargedCamera && (
         <Modal
           statusBarTranslucent
           navigationBarTranslucent
@@ -80,7 +82,7 @@ export function LocationMap({
                   onPress={closeMap}
                 />
               </View>
-              <FittedMap {...mapProps} />
+              <FittedMap {...mapProps} camera={enlargedCamera} />
             </View>
           </FocusScope>
         </Modal>

@@ -27,6 +27,7 @@ import { formatDistance, formatDuration } from '../../utils/format.utils';
 import { RouteMap } from './RouteMap';
 import { StepRow } from './StepRow';
 import { SystemMapsButton } from './SystemMapsButton';
+import { useRouteView } from './useRouteView';
 
 /** In a straight line; about half an hour on foot along streets. */
 const MAX_DEFAULT_WALK_METRES = 2000;
@@ -55,17 +56,10 @@ export function RoutePlan({ hotel, start, startName, onChangeStart }: RoutePlanP
   const error = route || query.isFetching ? undefined : query.error;
   const selectedStep = route?.steps.find(step => step === tappedStep);
 
+  const view = useRouteView(start, hotel, route, selectedStep);
   const map = useMemo(
-    () => (
-      <RouteMap
-        start={start}
-        startName={startName}
-        hotel={hotel}
-        route={route}
-        selectedStep={selectedStep}
-      />
-    ),
-    [hotel, route, selectedStep, start, startName],
+    () => <RouteMap start={start} startName={startName} hotel={hotel} view={view} />,
+    [hotel, start, startName, view],
   );
   useSidePane(map);
 
