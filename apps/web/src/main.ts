@@ -1,9 +1,9 @@
 import { createHttpApi } from '@nightpin/shared';
-import { registerSW } from 'virtual:pwa-register';
+import { registerServiceWorker } from './platform/serviceWorker';
 import { startWebApp } from './startWebApp';
 
 // The service worker downloads the whole app, which would slow the first search down.
 const SERVICE_WORKER_DELAY_MS = 3_000;
 
 startWebApp(createHttpApi(window.location.origin));
-setTimeout(registerSW, SERVICE_WORKER_DELAY_MS);
+setTimeout(registerServiceWorker, SERVICE_WORKER_DELAY_MS);

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FocusScope } from '../components/FocusScope';
 import { useEnvironment } from '../contexts/EnvironmentContext';
 import { useTheme } from '../contexts/ThemeContext';
+import { useUpdateToast } from '../hooks/useUpdateToast';
 import { useAppDispatch } from '../store/hooks';
 import { sessionExpired } from '../store/session/session.slice';
 import { AppFrame } from './AppFrame';
@@ -29,6 +30,7 @@ export const AppNavigation = memo(function AppNavigation({
   const linking = useMemo(() => createLinking(publicUrl), [publicUrl]);
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
+  useUpdateToast();
   useEffect(
     () =>
       dispatch(

@@ -93,6 +93,8 @@ export interface Platform {
   openSystemMaps: (destination: Position, mode: TravelMode) => Promise<void>;
   /** Reports each storage key that another browser tab changes. A phone runs the app only once. */
   subscribeToStorage?: (listener: (key: string) => void) => void;
+  /** Reports a downloaded release, which `reload` starts. Returns the unsubscribe function. */
+  subscribeToUpdates?: (listener: (reload: () => void) => void) => () => void;
   /** Null where an app cannot open the settings, as in a browser. */
   openSystemSettings: (() => Promise<void>) | null;
 }

@@ -6,6 +6,7 @@ import { ListScrollView } from './ListScrollView';
 import { location } from './location';
 import { MapView } from './map/MapView';
 import { photoPicker } from './photoPicker';
+import { subscribeToUpdates } from './serviceWorker';
 import { shareContent } from './share';
 import { openSystemMaps } from './systemMaps';
 import { tokenStorage } from './tokenStorage';
@@ -26,6 +27,7 @@ export const webPlatform: Platform = {
   shareContent,
   openSystemMaps,
   openSystemSettings: null,
+  subscribeToUpdates,
   subscribeToStorage(listener) {
     window.addEventListener('storage', ({ key }) => key !== null && listener(key));
   },
