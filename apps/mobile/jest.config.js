@@ -9,10 +9,12 @@ const ES_MODULE_PACKAGES = [
   '@shopify',
   'country-to-currency',
   'immer',
+  'p-limit',
   'react-error-boundary',
   'react-redux',
   'standard-navigation',
   'typebox',
+  'yocto-queue',
 ];
 
 const SWC_OPTIONS = {

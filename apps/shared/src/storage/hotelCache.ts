@@ -1,7 +1,7 @@
 import type { DisplayCurrency, HotelDetail } from '@nightpin/core';
 import { HotelDetailSchema } from '@nightpin/core/schemas';
+import pLimit from 'p-limit';
 import { type Static, Type } from 'typebox';
-import { createSerialQueue } from '../utils/createSerialQueue';
 import { removePrivateContent } from './removePrivateContent';
 import { type KeyValueStorage, readStoredValue, writeStoredValue } from './versionedStorage';
 
@@ -48,7 +48,7 @@ function selectEntriesToKeep(
 }
 
 export function createHotelCache(storage: KeyValueStorage): HotelCache {
-  const enqueueWrite = createSerialQueue();
+  const enqueueWrite = pLimit(1);
 
   async function listEntries(): Promise<CacheEntry[]> {
     return (await readStoredValue(storage, INDEX_KEY, CacheIndexSchema)) ?? [];

@@ -1,5 +1,5 @@
+import pLimit from 'p-limit';
 import { type Static, type TSchema, Type } from 'typebox';
-import { createSerialQueue } from '../utils/createSerialQueue';
 import { type KeyValueStorage, readStoredValue, writeStoredValue } from './versionedStorage';
 
 /** Of JSON, for each cache. */
@@ -22,7 +22,7 @@ export function createRecentCache<Schema extends TSchema>(
   storageKey: string,
   valueSchema: Schema,
 ): RecentCache<Static<Schema>> {
-  const enqueueWrite = createSerialQueue();
+  const enqueueWrite = pLimit(1);
   const entriesSchema: TSchema = Type.Array(Type.Object({ id: Type.String(), value: valueSchema }));
 
   async function readEntries(): Promise<CacheEntry<Static<Schema>>[]> {

@@ -1,5 +1,5 @@
 import { createAction, type Store } from '@reduxjs/toolkit';
-import { createSerialQueue } from '../utils/createSerialQueue';
+import pLimit from 'p-limit';
 import {
   STORED_SLICE_SCHEMAS,
   type StoredSliceName,
@@ -44,7 +44,7 @@ export function persistState(
   storage: KeyValueStorage,
   reportError: (error: unknown) => void,
 ): StatePersistence {
-  const enqueueWrite = createSerialQueue();
+  const enqueueWrite = pLimit(1);
   let writtenState = store.getState();
 
   async function writeChangedSlices(): Promise<void> {

@@ -5,11 +5,11 @@ import {
   createListenerMiddleware,
   type Store,
 } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
 import { createHotelCache } from '../storage/hotelCache';
 import { persistState, readStoredState, storedSlicesReloaded } from '../storage/statePersistence';
 import { createTripCaches } from '../storage/tripCaches';
 import type { KeyValueStorage } from '../storage/versionedStorage';
-import { createSerialQueue } from '../utils/createSerialQueue';
 import { baseQueries } from './queries/baseQueries';
 import { selectUserId, sessionExpired } from './session/session.slice';
 import { restoreToken } from './session/session.thunks';
@@ -47,7 +47,8 @@ export async function createAppStore({
     platform,
     hotelCache: createHotelCache(storage),
     tripCaches: createTripCaches(storage),
-    enqueueFavouriteSync: createSerialQueue(),
+    enqueueFavouriteSync: pLimit(1),
+    enqueueFavouritePrefetch: pLimit(1),
   };
 
   const listeners = createListenerMiddleware();

@@ -9,8 +9,10 @@ import type { Platform } from '../platform/platform.types';
 import type { Api } from '../services/api.types';
 import type { HotelCache } from '../storage/hotelCache';
 import type { TripCaches } from '../storage/tripCaches';
-import type { SerialQueue } from '../utils/createSerialQueue';
 import type { sliceReducers } from './sliceReducers';
+
+/** Runs `task` after the previous one has settled. */
+type SerialQueue = (task: () => Promise<void>) => Promise<void>;
 
 /** What thunks receive as their extra argument. */
 export interface StoreDependencies {
@@ -19,6 +21,7 @@ export interface StoreDependencies {
   hotelCache: HotelCache;
   tripCaches: TripCaches;
   enqueueFavouriteSync: SerialQueue;
+  enqueueFavouritePrefetch: SerialQueue;
 }
 
 export type AppState = {

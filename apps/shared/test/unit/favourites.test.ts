@@ -7,7 +7,10 @@ import {
   selectFavouriteIds,
   selectQueuedChanges,
 } from '../../src/store/favourites/favourites.slice';
-import { syncFavourites } from '../../src/store/favourites/favourites.thunks';
+import {
+  cacheFavouriteDetails,
+  syncFavourites,
+} from '../../src/store/favourites/favourites.thunks';
 import { signOut } from '../../src/store/session/session.thunks';
 import { createTestDevice, flushPromises, setFavourite, signInAs } from '../support/testDevice';
 
@@ -189,4 +192,17 @@ test("two browser tabs keep each other's favourites", async () => {
   setFavourite(secondTab, '2', true);
 
   expect(selectFavouriteIds((await device.startApp()).getState())).toEqual(new Set(['1', '2']));
+});
+
+test('a change is sent while the details of other favourites are still loading', async () => {
+  const { backend, store } = await startSignedIn(() => ({ getHotel: () => new Promise(() => {}) }));
+  setFavourite(store, '1', true);
+  await store.dispatch(syncFavourites());
+  void store.dispatch(cacheFavouriteDetails());
+
+  setFavourite(store, '2', true);
+  void store.dispatch(syncFavourites());
+  await flushPromises();
+
+  expect(await listServerFavouriteIds(backend, '1')).toEqual(new Set(['1', '2']));
 });

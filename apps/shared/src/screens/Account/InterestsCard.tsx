@@ -1,4 +1,5 @@
 import { type Interest, INTERESTS, type User } from '@nightpin/core';
+import pLimit from 'p-limit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
@@ -6,14 +7,13 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { Notice } from '../../components/feedback/Notice';
 import { useWrite } from '../../hooks/useWrite';
 import { changeProfile } from '../../store/session/session.thunks';
-import { createSerialQueue } from '../../utils/createSerialQueue';
 import { toggleItem } from '../../utils/toggleItem';
 
 export function InterestsCard({ user }: { user: User }): ReactNode {
   const { t } = useTranslation();
   const write = useWrite();
   // Chips update optimistically, and saves are sent in order.
-  const [enqueueSave] = useState(createSerialQueue);
+  const [enqueueSave] = useState(() => pLimit(1));
   const [unsavedInterests, setUnsavedInterests] = useState<Interest[] | null>(null);
   const shownInterests = unsavedInterests ?? user.interests;
 

@@ -82,8 +82,8 @@ export function syncFavourites(): AppThunk<Promise<void>> {
 
 /** Saves the details of favourites for offline use, unless the cache has them and is younger than `maxAgeMs`. */
 export function cacheFavouriteDetails(maxAgeMs = MAX_DETAIL_AGE_MS): AppThunk<Promise<void>> {
-  return (dispatch, getState, { enqueueFavouriteSync, hotelCache }) =>
-    enqueueFavouriteSync(async () => {
+  return (dispatch, getState, { enqueueFavouritePrefetch, hotelCache }) =>
+    enqueueFavouritePrefetch(async () => {
       const currency = selectCurrency(getState());
       const freshEntries = (await hotelCache.listEntries()).filter(
         entry => entry.currency === currency && Date.now() - entry.savedAtMs < maxAgeMs,
