@@ -7,8 +7,8 @@ import { useGetServiceInfoQuery } from '../../../store/queries/catalogue.queries
 
 const LICENCE_NAME = / \([^)]*\)/g;
 
-/** The catalogue's sources on one line at the map's edge. The List and Account have them in full. */
-export function CatalogueCredit({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
+/** The catalogue's sources without their licences, which the List and Account name. */
+export function CatalogueCredit(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
 
@@ -17,22 +17,20 @@ export function CatalogueCredit({ edge }: { edge: 'top' | 'bottom' }): ReactNode
     .replace(LICENCE_NAME, '');
   if (!text) return null;
   return (
-    <AppText numberOfLines={1} scaleLimit="fixed" style={[styles.credit, styles[edge]]}>
+    <AppText variant="caption" color="muted" scaleLimit="fixed" style={styles.credit}>
       {t('common.credit', { text })}
     </AppText>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  // The size of the base map's own attribution.
   credit: {
-    position: 'absolute',
-    alignSelf: 'center',
-    maxWidth: '100%',
-    paddingHorizontal: SPACING.lg,
-    fontSize: 9,
-    lineHeight: SPACING.md,
+    flexShrink: 0,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    textAlign: 'center',
+    pointerEvents: 'none',
   },
-  top: { top: 0, borderRadius: RADIUS.tag, backgroundColor: colors.card, color: colors.muted },
-  bottom: { bottom: 0, opacity: 0.7 },
 }));

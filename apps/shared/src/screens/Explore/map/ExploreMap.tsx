@@ -12,7 +12,6 @@ import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useMapFrame } from '../../../hooks/useMapFrame';
 import { SearchBar } from '../SearchBar';
-import { CatalogueCredit } from './CatalogueCredit';
 import { FilterButton } from './FilterButton';
 import { FilterCard } from './FilterCard';
 import { HotelPreview } from './HotelPreview';
@@ -54,7 +53,6 @@ export const ExploreMap = memo(function ExploreMap() {
             <LocateButton />
           </Row>
           {hasFilterCard && <FilterCard />}
-          <CatalogueCredit edge={isWide ? 'top' : 'bottom'} />
         </View>
         <ResultsMap />
         <HotelPreview bottomInset={bottom} />

@@ -19,6 +19,7 @@ import { filterChanged } from '../../../store/explore/filter.slice';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { SearchErrorNotice } from '../SearchErrorNotice';
 import { WholeAreaButton } from '../WholeAreaButton';
+import { CatalogueCredit } from './CatalogueCredit';
 
 /** What floats at the top of the map: "Search this area", or what to know about the results. */
 export function MapNotices(): ReactNode {
@@ -46,6 +47,7 @@ export function MapNotices(): ReactNode {
 
   return (
     <View style={[styles.notices, isWide && styles.besideZoomButtons]}>
+      <CatalogueCredit />
       {!isWide && <OfflineBanner style={styles.floating} />}
       {hasUserMoved ? (
         <Button
