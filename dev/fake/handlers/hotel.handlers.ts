@@ -1,5 +1,4 @@
 import {
-  buildClusters,
   chooseAreaAround,
   chooseDistanceOrigin,
   containsPosition,
@@ -15,6 +14,7 @@ import { SAMPLE_CREDIT } from '../../world/credit';
 import { getUtcMidnight } from '../../world/time';
 import type { CallContext, Handlers } from '../call.types';
 import { requireRecord } from '../guards';
+import { buildClusters } from '../queries/clusters';
 import { getOverview } from '../queries/community';
 import {
   createHotelCounter,

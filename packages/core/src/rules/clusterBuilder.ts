@@ -1,7 +1,7 @@
-import type { BBox, Cluster, ClusterGroup, HotelSummary } from '../schemas';
+import type { Cluster, ClusterGroup } from '../schemas';
 import { PositionAggregate, PriceAggregate } from './aggregates';
 import { clampNumber } from './geometry';
-import { chooseGrid, getCellIndex, getGridX, getGridY, type Grid } from './grid';
+import { getCellIndex, type Grid } from './grid';
 
 /** The hotels of one star level in one cell. */
 export interface GroupAggregate {
@@ -66,18 +66,4 @@ export function createClusterBuilder(grid: Grid): ClusterBuilder {
     listClusters: () =>
       Object.values(cells).map(groups => toCluster(groups.filter(group => group !== undefined))),
   };
-}
-
-/** Clusters `hotels`, which must all lie in `bbox`. */
-export function buildClusters(
-  hotels: Pick<HotelSummary, 'id' | 'lat' | 'lng' | 'stars' | 'displayPrice'>[],
-  bbox: BBox,
-): Cluster[] {
-  const builder = createClusterBuilder(chooseGrid(bbox));
-  for (const { id, lat, lng, stars, displayPrice } of hotels) {
-    const group = builder.getGroup(getGridX(lng), getGridY(lat), stars);
-    group.positions.addHotel(Number(id), lat, lng);
-    if (displayPrice) group.prices.addHotel(displayPrice.min, displayPrice.max);
-  }
-  return builder.listClusters();
 }

@@ -1,7 +1,7 @@
+import { buildClusters } from '@nightpin/dev/fake/queries/clusters';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
-  buildClusters,
   buildPriceHistogram,
   containsPosition,
   countClusterMatches,
