@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useExploreAddress } from './hooks/useExploreAddress';
+import { useExploreUrl } from './hooks/useExploreUrl';
 import { ResultsList } from './list/ResultsList';
 
 export function ListScreen(): ReactNode {
-  useExploreAddress();
+  useExploreUrl();
   return <ResultsList />;
 }

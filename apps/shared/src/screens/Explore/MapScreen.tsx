@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
-import { useExploreAddress } from './hooks/useExploreAddress';
+import { useExploreUrl } from './hooks/useExploreUrl';
 import { ResultsList } from './list/ResultsList';
 import { ExploreMap } from './map/ExploreMap';
 
 export function MapScreen(): ReactNode {
-  useExploreAddress();
+  useExploreUrl();
   // The wide layout already shows the map beside this pane.
   return useIsWideLayout() ? <ResultsList /> : <ExploreMap />;
 }

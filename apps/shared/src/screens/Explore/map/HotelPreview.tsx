@@ -14,7 +14,7 @@ import type { AppState } from '../../../store/store.types';
 import { PreviewCard, type PreviewProps } from './PreviewCard';
 
 /** Pins closer than this cannot be told apart at any zoom. */
-const SAME_SPOT_METRES = 5;
+const SAME_POSITION_METRES = 5;
 const MAX_TEXT_SCALE_WITH_PHOTO = 1.25;
 
 let loadedSheet: typeof PreviewCard | undefined;
@@ -46,7 +46,7 @@ function SamePositionPager({ hotel }: { hotel: HotelSummary }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const hotels = useAppSelector(selectListedHotels).filter(
-    other => getDistanceMetres(hotel, other) <= SAME_SPOT_METRES,
+    other => getDistanceMetres(hotel, other) <= SAME_POSITION_METRES,
   );
   if (hotels.length < 2) return null;
   const index = hotels.indexOf(hotel);
@@ -65,7 +65,7 @@ function SamePositionPager({ hotel }: { hotel: HotelSummary }): ReactNode {
         onPress={() => previewNeighbour(-1)}
       />
       <AppText variant="chip" color="muted">
-        {t('explore.sameSpot', { position: index + 1, total: hotels.length })}
+        {t('explore.samePosition', { position: index + 1, total: hotels.length })}
       </AppText>
       <IconButton
         icon="forward"

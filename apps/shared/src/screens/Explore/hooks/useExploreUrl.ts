@@ -14,11 +14,11 @@ import { useAppDispatch } from '../../../store/hooks';
 import type { AppState } from '../../../store/store.types';
 import { formatExploreParams, parseExploreParams } from '../exploreParams';
 
-// Browsers limit how often a page may replace its address.
-const ADDRESS_UPDATE_DELAY_MS = 300;
+// Browsers limit how often a page may replace its URL.
+const URL_UPDATE_DELAY_MS = 300;
 
-/** Opens the first area, from the screen's address if it has one, and then keeps that address current. */
-export function useExploreAddress(): void {
+/** Opens the first area, from the screen's URL if it has one, and then keeps that URL current. */
+export function useExploreUrl(): void {
   const navigation = useNavigation<NavigationProp<ExploreStackParamList>>();
   const { params } = useRoute<RouteProp<ExploreStackParamList>>();
   const store = useStore<AppState>();
@@ -32,16 +32,16 @@ export function useExploreAddress(): void {
 
   useEffect(() => {
     if (!isFocused) return;
-    function updateAddress(): void {
+    function updateUrl(): void {
       const { filter, results, map } = store.getState();
       if (results.result === null || map.latestSearch === null || map.isSearching) return;
       const currentParams = formatExploreParams({ ...filter, bbox: results.result.bbox });
       if (!shallowEqual(currentParams, params)) navigation.setParams(currentParams);
     }
-    let timer = setTimeout(updateAddress, ADDRESS_UPDATE_DELAY_MS);
+    let timer = setTimeout(updateUrl, URL_UPDATE_DELAY_MS);
     const unsubscribe = store.subscribe(() => {
       clearTimeout(timer);
-      timer = setTimeout(updateAddress, ADDRESS_UPDATE_DELAY_MS);
+      timer = setTimeout(updateUrl, URL_UPDATE_DELAY_MS);
     });
     return () => {
       clearTimeout(timer);
