@@ -77,6 +77,14 @@ describe('a deal of JPY 12,000 whose hotel changes to USD', () => {
   });
 });
 
+it('keeps a deal hidden if its sign fits both the old and the new currency', async () => {
+  await importRow('hotels', { currency: 'MXN' });
+  await importRow('deals', { dealRate: '$1500' });
+  await importRow('hotels', { currency: 'USD' });
+  await importRow('deals', { dealRate: '$1500' });
+  expect(await listDealRatesInUsd()).toEqual([]);
+});
+
 describe('a deal whose hotel has no currency', () => {
   beforeEach(() => importRow('hotels', {}));
 

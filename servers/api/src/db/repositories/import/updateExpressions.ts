@@ -18,9 +18,10 @@ export function keepStoredRatingDetail(
     then coalesce(${sql.ref(`stored.${column}`)}, ${sql.ref(`staged.${column}`)}) end`;
 }
 
-/** An unchanged rate that names no currency is not relabelled with its hotel's new one. */
+/** An unchanged rate is not relabelled with its hotel's new currency, unless its row excludes the stored one. */
 export const STORED_CURRENCY_UNLESS_REPRICED: Fragment = sql`coalesce(
-  case when staged.currencies is null and ${matchColumns(['hotelId', 'dealRate'])}
+  case when ${matchColumns(['hotelId', 'dealRate'])}
+    and (staged.currencies is null or stored.currency = any(string_to_array(staged.currencies, ',')))
     then stored.currency end,
   staged.currency)`;
 
