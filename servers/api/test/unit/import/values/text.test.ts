@@ -90,6 +90,8 @@ describe('lists', () => {
     ["['wifi' 'pool']", ['wifi', 'pool']],
     ["['wifi', None]", ['wifi']],
     ['{wifi,NULL}', ['wifi']],
+    ["{wifi,'70s-bar}", ['wifi', "'70s-bar"]],
+    [String.raw`['Pool \U0001f3ca']`, ['Pool 🏊']],
     [String.raw`['Joe\'s "Bar"', '24\xa0h\nDaily']`, [`Joe's "Bar"`, '24 h\nDaily']],
     [String.raw`{"The \"Bar\"","a\\n"}`, ['The "Bar"', String.raw`a\n`]],
   ])('reads the exported array %s', (text, expectedItems) => {
