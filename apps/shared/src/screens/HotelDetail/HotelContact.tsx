@@ -13,6 +13,7 @@ import { Section } from '../../components/Section';
 import { RADIUS } from '../../constants/layout.constants';
 import { useToast } from '../../contexts/ToastContext';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { getPhoneUrl } from '../../utils/phone.utils';
 
 export function HotelContact({
   hotel,
@@ -55,7 +56,7 @@ export function HotelContact({
             label={phone}
             hint={t('hotel.call')}
             trailingIcon="external"
-            onPress={() => openUrl(`tel:${phone.replace(/[^+\d]/g, '')}`)}
+            onPress={() => openUrl(getPhoneUrl(phone))}
           />
         )}
         {website !== null && (
