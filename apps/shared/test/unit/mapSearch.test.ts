@@ -199,3 +199,17 @@ test('"Search this area" is offered again if a kinetic pan was still running', a
   store.dispatch(filterChanged({ bbox: ROME_BBOX }));
   expect(store.getState().map.hasUserMoved).toBe(true);
 });
+
+test('reconnecting after a failed search and a pan searches the visible area', async () => {
+  const backend = createBackend();
+  const store = await createTestDevice(backend).startApp();
+  backend.setModes({ isOffline: true });
+  await store.dispatch(searchArea(ROME_BBOX));
+  panMap(store, PARIS_BBOX);
+
+  backend.setModes({ isOffline: false });
+  store.dispatch(refreshStaleResults());
+  await flushPromises();
+
+  expect(listHotelNames(store)).toEqual(['In Paris']);
+});

@@ -138,13 +138,13 @@ export function openInitialArea(
   };
 }
 
-/** Repeats the latest search if it failed or is in another currency, even after a pan or zoom. */
+/** Retries after a failed search. Results in another currency are repriced, even after a pan or zoom. */
 export function refreshStaleResults(): AppThunk {
   return (dispatch, getState) => {
     const { map, results, settings } = getState();
     const searchedCurrency = map.latestSearch?.currency ?? results.result?.currency;
     if (map.searchError === null && searchedCurrency === settings.currency) return;
-    if (map.latestSearch === null) {
+    if (map.searchError !== null || map.latestSearch === null) {
       void dispatch(repeatSearch());
       return;
     }
