@@ -2,6 +2,7 @@ import { projectLatitude, unprojectLatitude, wrapLongitude } from '@nightpin/cor
 import {
   DESTINATION_HEIGHT,
   getMarkerSize,
+  isPressableMarker,
   MAX_DESTINATION_WIDTH,
 } from '../../constants/marker.constants';
 import type { MapMarker } from '../../platform/map.types';
@@ -71,21 +72,24 @@ function moveBoxAway(box: LabelBox, userBox: LabelBox, scale: number): LabelBox 
   return { ...box, lng, y: userBox.y + offsetY * factor };
 }
 
-/** Moves each label that the user's marker covers to its side. A price pin with no room there becomes a dot. */
-export function moveLabelsOffUser(markers: MapMarker[], scale: number): MapMarker[] {
+/** Moves each pin that the user's marker covers to its side. A price pin with no room there becomes a dot. */
+export function movePinsOffUser(markers: MapMarker[], scale: number): MapMarker[] {
   const userMarker = markers.find(({ kind }) => kind === 'user');
   if (userMarker === undefined) return markers;
   const userBox = getLabelBox(userMarker, scale);
   const labels = markers.filter(({ kind }) => kind !== 'user' && kind !== 'dot');
-  return markers.map(marker => {
-    if (marker.kind !== 'price' && marker.kind !== 'cluster') return marker;
-    const box = getLabelBox(marker, scale);
-    if (!isWithinGap(box, userBox, 0, scale)) return marker;
+
+  function movePin(pin: MapMarker): MapMarker {
+    const box = getLabelBox(pin, scale);
+    if (!isWithinGap(box, userBox, 0, scale)) return pin;
     const movedBox = moveBoxAway(box, userBox, scale);
-    const coversAnother = labels.some(
-      other => other !== marker && isWithinGap(getLabelBox(other, scale), movedBox, 0, scale),
+    const coversLabel = labels.some(
+      label => label !== pin && isWithinGap(getLabelBox(label, scale), movedBox, 0, scale),
     );
-    if (coversAnother) return marker.kind === 'price' ? { ...marker, kind: 'dot' } : marker;
-    return { ...marker, lng: movedBox.lng, lat: unprojectLatitude(movedBox.y / scale) };
-  });
+    if (coversLabel && pin.kind === 'price') return movePin({ ...pin, kind: 'dot' });
+    if (coversLabel && pin.kind === 'cluster') return pin;
+    return { ...pin, lng: movedBox.lng, lat: unprojectLatitude(movedBox.y / scale) };
+  }
+
+  return markers.map(marker => (isPressableMarker(marker) ? movePin(marker) : marker));
 }

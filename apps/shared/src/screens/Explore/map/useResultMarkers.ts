@@ -7,7 +7,7 @@ import {
 } from '@nightpin/core';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { moveLabelsOffUser, shrinkCoveredLabels } from '../../../components/map/labelLayout';
+import { movePinsOffUser, shrinkCoveredLabels } from '../../../components/map/labelLayout';
 import {
   createDestinationMarker,
   createHotelMarker,
@@ -84,7 +84,7 @@ export function useResultMarkers(clusters: Cluster[], scale: number | null): Map
       ],
       scale,
     );
-    return moveLabelsOffUser(laidOutMarkers, scale);
+    return movePinsOffUser(laidOutMarkers, scale);
   }, [clusters, destination, filter, pins, result, scale, t, userPosition]);
 
   // Applied after the layout, so that highlighting one pin changes no other.
