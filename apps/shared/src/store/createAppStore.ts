@@ -81,7 +81,12 @@ export async function createAppStore({
     await persistence.reloadKey(key);
     if (selectUserId(store.getState()) === previousUserId) return;
     await store.dispatch(restoreToken());
-    store.dispatch(baseQueries.util.resetApiState());
+    // A guest's cache holds nothing private, so it stays on screen while it reloads.
+    store.dispatch(
+      previousUserId === null
+        ? baseQueries.util.invalidateTags(['Content'])
+        : baseQueries.util.resetApiState(),
+    );
   });
 
   await store.dispatch(restoreToken());
