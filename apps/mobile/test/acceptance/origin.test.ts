@@ -32,8 +32,8 @@ async function openDeals() {
   await openTab('Deals');
 }
 
-async function openDirections(hotelId: string) {
-  await launchApp(createTestBackend().createApi(), {
+async function openDirections(hotelId: string, backend = createTestBackend()) {
+  await launchApp(backend.createApi(), {
     link: `nightpin://hotel/${hotelId}/directions`,
   });
 }
@@ -77,15 +77,22 @@ test('returning to the app on Deals takes a new fix', async () => {
   expect(screen.queryByTestId('deal-card')).toBeNull();
 });
 
-test("returning from the system's location dialog does not request a fix again", async () => {
-  const deliverFix = deferFix();
+test("declining the system's location dialog does not open it again", async () => {
+  locationModule.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are off'));
   await openDeals();
 
-  await changeAppState('background');
-  await deliverFix();
   await changeAppState('active');
 
   expect(locationModule.getCurrentPositionAsync).toHaveBeenCalledTimes(1);
+});
+
+test('a refresh opens no system dialog', async () => {
+  await openDeals();
+
+  expect(locationModule.requestForegroundPermissionsAsync).toHaveBeenCalledTimes(1);
+  expect(locationModule.getCurrentPositionAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
 });
 
 test('a late fix does not replace a city that was picked meanwhile', async () => {
@@ -144,4 +151,26 @@ test('a user in another country can still start from their own position', async 
   await pressButton('Use my location');
 
   expect(screen.getByText('From: Your location')).toBeOnTheScreen();
+});
+
+test('Directions keeps its route when the user moves without a signal', async () => {
+  const backend = createTestBackend();
+  await openDirections('1', backend);
+
+  backend.setModes({ isOffline: true });
+  allowLocation({ ...USER_POSITION, lat: USER_POSITION.lat + 0.001 });
+  await changeAppState('active');
+
+  expect(screen.getByText('Offline — showing saved results')).toBeOnTheScreen();
+  expect(screen.getByTestId('route-summary')).toBeOnTheScreen();
+});
+
+test("Directions does not show one mode's route for the other", async () => {
+  const backend = createTestBackend();
+  await openDirections('1', backend);
+
+  backend.setModes({ isOffline: true });
+  await pressButton('Driving');
+
+  expect(screen.getByText('Directions unavailable')).toBeOnTheScreen();
 });

@@ -11,13 +11,16 @@ beforeEach(() => allowLocation(PARIS));
 test.each(['fine', 'coarse'] as const)('returns the position under a %s grant', async accuracy => {
   allowLocation(PARIS, accuracy);
 
-  expect(await location.requestPosition()).toEqual({ status: 'granted', position: PARIS });
+  expect(await location.requestPosition({ mayPrompt: true })).toEqual({
+    status: 'granted',
+    position: PARIS,
+  });
 });
 
 test.each([true, false])('reports a denial when canAskAgain is %s', async canAskAgain => {
   denyLocation({ canAskAgain });
 
-  expect(await location.requestPosition()).toEqual({ status: 'denied' });
+  expect(await location.requestPosition({ mayPrompt: true })).toEqual({ status: 'denied' });
   expect(locationModule.getCurrentPositionAsync).not.toHaveBeenCalled();
 });
 
@@ -27,25 +30,26 @@ test('is unavailable when location services are off', async () => {
     Object.assign(error, { code: 'ERR_LOCATION_SETTINGS_UNSATISFIED' }),
   );
 
-  expect(await location.requestPosition()).toEqual({ status: 'unavailable' });
+  expect(await location.requestPosition({ mayPrompt: true })).toEqual({ status: 'unavailable' });
 });
 
 test('retries at low accuracy after a timeout', async () => {
   locationModule.getCurrentPositionAsync.mockReturnValueOnce(PENDING_FIX);
 
-  const result = location.requestPosition();
+  const result = location.requestPosition({ mayPrompt: true });
   await jest.runAllTimersAsync();
 
   expect(await result).toEqual({ status: 'granted', position: PARIS });
   expect(locationModule.getCurrentPositionAsync).toHaveBeenLastCalledWith({
     accuracy: Accuracy.Low,
+    mayShowUserSettingsDialog: true,
   });
 });
 
 test('is unavailable when no fix ever arrives', async () => {
   locationModule.getCurrentPositionAsync.mockReturnValue(PENDING_FIX);
 
-  const result = location.requestPosition();
+  const result = location.requestPosition({ mayPrompt: true });
   await jest.runAllTimersAsync();
 
   expect(await result).toEqual({ status: 'unavailable' });

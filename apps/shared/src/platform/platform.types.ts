@@ -12,8 +12,8 @@ export type LocationResult =
   | { status: 'unavailable' };
 
 export interface LocationProvider {
-  /** Asks for permission if needed. Never rejects, and settles within a timeout. */
-  requestPosition: () => Promise<LocationResult>;
+  /** Never rejects, and settles within a timeout. A phone opens a system dialog only with `mayPrompt`. */
+  requestPosition: (options: { mayPrompt: boolean }) => Promise<LocationResult>;
   /** Never prompts. */
   hasPermission: () => Promise<boolean>;
 }

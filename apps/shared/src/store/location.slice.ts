@@ -38,21 +38,24 @@ export const locationSlice = createSlice({
 
 export const { selectUserPosition, selectLocationStatus } = locationSlice.selectors;
 
-export function locateUser(): AppThunk<Promise<LocationResult>> {
+export function locateUser({ mayPrompt = true } = {}): AppThunk<Promise<LocationResult>> {
   return async (dispatch, _getState, { platform }) => {
     dispatch(locationSlice.actions.locationRequested());
-    const result = await platform.location.requestPosition();
+    const result = await platform.location.requestPosition({ mayPrompt });
     dispatch(locationSlice.actions.locationResolved(result));
     return result;
   };
 }
 
-/** Gets a new fix without prompting a user who has refused, and may since have allowed it in the system settings. */
+/** Gets a new fix. Only the first request may prompt the user. */
 export function refreshLocation(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { platform }) => {
-    const status = selectLocationStatus(getState());
+    const { status, position } = getState().location;
     if (status === 'locating') return;
+    // Waiting for a first fix again would replace the picker that the user already sees.
+    if (status === 'unavailable' && position === null) return;
+    // A user who refused may since have given permission in the system settings.
     if (status === 'denied' && !(await platform.location.hasPermission())) return;
-    await dispatch(locateUser());
+    await dispatch(locateUser({ mayPrompt: status === 'unknown' }));
   };
 }

@@ -42,6 +42,7 @@ export function DirectionsScreen({ route }: RootScreenProps<'Directions'>): Reac
     }
     return (
       <RoutePlan
+        key={hotel.id}
         hotel={hotel}
         start={chosenOrigin.position}
         startName={chosenOrigin.name ?? t('location.yours')}

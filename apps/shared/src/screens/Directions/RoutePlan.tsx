@@ -52,7 +52,8 @@ export function RoutePlan({ hotel, start, startName, onChangeStart }: RoutePlanP
     to: { lat: hotel.lat, lng: hotel.lng },
     mode,
   });
-  const route = query.currentData;
+  // After a new fix, the previous route stays until the new one arrives: the user may have no signal.
+  const route = query.currentData ?? (query.data?.mode === mode ? query.data : undefined);
   const error = route || query.isFetching ? undefined : query.error;
   const selectedStep = route?.steps.find(step => step === tappedStep);
 

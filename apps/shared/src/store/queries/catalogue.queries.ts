@@ -76,8 +76,8 @@ export const {
         (dispatch as AppDispatch)(loadDeals(scope, currency, pageParam)),
       providesTags: ['Catalogue'],
     }),
-    getRoute: build.query<Route, RouteRequest>({
-      query: request => api => api.getRoute(request),
+    getRoute: build.query<Route & Pick<RouteRequest, 'mode'>, RouteRequest>({
+      query: request => async api => ({ ...(await api.getRoute(request)), mode: request.mode }),
       providesTags: ['Catalogue'],
     }),
   }),
