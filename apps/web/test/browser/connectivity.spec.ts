@@ -45,6 +45,25 @@ test('a photo that failed to load appears after reconnecting', async ({
   await expect.poll(() => photo.evaluate(image => image.naturalWidth)).toBeGreaterThan(0);
 });
 
+test('the basemap is requested again after reconnecting', async ({
+  page,
+  context,
+  allowConsoleMessage,
+}) => {
+  allowConsoleMessage(/ERR_INTERNET_DISCONNECTED/);
+  await Promise.all([page.waitForResponse(TILE_SET_PATH), page.goto('/')]);
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await expect(getText(page, OFFLINE_BANNER)).toBeVisible();
+
+  const [response] = await Promise.all([
+    page.waitForResponse(TILE_SET_PATH),
+    context.setOffline(false),
+  ]);
+
+  expect(response.ok()).toBe(true);
+});
+
 test.describe('offline', () => {
   test.use({ serviceWorkers: 'allow' });
   test.beforeEach(({ allowConsoleMessage }) =>

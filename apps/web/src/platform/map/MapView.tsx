@@ -1,4 +1,6 @@
 import { type MapViewProps, useTheme } from '@nightpin/shared';
+import { selectIsOffline } from '@nightpin/shared/store/connectivity.slice';
+import { useAppSelector } from '@nightpin/shared/store/hooks';
 import {
   type CSSProperties,
   type ReactNode,
@@ -17,9 +19,12 @@ export function MapView(props: MapViewProps): ReactNode {
   const { accessibilityLabel, camera, markers, routeLine, highlightedLine } = props;
   const { t } = useTranslation();
   const { colorScheme, colors } = useTheme();
+  const isOffline = useAppSelector(selectIsOffline);
+  const wasOffline = useRef(isOffline);
   const container = useRef<HTMLDivElement>(null);
   const controller = useRef<MapController | null>(null);
   const getCallbacks = useEffectEvent(() => props);
+  const reloadBaseMap = useEffectEvent(() => void controller.current?.loadBaseMap(colorScheme));
   const getZoomLabels = useEffectEvent(() => ({
     zoomInTipLabel: t('map.zoomIn'),
     zoomOutTipLabel: t('map.zoomOut'),
@@ -38,7 +43,12 @@ export function MapView(props: MapViewProps): ReactNode {
     () => void controller.current?.setRoute(routeLine, highlightedLine, colors),
     [routeLine, highlightedLine, colors],
   );
-  useEffect(() => void controller.current?.setColorScheme(colorScheme), [colorScheme]);
+  useEffect(() => void controller.current?.loadBaseMap(colorScheme), [colorScheme]);
+  // OpenLayers never requests a failed tile again.
+  useEffect(() => {
+    if (wasOffline.current && !isOffline) reloadBaseMap();
+    wasOffline.current = isOffline;
+  }, [isOffline]);
 
   const themeVariables = {
     '--card': colors.card,

@@ -3,7 +3,7 @@ import LayerGroup from 'ol/layer/Group';
 
 interface BaseMap {
   layers: LayerGroup;
-  setColorScheme: (colorScheme: ColorScheme) => Promise<void>;
+  loadLayers: (colorScheme: ColorScheme) => Promise<void>;
   dispose: () => void;
 }
 
@@ -22,7 +22,7 @@ export function createBaseMap(target: HTMLElement): BaseMap {
 
   return {
     layers,
-    async setColorScheme(colorScheme) {
+    async loadLayers(colorScheme) {
       // Pins do not wait for OpenLayers' vector renderer.
       const { createBaseLayers } = await import('./baseLayers');
       disposeLayers();

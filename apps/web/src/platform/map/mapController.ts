@@ -21,7 +21,7 @@ export interface MapController extends Pick<MarkerLayer, 'setMarkers'> {
     colors: ThemeColors,
   ) => Promise<void>;
   setCamera: (camera: MapCamera) => void;
-  setColorScheme: (colorScheme: ColorScheme) => Promise<void>;
+  loadBaseMap: (colorScheme: ColorScheme) => Promise<void>;
   dispose: () => void;
 }
 
@@ -114,7 +114,7 @@ export function createMapController(
       map.updateSize();
       applyPendingCamera();
     },
-    setColorScheme: baseMap.setColorScheme,
+    loadBaseMap: baseMap.loadLayers,
     async setRoute(line, highlightedLine, colors) {
       // An empty layer would still add a full-size canvas to every frame.
       routeLayers.setVisible(line !== undefined);
