@@ -1,2 +1,1 @@
-export const SAMPLE_CREDIT =
-  'Nightpin sample data: the hotels, restaurants and reviews are made up';
+export const SAMPLE_CREDIT = 'Made-up sample world';

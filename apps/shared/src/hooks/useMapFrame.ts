@@ -10,10 +10,12 @@ import { useTextScale } from './useTextScale';
 // Half a price label, so that a pin at the edge of the searched area is whole.
 const EDGE_INSET = 28;
 const SEARCH_BAR_INSET = 80;
+/** Without the filter card, the catalogue's credit floats under the search bar. */
+const CREDIT_INSET = 22;
 const FILTER_BUTTON_INSET = 84;
-const FILTER_CARD_INSET = 186;
+const FILTER_CARD_INSET = 198;
 /** With larger text the chips grow, and the card's first row may be two. */
-const LARGE_TEXT_FILTER_CARD_INSET = 226;
+const LARGE_TEXT_FILTER_CARD_INSET = 238;
 const MIN_UNCOVERED_HEIGHT = 220;
 
 interface MapFrame {
@@ -30,10 +32,11 @@ export function useMapFrame(): MapFrame {
   const safeArea = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const cardInset = useTextScale() > 1 ? LARGE_TEXT_FILTER_CARD_INSET : FILTER_CARD_INSET;
-  const top = isWide ? EDGE_INSET : safeArea.top + SEARCH_BAR_INSET;
+  const searchBarInset = safeArea.top + SEARCH_BAR_INSET;
   const tabBarInset = safeArea.bottom + TAB_BAR_HEIGHT;
   const hasFilterCard =
-    !isWide && window.height - top - tabBarInset - cardInset >= MIN_UNCOVERED_HEIGHT;
+    !isWide && window.height - searchBarInset - tabBarInset - cardInset >= MIN_UNCOVERED_HEIGHT;
+  const top = isWide ? EDGE_INSET : searchBarInset + (hasFilterCard ? 0 : CREDIT_INSET);
   const filterInset = hasFilterCard ? cardInset : FILTER_BUTTON_INSET;
   const bottom = isWide ? EDGE_INSET : tabBarInset + filterInset;
   const insets = useMemo(

@@ -3,34 +3,51 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { RADIUS, SPACING } from '../../../constants/layout.constants';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
+import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useGetServiceInfoQuery } from '../../../store/queries/catalogue.queries';
 
 const LICENCE_NAME = / \([^)]*\)/g;
 
-/** The catalogue's sources without their licences, which the List and Account name. */
-export function CatalogueCredit(): ReactNode {
+/** The catalogue's sources. The List and Account name them in full, with their licences. */
+export function CatalogueCredit({ floats = false }: { floats?: boolean }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isWide = useIsWideLayout();
 
   const text = useGetServiceInfoQuery(undefined)
     .data?.credits.join(' · ')
     .replace(LICENCE_NAME, '');
-  if (!text) return null;
+  if (floats && !text) return null;
+  // In the filter card it always takes one line, so that the card never covers the map's attribution.
   return (
-    <AppText variant="caption" color="muted" scaleLimit="fixed" style={styles.credit}>
-      {t('common.credit', { text })}
+    <AppText
+      variant="caption"
+      color="muted"
+      scaleLimit="fixed"
+      numberOfLines={floats ? undefined : 1}
+      style={floats ? [styles.floating, isWide && styles.atTopEdge] : styles.inCard}
+    >
+      {text ? t('common.credit', { text }) : '\u00a0'}
     </AppText>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  credit: {
+  inCard: { marginHorizontal: -SPACING.sm, textAlign: 'center' },
+  floating: {
     flexShrink: 0,
+    paddingVertical: 2,
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.control,
     overflow: 'hidden',
     backgroundColor: colors.card,
     textAlign: 'center',
     pointerEvents: 'none',
+  },
+  atTopEdge: {
+    marginTop: -SPACING.md,
+    paddingTop: 0,
+    borderTopLeftRadius: 0,
+    borderTopRightRadius: 0,
   },
 }));

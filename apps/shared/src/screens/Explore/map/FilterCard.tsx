@@ -10,6 +10,7 @@ import { createThemedStyles } from '../../../contexts/ThemeContext';
 import { useAppSelector } from '../../../store/hooks';
 import { PriceFilter } from '../filters/PriceFilter';
 import { StarFilter } from '../filters/StarFilter';
+import { CatalogueCredit } from './CatalogueCredit';
 import { selectPreviewedHotel } from './HotelPreview';
 
 export function FilterCard(): ReactNode {
@@ -20,6 +21,7 @@ export function FilterCard(): ReactNode {
     <View testID="filter-card" style={[styles.card, isHidden && styles.hidden]}>
       <PriceFilter />
       <StarFilter />
+      <CatalogueCredit />
     </View>
   );
 }
@@ -29,8 +31,7 @@ const useStyles = createThemedStyles(colors => ({
     alignSelf: 'center',
     width: '100%',
     maxWidth: MAP_CARD_MAX_WIDTH,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.sm,
+    paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.floating,
     backgroundColor: colors.card,

@@ -13,6 +13,7 @@ import {
   SPACING,
 } from '../../../constants/layout.constants';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
+import { useMapFrame } from '../../../hooks/useMapFrame';
 import { type ResultStatus, selectResultStatus } from '../../../store/explore/explore.selectors';
 import { repeatSearch } from '../../../store/explore/explore.thunks';
 import { filterChanged } from '../../../store/explore/filter.slice';
@@ -27,6 +28,7 @@ export function MapNotices(): ReactNode {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isWide = useIsWideLayout();
+  const { hasFilterCard } = useMapFrame();
   const status = useAppSelector(selectResultStatus);
   const hasUserMoved = useAppSelector(state => state.map.hasUserMoved);
 
@@ -47,7 +49,7 @@ export function MapNotices(): ReactNode {
 
   return (
     <View style={[styles.notices, isWide && styles.besideZoomButtons]}>
-      <CatalogueCredit />
+      {!hasFilterCard && <CatalogueCredit floats />}
       {!isWide && <OfflineBanner style={styles.floating} />}
       {hasUserMoved ? (
         <Button
