@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { mergeConfig, type Plugin } from 'vite';
 import webConfig from '../../apps/web/vite.config.ts';
+import { metroSocketsPlugin } from '../server/metroSockets.plugin.ts';
 
 /** Answers as a server without a basemap does. The map loads tiles itself, not through `Api`. */
 const noBasemapPlugin: Plugin = {
@@ -13,7 +14,7 @@ const noBasemapPlugin: Plugin = {
 export default mergeConfig(webConfig, {
   root: import.meta.dirname,
   publicDir: join(import.meta.dirname, '../../apps/web/public'),
-  plugins: [noBasemapPlugin],
+  plugins: [noBasemapPlugin, metroSocketsPlugin],
   // Its own origin keeps its stored favourites and session apart from those of `npm run dev`.
   server: { port: 3001 },
 });

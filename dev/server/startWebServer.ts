@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { OperatorError } from '@nightpin/api/operatorError';
 import { createServer, type ProxyOptions, type ViteDevServer } from 'vite';
+import { metroSocketsPlugin } from './metroSockets.plugin';
 import type { DevApi } from './startDevApi';
 
 const WEB_APP_ROOT = fileURLToPath(new URL('../../apps/web', import.meta.url));
@@ -19,6 +20,7 @@ export async function startWebServer(api: DevApi, port: number): Promise<ViteDev
   const server = await createServer({
     root: WEB_APP_ROOT,
     clearScreen: false,
+    plugins: [metroSocketsPlugin],
     server: { port, strictPort: true, proxy: { '/': createApiProxy(api) } },
   });
   try {
