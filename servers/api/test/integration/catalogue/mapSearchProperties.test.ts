@@ -1,5 +1,4 @@
 import {
-  buildClusters,
   containsPosition,
   convertRates,
   countResultMatches,
@@ -15,6 +14,7 @@ import {
   filterArbitrary,
   storedHotelArbitrary,
 } from '@nightpin/core/test/support/arbitraries';
+import { buildClusters } from '@nightpin/dev/fake/queries/clusters';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import {
