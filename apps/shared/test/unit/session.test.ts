@@ -70,6 +70,23 @@ describe("the query cache drops the member's own review", () => {
   });
 });
 
+test("a guest's hotel stays on screen after a sign-in in another tab", async () => {
+  const { getHotel } = baseQueries.endpoints;
+  const { backend, device } = createDevice();
+  let notifyGuestTab;
+  const guestTab = await device.startApp({
+    subscribeToStorage: listener => (notifyGuestTab = listener),
+  });
+  await guestTab.dispatch(getHotel.initiate(HOTEL_REQUEST));
+
+  await startSignedIn({ backend, device });
+  await flushPromises();
+  await notifyGuestTab('nightpin/session');
+  await flushPromises();
+
+  expect(getHotel.select(HOTEL_REQUEST)(guestTab.getState()).data.myReview.id).toBe('1');
+});
+
 describe('a failing token storage', () => {
   const rejectCall = () => Promise.reject(STORAGE_ERROR);
 
