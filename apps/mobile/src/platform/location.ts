@@ -4,6 +4,7 @@ import {
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
   type LocationObject,
+  PermissionStatus,
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 
@@ -21,10 +22,10 @@ function requestFix(accuracy: Accuracy, mayPrompt: boolean): Promise<LocationObj
 
 async function requestPosition({ mayPrompt }: { mayPrompt: boolean }): Promise<LocationResult> {
   try {
-    if (mayPrompt) {
-      const permission = await requestForegroundPermissionsAsync();
-      if (!permission.granted) return { status: 'denied' };
-    }
+    const permission = mayPrompt
+      ? await requestForegroundPermissionsAsync()
+      : await getForegroundPermissionsAsync();
+    if (permission.status === PermissionStatus.DENIED) return { status: 'denied' };
 
     const fix =
       (await requestFix(Accuracy.Balanced, mayPrompt)) ??

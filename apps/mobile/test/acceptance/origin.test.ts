@@ -174,3 +174,14 @@ test("Directions does not show one mode's route for the other", async () => {
 
   expect(screen.getByText('Directions unavailable')).toBeOnTheScreen();
 });
+
+test('Directions drops its route when the server has none from the new position', async () => {
+  const backend = createTestBackend();
+  await openDirections('1', backend);
+
+  backend.setModes({ error: { code: 'route_no_path', message: 'No route.' } });
+  allowLocation({ ...USER_POSITION, lat: USER_POSITION.lat + 0.001 });
+  await changeAppState('active');
+
+  expect(screen.getByText('Directions unavailable')).toBeOnTheScreen();
+});

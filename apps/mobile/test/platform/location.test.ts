@@ -61,3 +61,10 @@ test('checks the permission without prompting', async () => {
   expect(await location.hasPermission()).toBe(false);
   expect(locationModule.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
+
+test('reports a revoked permission without prompting', async () => {
+  denyLocation();
+
+  expect(await location.requestPosition({ mayPrompt: false })).toEqual({ status: 'denied' });
+  expect(locationModule.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+});

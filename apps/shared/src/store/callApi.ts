@@ -10,7 +10,7 @@ export type ApiFailure = Pick<ApiError, 'code' | 'message'>;
 export type ApiResult<Data> =
   { data: Data; error?: undefined } | { data?: undefined; error: ApiFailure };
 
-export function isConnectionFailure({ code }: ApiFailure): boolean {
+export function isConnectionFailure({ code }: { code?: string }): boolean {
   return code === 'offline' || code === 'timeout';
 }
 

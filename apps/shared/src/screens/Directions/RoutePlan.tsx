@@ -21,6 +21,7 @@ import { SPACING } from '../../constants/layout.constants';
 import { useSidePane } from '../../contexts/SidePaneContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useIsWideLayout } from '../../hooks/useIsWideLayout';
+import { isConnectionFailure } from '../../store/callApi';
 import { useGetRouteQuery } from '../../store/queries/catalogue.queries';
 import { describeFailure } from '../../utils/failure.utils';
 import { formatDistance, formatDuration } from '../../utils/format.utils';
@@ -52,8 +53,9 @@ export function RoutePlan({ hotel, start, startName, onChangeStart }: RoutePlanP
     to: { lat: hotel.lat, lng: hotel.lng },
     mode,
   });
-  // After a new fix, the previous route stays until the new one arrives: the user may have no signal.
-  const route = query.currentData ?? (query.data?.mode === mode ? query.data : undefined);
+  // After a new fix, the previous route stays until the server answers: the user may have no signal.
+  const isUnanswered = query.isFetching || isConnectionFailure(query.error ?? {});
+  const route = isUnanswered && query.data?.mode === mode ? query.data : query.currentData;
   const error = route || query.isFetching ? undefined : query.error;
   const selectedStep = route?.steps.find(step => step === tappedStep);
 
