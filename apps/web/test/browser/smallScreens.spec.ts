@@ -1,5 +1,5 @@
 import { clickInDialog } from '../support/actions';
-import { AUBERGE, PALAIS } from '../support/catalogue';
+import { HOSTEL, PALAIS } from '../support/catalogue';
 import { expect, test } from '../support/fixtures';
 import { getButton, getField, getItems, getMarkers, getPin, getText } from '../support/locators';
 
@@ -8,12 +8,12 @@ test.describe('on a small phone on its side', () => {
 
   test("the map's Filters button filters the pins", async ({ page }) => {
     await page.goto('/');
-    await expect(getPin(page, AUBERGE.name)).toBeVisible();
+    await expect(getPin(page, HOSTEL.name)).toBeVisible();
 
     await getButton(page, /^Filters/).tap();
     await clickInDialog(page, `${PALAIS.stars} stars`, 'Done');
 
-    await expect(getPin(page, AUBERGE.name)).toBeHidden();
+    await expect(getPin(page, HOSTEL.name)).toBeHidden();
     await expect(getPin(page, PALAIS.name)).toBeVisible();
   });
 
