@@ -15,6 +15,13 @@ async function changeAppState(status: AppStateStatus) {
   await advanceTime();
 }
 
+/** Returns to the app about 100 m away, and waits for the requests that the new fix causes. */
+async function moveUser() {
+  allowLocation({ ...USER_POSITION, lat: USER_POSITION.lat + 0.001 });
+  await changeAppState('active');
+  await advanceTime();
+}
+
 /** Keeps the next fix pending, and returns the function that delivers it. */
 function deferFix() {
   let resolveFix: (fix: ReturnType<typeof createFix>) => void;
@@ -158,8 +165,7 @@ test('Directions keeps its route when the user moves without a signal', async ()
   await openDirections('1', backend);
 
   backend.setModes({ isOffline: true });
-  allowLocation({ ...USER_POSITION, lat: USER_POSITION.lat + 0.001 });
-  await changeAppState('active');
+  await moveUser();
 
   expect(screen.getByText('Offline — showing saved results')).toBeOnTheScreen();
   expect(screen.getByTestId('route-summary')).toBeOnTheScreen();
@@ -180,8 +186,7 @@ test('Directions drops its route when the server has none from the new position'
   await openDirections('1', backend);
 
   backend.setModes({ error: { code: 'route_no_path', message: 'No route.' } });
-  allowLocation({ ...USER_POSITION, lat: USER_POSITION.lat + 0.001 });
-  await changeAppState('active');
+  await moveUser();
 
   expect(screen.getByText('Directions unavailable')).toBeOnTheScreen();
 });
