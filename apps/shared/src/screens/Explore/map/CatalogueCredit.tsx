@@ -33,7 +33,7 @@ export function CatalogueCredit({ floats = false }: { floats?: boolean }): React
 }
 
 const useStyles = createThemedStyles(colors => ({
-  inCard: { marginHorizontal: -SPACING.sm, textAlign: 'center' },
+  inCard: { textAlign: 'center' },
   floating: {
     flexShrink: 0,
     paddingVertical: 2,
