@@ -5,8 +5,7 @@ import { PixelRatio, type StyleProp, StyleSheet, View, type ViewStyle } from 're
 import type { IconName } from '../constants/icon.constants';
 import { useEnvironment } from '../contexts/EnvironmentContext';
 import { createThemedStyles } from '../contexts/ThemeContext';
-import { selectIsOffline } from '../store/connectivity.slice';
-import { useAppSelector } from '../store/hooks';
+import { useReconnectEffect } from '../hooks/useReconnectEffect';
 import { Icon } from './Icon';
 
 // Photos gain nothing visible above twice the point density, and travellers pay for data.
@@ -30,13 +29,8 @@ interface RemoteImageProps {
 
 /** The URI that failed to load. Reconnecting clears it, so that the image is requested again. */
 function useFailedUri(): [string | null, (uri: string) => void] {
-  const isOffline = useAppSelector(selectIsOffline);
-  const [wasOffline, setWasOffline] = useState(isOffline);
   const [failedUri, setFailedUri] = useState<string | null>(null);
-  if (isOffline !== wasOffline) {
-    setWasOffline(isOffline);
-    if (!isOffline) setFailedUri(null);
-  }
+  useReconnectEffect(() => setFailedUri(null));
   return [failedUri, setFailedUri];
 }
 

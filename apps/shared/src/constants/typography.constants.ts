@@ -76,3 +76,6 @@ function createTextStyles(maxScale: number): Record<TextVariant, TextStyle> {
 }
 
 export const TEXT_STYLES = mapValues(MAX_TEXT_SCALES, createTextStyles);
+
+/** Keeps a line's height while its text loads. */
+export const NO_BREAK_SPACE = '\u00a0';

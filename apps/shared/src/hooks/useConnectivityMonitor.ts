@@ -1,10 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { callApi } from '../store/callApi';
 import { connectivityChanged, selectIsOffline } from '../store/connectivity.slice';
 import { refreshStaleResults } from '../store/explore/explore.thunks';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { baseQueries, QUERY_TAGS } from '../store/queries/baseQueries';
+import { useReconnectEffect } from './useReconnectEffect';
 
 const PROBE_INTERVAL_MS = 5_000;
 
@@ -20,25 +21,21 @@ export async function fetchIsDeviceOffline(): Promise<boolean> {
 export function useConnectivityMonitor(): void {
   const dispatch = useAppDispatch();
   const isOffline = useAppSelector(selectIsOffline);
-  const wasOffline = useRef(false);
 
-  useEffect(
-    () =>
-      NetInfo.addEventListener(({ isConnected }) => {
-        if (isConnected === false) dispatch(connectivityChanged({ isOffline: true }));
-        else if (wasOffline.current) void dispatch(callApi(api => api.checkHealth()));
-      }),
-    [dispatch],
-  );
+  const handleNetworkChange = useEffectEvent((isConnected: boolean | null) => {
+    if (isConnected === false) dispatch(connectivityChanged({ isOffline: true }));
+    else if (isOffline) void dispatch(callApi(api => api.checkHealth()));
+  });
+  useEffect(() => NetInfo.addEventListener(state => handleNetworkChange(state.isConnected)), []);
 
   useEffect(() => {
-    if (wasOffline.current && !isOffline) {
-      dispatch(baseQueries.util.invalidateTags([...QUERY_TAGS]));
-      dispatch(refreshStaleResults());
-    }
-    wasOffline.current = isOffline;
     if (!isOffline) return;
     const timer = setInterval(() => dispatch(callApi(api => api.checkHealth())), PROBE_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [dispatch, isOffline]);
+
+  useReconnectEffect(() => {
+    dispatch(baseQueries.util.invalidateTags([...QUERY_TAGS]));
+    dispatch(refreshStaleResults());
+  });
 }

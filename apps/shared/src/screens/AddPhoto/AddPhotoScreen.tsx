@@ -14,6 +14,7 @@ import { type PreparedPhoto, usePhotoPicker } from '../../components/photos/useP
 import { TextField } from '../../components/TextField';
 import { Touchable } from '../../components/Touchable';
 import { RADIUS } from '../../constants/layout.constants';
+import { NO_BREAK_SPACE } from '../../constants/typography.constants';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useInitialSideArea } from '../../hooks/useInitialSideArea';
 import { useTargetRecord } from '../../hooks/useTargetRecord';
@@ -21,8 +22,6 @@ import { useTextError } from '../../hooks/useTextError';
 import type { RootScreenProps } from '../../navigation/navigation.types';
 import type { PhotoSource } from '../../platform/platform.types';
 import { UploadControls } from './UploadControls';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 export function AddPhotoScreen({ route }: RootScreenProps<'AddPhoto'>): ReactNode {
   const { t } = useTranslation();

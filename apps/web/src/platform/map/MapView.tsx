@@ -1,6 +1,5 @@
 import { type MapViewProps, useTheme } from '@nightpin/shared';
-import { selectIsOffline } from '@nightpin/shared/store/connectivity.slice';
-import { useAppSelector } from '@nightpin/shared/store/hooks';
+import { useReconnectEffect } from '@nightpin/shared/hooks/useReconnectEffect';
 import {
   type CSSProperties,
   type ReactNode,
@@ -19,12 +18,9 @@ export function MapView(props: MapViewProps): ReactNode {
   const { accessibilityLabel, camera, markers, routeLine, highlightedLine } = props;
   const { t } = useTranslation();
   const { colorScheme, colors } = useTheme();
-  const isOffline = useAppSelector(selectIsOffline);
-  const wasOffline = useRef(isOffline);
   const container = useRef<HTMLDivElement>(null);
   const controller = useRef<MapController | null>(null);
   const getCallbacks = useEffectEvent(() => props);
-  const reloadBaseMap = useEffectEvent(() => void controller.current?.loadBaseMap(colorScheme));
   const getZoomLabels = useEffectEvent(() => ({
     zoomInTipLabel: t('map.zoomIn'),
     zoomOutTipLabel: t('map.zoomOut'),
@@ -45,10 +41,7 @@ export function MapView(props: MapViewProps): ReactNode {
   );
   useEffect(() => void controller.current?.loadBaseMap(colorScheme), [colorScheme]);
   // OpenLayers never requests a failed tile again.
-  useEffect(() => {
-    if (wasOffline.current && !isOffline) reloadBaseMap();
-    wasOffline.current = isOffline;
-  }, [isOffline]);
+  useReconnectEffect(() => void controller.current?.loadBaseMap(colorScheme));
 
   const themeVariables = {
     '--card': colors.card,

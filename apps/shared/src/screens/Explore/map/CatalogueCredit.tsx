@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { RADIUS, SPACING } from '../../../constants/layout.constants';
+import { NO_BREAK_SPACE } from '../../../constants/typography.constants';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
 import { useIsWideLayout } from '../../../hooks/useIsWideLayout';
 import { useGetServiceInfoQuery } from '../../../store/queries/catalogue.queries';
@@ -27,7 +28,7 @@ export function CatalogueCredit({ floats = false }: { floats?: boolean }): React
       numberOfLines={floats ? undefined : 1}
       style={floats ? [styles.floating, isWide && styles.atTopEdge] : styles.inCard}
     >
-      {text ? t('common.credit', { text }) : '\u00a0'}
+      {text ? t('common.credit', { text }) : NO_BREAK_SPACE}
     </AppText>
   );
 }
